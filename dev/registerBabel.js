@@ -1,0 +1,2 @@
+// Node cannot resolve the extensionless imports that Metro accepts.
+require('@babel/register')(require('./nodeBabelOptions'));

@@ -1,0 +1,2 @@
+// STUB: the mesh owner replaces this file.
+export const loadIdentity = async () => ({id: '0'.repeat(32)});

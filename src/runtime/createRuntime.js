@@ -1,0 +1,75 @@
+import {loadIdentity} from '../crypto/identity';
+import {createI18n} from '../locales/createI18n';
+import {createMesh} from '../mesh/createMesh';
+import {createStreams} from '../mesh/streams/createStreams';
+import {launchFailed, launchSucceeded} from '../redux/appSlice';
+import {createStore} from '../redux/createStore';
+import {loadProfile} from '../redux/profileThunks';
+import {loadSettings} from '../redux/settingsThunks';
+import {createLogger} from '../storage/createLogger';
+import {openDatabase} from '../storage/openDatabase';
+import {loadChannels} from '../redux/connectionThunks';
+import {startAppLock} from './startAppLock';
+import {startChecks} from './startChecks';
+import {startConnection} from './startConnection';
+import {startLanguage} from './startLanguage';
+import {startMessaging} from './startMessaging';
+import {startPacketStore} from './startPacketStore';
+import {startPeers} from './startPeers';
+import {startPremium} from './startPremium';
+import {startShortcuts} from './startShortcuts';
+import {startSos} from './startSos';
+import {startTransfers} from './startTransfers';
+import {startVoice} from './startVoice';
+
+const loadSession = async context => {
+  const {services, store} = context;
+  context.database = await openDatabase(context);
+  await store.dispatch(loadSettings());
+  await startLanguage(context);
+  context.identity = await loadIdentity(services);
+  await store.dispatch(loadProfile());
+  await store.dispatch(loadChannels());
+};
+
+const startParts = async context => {
+  startAppLock(context);
+  await startChecks(context);
+  context.mesh = createMesh(context);
+  context.packetStore = await startPacketStore(context);
+  context.streams = createStreams(context);
+  context.peers = await startPeers(context);
+  context.messaging = await startMessaging(context);
+  context.transfers = await startTransfers(context);
+  context.voice = await startVoice(context);
+  context.sos = await startSos(context);
+  context.connection = startConnection(context);
+  startPremium(context);
+};
+
+const launchRuntime = async context => {
+  try {
+    await loadSession(context);
+    await startParts(context);
+    context.store.dispatch(launchSucceeded());
+    startShortcuts(context);
+  } catch (error) {
+    context.logger.logError('launch', error);
+    context.store.dispatch(launchFailed(error.code ?? 'UNKNOWN'));
+  }
+};
+
+/**
+ * Starts one phone's store, with the mesh running behind it. `started`
+ * resolves once `state.app.launchStatus` is `ready` or `error`.
+ * @param services See docs/services.md.
+ */
+export const createRuntime = services => {
+  const context = {
+    services,
+    logger: createLogger(services),
+    i18n: createI18n(services.system.getLanguageTags()),
+  };
+  context.store = createStore(context);
+  return {store: context.store, context, started: launchRuntime(context)};
+};

@@ -1,0 +1,2 @@
+// STUB: the lead owner replaces this file.
+export const startPacketStore = async () => ({});

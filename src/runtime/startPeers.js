@@ -1,0 +1,2 @@
+// STUB: the messaging owner replaces this file.
+export const startPeers = async () => ({});

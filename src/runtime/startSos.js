@@ -1,0 +1,2 @@
+// STUB: the sos owner replaces this file.
+export const startSos = async () => ({});

@@ -1,0 +1,2 @@
+// STUB: the media owner replaces this file.
+export const startTransfers = async () => ({});

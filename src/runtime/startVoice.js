@@ -1,0 +1,2 @@
+// STUB: the voice owner replaces this file.
+export const startVoice = async () => ({});

@@ -1,0 +1,4 @@
+// STUB: the chat owner replaces this file.
+const GroupTab = () => null;
+
+export default GroupTab;

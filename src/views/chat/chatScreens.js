@@ -1,0 +1,4 @@
+// STUB: the chat owner replaces this file.
+const chatScreens = {};
+
+export default chatScreens;

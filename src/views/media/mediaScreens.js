@@ -1,0 +1,4 @@
+// STUB: the media owner replaces this file.
+const mediaScreens = {};
+
+export default mediaScreens;

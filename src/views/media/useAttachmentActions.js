@@ -1,0 +1,4 @@
+// STUB: the media owner replaces this file.
+const useAttachmentActions = () => ({});
+
+export default useAttachmentActions;

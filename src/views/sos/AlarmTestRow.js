@@ -1,0 +1,4 @@
+// STUB: the sos owner replaces this file.
+const AlarmTestRow = () => null;
+
+export default AlarmTestRow;

@@ -1,0 +1,4 @@
+// STUB: the sos owner replaces this file.
+const SosMessageContent = () => null;
+
+export default SosMessageContent;

@@ -1,0 +1,4 @@
+// STUB: the voice owner replaces this file.
+const WalkieTab = () => null;
+
+export default WalkieTab;

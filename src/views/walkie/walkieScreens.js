@@ -1,0 +1,4 @@
+// STUB: the voice owner replaces this file.
+const walkieScreens = {};
+
+export default walkieScreens;

@@ -1,0 +1,5 @@
+// STUB: the SOS owner replaces this file.
+export const createFakeSensors = () => ({
+  location: {getLastFix: async () => null},
+  compass: {},
+});
