@@ -1,9 +1,10 @@
-// STUB: the voice owner replaces this file.
 import {createNanoEvents} from 'nanoevents';
 
-export const createFakeAudio = () => {
-  const events = createNanoEvents();
-  const on = events.on.bind(events);
+import {createFakeMicrophone} from './audio/createFakeMicrophone';
+import {createFakeOpus} from './audio/createFakeOpus';
+import {createFakePlayer} from './audio/createFakePlayer';
+
+const createFakeSounds = () => {
   const sounds = {
     playedNames: [],
     isAlarmOn: false,
@@ -18,7 +19,14 @@ export const createFakeAudio = () => {
     stopAlarm: async () => {
       sounds.isAlarmOn = false;
     },
+    handleProcessDeath: () => {
+      sounds.isAlarmOn = false;
+    },
   };
+  return sounds;
+};
+
+const createFakeVibrator = () => {
   const vibrator = {
     calls: [],
     isAlarmOn: false,
@@ -29,13 +37,38 @@ export const createFakeAudio = () => {
     cancel: () => {
       vibrator.isAlarmOn = false;
     },
+    handleProcessDeath: () => vibrator.cancel(),
   };
+  return vibrator;
+};
+
+const createFakeTalkButtons = () => {
+  const events = createNanoEvents();
+  const talkButtons = {
+    isEnabled: false,
+    on: events.on.bind(events),
+    setEnabled: isEnabled => {
+      talkButtons.isEnabled = isEnabled;
+    },
+    emitButton: action => {
+      if (talkButtons.isEnabled) {
+        events.emit('button', {action});
+      }
+    },
+    handleProcessDeath: () => talkButtons.setEnabled(false),
+  };
+  return talkButtons;
+};
+
+/** The audio services of one phone, on the scheduler's time. */
+export const createFakeAudio = ({scheduler, permissions}) => {
+  const microphone = createFakeMicrophone({scheduler, permissions});
   return {
-    microphone: {on},
-    opus: {},
-    player: {on},
-    talkButtons: {on},
-    sounds,
-    vibrator,
+    microphone,
+    opus: createFakeOpus(microphone),
+    player: createFakePlayer(scheduler),
+    sounds: createFakeSounds(),
+    vibrator: createFakeVibrator(),
+    talkButtons: createFakeTalkButtons(),
   };
 };
