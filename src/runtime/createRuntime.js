@@ -7,9 +7,12 @@ import {createStore} from '../redux/createStore';
 import {loadProfile} from '../redux/profileThunks';
 import {loadSettings} from '../redux/settingsThunks';
 import {createLogger} from '../storage/createLogger';
+import {eraseIfRequested} from '../storage/eraseStorage';
 import {openDatabase} from '../storage/openDatabase';
-import {loadChannels} from '../redux/connectionThunks';
+import {AppError} from '../utils/AppError';
+import {createTaskQueue} from '../utils/createTaskQueue';
 import {startAppLock} from './startAppLock';
+import {startChannels} from './startChannels';
 import {startChecks} from './startChecks';
 import {startConnection} from './startConnection';
 import {startLanguage} from './startLanguage';
@@ -24,18 +27,20 @@ import {startVoice} from './startVoice';
 
 const loadSession = async context => {
   const {services, store} = context;
+  await eraseIfRequested(services);
   context.database = await openDatabase(context);
   await store.dispatch(loadSettings());
   await startLanguage(context);
   context.identity = await loadIdentity(services);
   await store.dispatch(loadProfile());
-  await store.dispatch(loadChannels());
+  context.channels = await startChannels(context);
 };
 
 const startParts = async context => {
   startAppLock(context);
   await startChecks(context);
   context.mesh = createMesh(context);
+  context.connection = startConnection(context);
   context.packetStore = await startPacketStore(context);
   context.streams = createStreams(context);
   context.peers = await startPeers(context);
@@ -43,7 +48,6 @@ const startParts = async context => {
   context.transfers = await startTransfers(context);
   context.voice = await startVoice(context);
   context.sos = await startSos(context);
-  context.connection = startConnection(context);
   startPremium(context);
 };
 
@@ -52,10 +56,13 @@ const launchRuntime = async context => {
     await loadSession(context);
     await startParts(context);
     context.store.dispatch(launchSucceeded());
+    context.connection.resumeConnection();
     startShortcuts(context);
   } catch (error) {
     context.logger.logError('launch', error);
-    context.store.dispatch(launchFailed(error.code ?? 'UNKNOWN'));
+    context.store.dispatch(
+      launchFailed(error instanceof AppError ? error.code : 'UNKNOWN'),
+    );
   }
 };
 
@@ -68,7 +75,8 @@ export const createRuntime = services => {
   const context = {
     services,
     logger: createLogger(services),
-    i18n: createI18n(services.system.getLanguageTags()),
+    i18n: createI18n(),
+    runSettingsTask: createTaskQueue(),
   };
   context.store = createStore(context);
   return {store: context.store, context, started: launchRuntime(context)};

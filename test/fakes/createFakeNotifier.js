@@ -20,6 +20,7 @@ export const createFakeNotifier = () => {
     cancel: async id => {
       notifier.visible.delete(id);
     },
+    cancelAll: async () => notifier.visible.clear(),
     setOngoing: async (isOn, content) => {
       notifier.ongoing = isOn ? content : null;
     },

@@ -9,6 +9,7 @@ export const createFakePhone = ({name, onLaunch, ...deviceOptions}) => {
   const phone = {
     name,
     runtime: null,
+    loggedErrors: [],
     fakes: createFakeDevice({
       ...deviceOptions,
       onRestartRequest: () =>
@@ -23,6 +24,9 @@ export const createFakePhone = ({name, onLaunch, ...deviceOptions}) => {
     launch: async () => {
       appProcess = startFakeProcess(phone.fakes);
       phone.runtime = createRuntime(appProcess.services);
+      phone.runtime.context.logger.on('error', entry =>
+        phone.loggedErrors.push(entry),
+      );
       onLaunch?.(phone);
       await phone.runtime.started;
     },
