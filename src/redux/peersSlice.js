@@ -1,6 +1,113 @@
-// STUB: the messaging owner replaces this file.
-import {createSlice} from '@reduxjs/toolkit';
+import {
+  createEntityAdapter,
+  createSelector,
+  createSlice,
+} from '@reduxjs/toolkit';
 
-const peersSlice = createSlice({name: 'peers', initialState: {}, reducers: {}});
-export const selectReachableCount = () => 0;
+import {getNameKey} from '../messaging/peerRules';
+
+const ID_SUFFIX_LENGTH = 4;
+
+const peersAdapter = createEntityAdapter();
+
+const peersSlice = createSlice({
+  name: 'peers',
+  initialState: peersAdapter.getInitialState(),
+  reducers: {
+    peersChanged: peersAdapter.setMany,
+    peersRemoved: peersAdapter.removeMany,
+  },
+});
+
+export const {peersChanged, peersRemoved} = peersSlice.actions;
+
+export const {selectById: selectPeerById, selectAll: selectAllPeers} =
+  peersAdapter.getSelectors(state => state.peers);
+
+const compareNearbyPeers = (first, second) =>
+  second.isReachable - first.isReachable ||
+  (first.isReachable
+    ? first.hops - second.hops
+    : second.lastSeen - first.lastSeen) ||
+  first.name.localeCompare(second.name);
+
+/** Unblocked peers with a route, by hops and then by name. */
+export const selectReachablePeers = createSelector([selectAllPeers], peers =>
+  peers
+    .filter(peer => peer.isReachable && !peer.blocked)
+    .sort(compareNearbyPeers),
+);
+
+export const selectReachableCount = createSelector(
+  [selectAllPeers],
+  peers => peers.filter(peer => peer.isReachable && !peer.blocked).length,
+);
+
+/** The reachable peers, then those last seen on this channel, latest first. */
+export const selectNearbyPeers = createSelector(
+  [selectAllPeers, state => state.connection.channel.id],
+  (peers, channelId) =>
+    peers
+      .filter(
+        peer =>
+          !peer.blocked &&
+          (peer.isReachable ||
+            (peer.channelId === channelId && !peer.replacedById)),
+      )
+      .sort(compareNearbyPeers),
+);
+
+export const selectBlockedPeers = createSelector([selectAllPeers], peers =>
+  peers.filter(peer => peer.blocked),
+);
+
+const selectLabelsById = createSelector(
+  [selectAllPeers, state => state.profile.name],
+  (peers, ownName) => {
+    const nameCounts = new Map([[getNameKey(ownName ?? ''), 1]]);
+    for (const {name, replacedById} of peers) {
+      const nameKey = getNameKey(name);
+      const count = nameCounts.get(nameKey) ?? 0;
+      nameCounts.set(nameKey, replacedById ? count : count + 1);
+    }
+    return new Map(
+      peers.map(({id, name}) => [
+        id,
+        nameCounts.get(getNameKey(name)) > 1
+          ? `${name} #${id.slice(0, ID_SUFFIX_LENGTH)}`
+          : name,
+      ]),
+    );
+  },
+);
+
+/**
+ * The name of a peer or of the user. A peer's gets an id suffix if someone else
+ * has the same name; an unknown id gives only the suffix.
+ */
+export const selectPeerLabel = (state, peerId) =>
+  peerId === state.profile.id
+    ? state.profile.name
+    : selectLabelsById(state).get(peerId) ??
+      `#${(peerId ?? '').slice(0, ID_SUFFIX_LENGTH)}`;
+
+const selectKeyChangesById = createSelector([selectAllPeers], peers => {
+  const knownIds = new Set(peers.map(peer => peer.id));
+  return new Map(
+    peers
+      .filter(peer => !peer.blocked && knownIds.has(peer.sameNamePeerId))
+      .flatMap(peer => {
+        const keyChange = {oldPeerId: peer.sameNamePeerId, newPeerId: peer.id};
+        return [
+          [keyChange.oldPeerId, keyChange],
+          [keyChange.newPeerId, keyChange],
+        ];
+      }),
+  );
+});
+
+/** The unanswered `{oldPeerId, newPeerId}` that involves `peerId`, or null. */
+export const selectKeyChange = (state, peerId) =>
+  selectKeyChangesById(state).get(peerId) ?? null;
+
 export default peersSlice.reducer;

@@ -1,10 +1,13 @@
-// STUB: the messaging owner replaces this file.
 import {createSlice} from '@reduxjs/toolkit';
 
 const phrasesSlice = createSlice({
   name: 'phrases',
-  initialState: {},
-  reducers: {},
+  initialState: [],
+  reducers: {phrasesChanged: (state, action) => action.payload},
 });
+
+export const {phrasesChanged} = phrasesSlice.actions;
+
+export const selectPhrases = state => state.phrases;
 
 export default phrasesSlice.reducer;
