@@ -1,0 +1,14 @@
+import {useSyncExternalStore} from 'react';
+import {Keyboard} from 'react-native';
+
+const subscribeToKeyboard = onChange => {
+  const subscriptions = ['keyboardDidShow', 'keyboardDidHide'].map(eventName =>
+    Keyboard.addListener(eventName, onChange),
+  );
+  return () => subscriptions.forEach(subscription => subscription.remove());
+};
+
+export const useKeyboardVisible = () =>
+  useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+
+export default useKeyboardVisible;

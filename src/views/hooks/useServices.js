@@ -1,0 +1,5 @@
+import {useRuntimeContext} from './useRuntimeContext';
+
+export const useServices = () => useRuntimeContext().services;
+
+export default useServices;

@@ -1,0 +1,86 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
+import styled from 'styled-components/native';
+
+import {useBottomInset} from '../hooks/useBottomInset';
+import AppText from './AppText';
+import IconButton from './IconButton';
+import ModalFrame from './ModalFrame';
+
+/**
+ * The content scrolls and has side margins. Pass `isPadded={false}` for rows,
+ * and `isScrollable={false}` for a list that scrolls by itself. Keep drafts in
+ * the component that renders the sheet: the content unmounts under a cover.
+ */
+const BottomSheet = ({
+  isVisible,
+  title,
+  isPadded = true,
+  isScrollable = true,
+  footer,
+  onClose,
+  children,
+}) => {
+  const {t} = useTranslation();
+  const bottomInset = useBottomInset();
+  const content = <Content $isPadded={isPadded}>{children}</Content>;
+
+  return (
+    <ModalFrame isVisible={isVisible} placement="bottom" onClose={onClose}>
+      <Sheet $bottomInset={bottomInset}>
+        <TitleRow>
+          <Title role="heading" variant="heading" numberOfLines={2}>
+            {title}
+          </Title>
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </TitleRow>
+        {isScrollable ? (
+          <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView>
+        ) : (
+          content
+        )}
+        {footer ? <Footer>{footer}</Footer> : null}
+      </Sheet>
+    </ModalFrame>
+  );
+};
+
+const Sheet = styled.View`
+  flex-shrink: 1;
+  width: 100%;
+  max-width: 560px;
+  padding-bottom: ${({$bottomInset}) => $bottomInset + 12}px;
+  border-top-left-radius: 24px;
+  border-top-right-radius: 24px;
+  background-color: ${({theme}) => theme.colors.surface};
+`;
+
+const TitleRow = styled.View`
+  flex-direction: row;
+  align-items: center;
+  padding-top: 12px;
+  padding-bottom: 4px;
+  padding-start: 20px;
+  padding-end: 8px;
+`;
+
+const Title = styled(AppText)`
+  flex: 1;
+`;
+
+const Content = styled.View`
+  flex-shrink: 1;
+  padding: ${({$isPadded}) => ($isPadded ? '4px 20px' : '0 4px')};
+  gap: ${({$isPadded}) => ($isPadded ? 16 : 0)}px;
+`;
+
+const Footer = styled.View`
+  gap: 4px;
+  padding: 12px 20px 0;
+`;
+
+export default BottomSheet;
