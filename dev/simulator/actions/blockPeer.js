@@ -1,0 +1,3 @@
+import {createPeerAction} from './createPeerAction';
+
+export default createPeerAction({blocked: true});

@@ -1,0 +1,2 @@
+export const sendMediaFile = request => (dispatch, getState, context) =>
+  context.transfers.sendFile(request);
