@@ -1,0 +1,49 @@
+import {createNanoEvents} from 'nanoevents';
+
+import {SECOND_MS, startInterval} from '../utils/time';
+
+export const COUNTDOWN_SECONDS = 3;
+const TICK_PATTERN_MS = [0, 80];
+const FINISH_PATTERN_MS = [0, 600];
+
+/**
+ * The seconds in which an SOS can be cancelled. It finishes with the screen off
+ * too, and gives GPS a head start. Events: `changed(secondsLeft | null)`,
+ * `pulse(patternMs)` and `finished`.
+ */
+export const createCountdown = (clock, positionFeed) => {
+  const events = createNanoEvents();
+  let cleanups = [];
+
+  const cancelCountdown = () => {
+    cleanups.forEach(runCleanup => runCleanup());
+    cleanups = [];
+    events.emit('changed', null);
+  };
+
+  const reportTick = secondsLeft => {
+    if (secondsLeft > 0) {
+      events.emit('changed', secondsLeft);
+      events.emit('pulse', TICK_PATTERN_MS);
+    } else {
+      events.emit('finished');
+      events.emit('pulse', FINISH_PATTERN_MS);
+      cancelCountdown();
+    }
+  };
+
+  const startCountdown = () => {
+    if (cleanups.length > 0) {
+      return;
+    }
+    let secondsLeft = COUNTDOWN_SECONDS;
+    cleanups = [
+      clock.acquireWakeLock(),
+      startInterval(clock, SECOND_MS, () => reportTick(--secondsLeft)),
+      positionFeed.subscribe(() => {}),
+    ];
+    reportTick(secondsLeft);
+  };
+
+  return {startCountdown, cancelCountdown, on: events.on.bind(events)};
+};

@@ -1,0 +1,159 @@
+import {createNanoEvents} from 'nanoevents';
+
+import {
+  BROADCAST_ID,
+  PacketType,
+  Priority,
+  StorageClass,
+} from '../mesh/packetTypes';
+import {createUuid} from '../utils/createUuid';
+import {decodeJson, encodeJson} from '../utils/json';
+import {DAY_MS, MINUTE_MS} from '../utils/time';
+import {addReceiver, getNextVersion, isUrgentFix} from './senderRules';
+import {
+  createSosPayload,
+  REPLY_PAYLOAD_SCHEMA,
+  SOS_REPLY_SUBTYPE,
+  SOS_SLOT_ID,
+  SOS_SUBTYPE,
+} from './sosPayloads';
+import {trackPosition} from './trackPosition';
+
+const UPDATE_INTERVAL_MS = MINUTE_MS;
+const END_ANNOUNCEMENT_MS = DAY_MS;
+
+/**
+ * This phone's SOS. Events: `changed(own)` and `replied(receiver)`.
+ * @param getSenderDetails Returns `{name, color, batteryLevel}`.
+ */
+export const createSosSender = (
+  {services: {clock, random}, logger, mesh, packetStore},
+  {storedSos, positionFeed, getSenderDetails},
+) => {
+  const events = createNanoEvents();
+  let own = storedSos;
+  let sentLiveFix = null;
+  let hasLiveFix = false;
+  let cancelUpdate = null;
+  let stopTracking = null;
+
+  const updateOwn = changes => {
+    own = {...own, ...changes};
+    events.emit('changed', own);
+  };
+
+  // Sending starts before storing, and neither depends on the other.
+  const sendState = async () => {
+    const nowMs = clock.getWallClockMs();
+    updateOwn({version: getNextVersion(own.version, nowMs)});
+    const packet = mesh.createPacket({
+      type: PacketType.SOS,
+      subtype: SOS_SUBTYPE,
+      dstId: BROADCAST_ID,
+      payload: encodeJson(createSosPayload(own, getSenderDetails(), nowMs)),
+      storage: {
+        storageClass: StorageClass.SOS,
+        slotId: SOS_SLOT_ID,
+        version: own.version,
+      },
+    });
+    await Promise.all([
+      mesh.sendPacket(packet, {priority: Priority.SOS}),
+      packetStore.addPacket(packet),
+    ]);
+  };
+
+  const publishState = () => {
+    cancelUpdate?.();
+    if (!mesh.isOnline()) {
+      return;
+    }
+    if (own.isActive) {
+      cancelUpdate = clock.startTimer(UPDATE_INTERVAL_MS, publishState);
+    }
+    sentLiveFix = hasLiveFix ? own.fix : null;
+    sendState().catch(error => logger.logError('sos', error));
+  };
+
+  const handleFix = (fix, isLive) => {
+    if (fix === own.fix || (!isLive && own.fix)) {
+      return;
+    }
+    hasLiveFix = isLive;
+    own = {...own, fix};
+    // A fix that waits is shown and stored with the update that carries it.
+    if (isUrgentFix(fix, sentLiveFix)) {
+      events.emit('changed', own);
+      publishState();
+    }
+  };
+
+  const startTracking = () => {
+    stopTracking = trackPosition(clock, positionFeed, handleFix);
+  };
+
+  const startSos = () => {
+    if (own?.isActive) {
+      return;
+    }
+    const {fix, isLive} = positionFeed.getSnapshot();
+    hasLiveFix = isLive;
+    updateOwn({
+      sosId: createUuid(random),
+      isActive: true,
+      version: own?.version ?? 0,
+      startedAtMs: clock.getWallClockMs(),
+      endedAtMs: null,
+      fix,
+      receivers: [],
+    });
+    publishState();
+    startTracking();
+  };
+
+  const endSos = () => {
+    if (!own?.isActive) {
+      return;
+    }
+    stopTracking();
+    updateOwn({
+      isActive: false,
+      endedAtMs: clock.getWallClockMs(),
+      fix: null,
+      receivers: [],
+    });
+    publishState();
+  };
+
+  // The end is repeated too: the SOS may have been sent on another channel.
+  const hasStateToAnnounce = () =>
+    own !== null &&
+    (own.isActive ||
+      clock.getWallClockMs() - own.endedAtMs < END_ANNOUNCEMENT_MS);
+
+  const handleReply = ({packet, payload}) => {
+    const reply = decodeJson(REPLY_PAYLOAD_SCHEMA, payload);
+    if (!own?.isActive || reply?.sosId !== own.sosId) {
+      return;
+    }
+    const {name, color, isOnWay} = reply;
+    const receiver = {id: packet.srcId, name, color, isOnWay};
+    const receivers = addReceiver(own.receivers, receiver);
+    if (receivers !== own.receivers) {
+      updateOwn({receivers});
+      events.emit('replied', receiver);
+    }
+  };
+
+  mesh.onPacket(PacketType.ACK, SOS_REPLY_SUBTYPE, handleReply);
+  mesh.on('started', () => {
+    if (hasStateToAnnounce()) {
+      publishState();
+    }
+  });
+  if (own?.isActive) {
+    startTracking();
+  }
+
+  return {startSos, endSos, getOwn: () => own, on: events.on.bind(events)};
+};
