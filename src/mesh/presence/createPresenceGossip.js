@@ -1,0 +1,133 @@
+import {concatBytes} from '../../utils/bytes';
+import {createRateLimiter} from '../createRateLimiter';
+import {FrameType, Priority} from '../packetTypes';
+import {MAX_RECORD_COUNT} from './createPresenceTable';
+import {
+  decodeSummary,
+  encodeSummary,
+  splitRecordEntries,
+} from './presenceCodec';
+
+const MAX_RECORDS_PER_FRAME = 6;
+// A summary can ask for the whole table, so answers are rate-limited.
+const SUMMARY_RATE_LIMIT = {burstCount: 3, countPerSecond: 0.1};
+const RECORD_RATE_LIMIT = {
+  burstCount: 2 * MAX_RECORD_COUNT,
+  countPerSecond: 100,
+};
+
+/** Sends each neighbor the presence records that it is not known to hold. */
+export const createPresenceGossip = ({
+  clock,
+  transport,
+  table,
+  getJoinedRecords,
+  onRecord,
+}) => {
+  const neighbors = new Map();
+  const takeSummaryToken = createRateLimiter(clock, SUMMARY_RATE_LIMIT);
+  const takeRecordTokens = createRateLimiter(clock, RECORD_RATE_LIMIT);
+
+  const sendFrame = (peerId, frameType, bytes) =>
+    transport.sendFrame(peerId, frameType, bytes, {priority: Priority.SYNC});
+
+  const sendSummary = peerId =>
+    sendFrame(
+      peerId,
+      FrameType.PRESENCE_SUMMARY,
+      encodeSummary(getJoinedRecords()),
+    );
+
+  const listMissingRecords = ({knownSequences}) =>
+    getJoinedRecords().filter(
+      ({id, sequenceNumber}) => sequenceNumber > (knownSequences.get(id) ?? -1),
+    );
+
+  // One frame at a time, so that a slow link gets only the newest records.
+  const sendMissingRecords = async neighbor => {
+    if (neighbor.isSending || !neighbor.hasSummary) {
+      return;
+    }
+    const records = listMissingRecords(neighbor).slice(
+      0,
+      MAX_RECORDS_PER_FRAME,
+    );
+    if (records.length === 0) {
+      return;
+    }
+    records.forEach(({id, sequenceNumber}) =>
+      neighbor.knownSequences.set(id, sequenceNumber),
+    );
+    neighbor.isSending = true;
+    const bytes = concatBytes(...records.map(record => record.entryBytes));
+    const isWritten = await sendFrame(
+      neighbor.peerId,
+      FrameType.PRESENCE_RECORDS,
+      bytes,
+    );
+    neighbor.isSending = false;
+    if (isWritten) {
+      sendMissingRecords(neighbor);
+    }
+  };
+
+  const receiveSummary = (bytes, peerId) => {
+    const neighbor = neighbors.get(peerId);
+    const entries = takeSummaryToken(neighbor) && decodeSummary(bytes);
+    if (entries) {
+      neighbor.knownSequences = new Map(entries.slice(0, MAX_RECORD_COUNT));
+      neighbor.hasSummary = true;
+      sendMissingRecords(neighbor);
+    }
+  };
+
+  const receiveRecords = (bytes, peerId) => {
+    const neighbor = neighbors.get(peerId);
+    const entries = splitRecordEntries(bytes);
+    if (!entries || !takeRecordTokens(peerId, entries.length)) {
+      return;
+    }
+    for (const {id, sequenceNumber, isNew} of entries
+      .map(table.receiveRecord)
+      .filter(Boolean)) {
+      if (table.records.has(id)) {
+        const knownSequence = neighbor.knownSequences.get(id) ?? -1;
+        neighbor.knownSequences.set(
+          id,
+          Math.max(knownSequence, sequenceNumber),
+        );
+      }
+      if (isNew) {
+        onRecord();
+      }
+    }
+  };
+
+  const addNeighbor = peerId => {
+    neighbors.set(peerId, {
+      peerId,
+      knownSequences: new Map(),
+      hasSummary: false,
+      isSending: false,
+    });
+    sendSummary(peerId);
+  };
+
+  const forgetDroppedRecords = () =>
+    neighbors.forEach(({knownSequences}) =>
+      [...knownSequences.keys()]
+        .filter(id => !table.records.has(id))
+        .forEach(id => knownSequences.delete(id)),
+    );
+
+  return {
+    addNeighbor,
+    removeNeighbor: peerId => neighbors.delete(peerId),
+    sendSummary,
+    sendUpdates: () =>
+      neighbors.forEach(neighbor => sendMissingRecords(neighbor)),
+    receiveSummary,
+    receiveRecords,
+    forgetDroppedRecords,
+  };
+};

@@ -1,0 +1,88 @@
+import {createTaskQueue} from '../../utils/createTaskQueue';
+import {selectScanSchedule} from './discoverySchedule';
+
+// Talk that never ends must not keep two groups from finding each other.
+export const MAX_HOLD_MS = 90000;
+const PAUSE_JITTER = 0.1;
+
+/** Turns Nearby discovery on and off by the schedule, and off during a hold. */
+export const createDiscovery = ({
+  services: {clock, nearby, random},
+  logger,
+  isPowerSaving,
+  hasLinks,
+  isHeld,
+}) => {
+  const runInOrder = createTaskQueue();
+  let isRunning = false;
+  let isScanning = false;
+  let disturbedAtMs = 0;
+  let scanStartedAtMs = 0;
+  let scanCompletedAtMs = 0;
+  let pauseScale = 1;
+  let cancelTimer = null;
+
+  const logFailure = error => logger.logError('mesh.discovery', error);
+
+  const startScan = () => {
+    isScanning = true;
+    scanStartedAtMs = clock.getMonotonicMs();
+    return runInOrder(() => nearby.startDiscovery({isLowPower: isPowerSaving}));
+  };
+
+  const stopScan = () => {
+    isScanning = false;
+    return runInOrder(() => nearby.stopDiscovery()).catch(logFailure);
+  };
+
+  const updateScan = () => {
+    if (!isRunning) {
+      return;
+    }
+    const nowMs = clock.getMonotonicMs();
+    const {scanMs, pauseMs} = selectScanSchedule({
+      hasLinks: hasLinks(),
+      quietMs: nowMs - disturbedAtMs,
+      isPowerSaving,
+    });
+    if (isScanning && nowMs >= scanStartedAtMs + scanMs) {
+      stopScan();
+      scanCompletedAtMs = nowMs;
+      // Phones that started together drift apart, so one is usually scanning.
+      pauseScale = 1 + PAUSE_JITTER * (2 * random.getFloat() - 1);
+    }
+    const isPausedByHold = isHeld() && hasLinks();
+    const nextScanAtMs =
+      scanCompletedAtMs + (isPausedByHold ? MAX_HOLD_MS : pauseMs * pauseScale);
+    if (isScanning && isPausedByHold && nowMs < nextScanAtMs) {
+      stopScan();
+    } else if (!isScanning && nowMs >= nextScanAtMs) {
+      startScan().catch(logFailure);
+    }
+    cancelTimer?.();
+    const dueAtMs = isScanning ? scanStartedAtMs + scanMs : nextScanAtMs;
+    cancelTimer = clock.startTimer(Math.ceil(dueAtMs - nowMs), updateScan);
+  };
+
+  /** Scans without a pause for a while. */
+  const scanEagerly = () => {
+    disturbedAtMs = clock.getMonotonicMs();
+    updateScan();
+  };
+
+  /** Rejects if Nearby refuses the first scan. */
+  const start = async () => {
+    scanCompletedAtMs = clock.getMonotonicMs();
+    await startScan();
+    isRunning = true;
+    scanEagerly();
+  };
+
+  const stop = () => {
+    isRunning = false;
+    cancelTimer?.();
+    return stopScan();
+  };
+
+  return {start, stop, updateScan, scanEagerly};
+};

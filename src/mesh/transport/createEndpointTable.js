@@ -1,0 +1,81 @@
+export const MAX_ENDPOINT_COUNT = 128;
+// Nearby often fails to report a loss, so an endpoint expires after two scans.
+const ENDPOINT_LIFETIME_MS = 60000;
+const FIRST_RETRY_DELAY_MS = 500;
+const MAX_RETRY_DELAY_MS = 30000;
+const INITIATOR_FALLBACK_MS = 2500;
+
+/** The advertisers of this channel that were recently in range, by token. */
+export const createEndpointTable = ({clock, random, ownToken}) => {
+  const endpoints = new Map();
+
+  // If both sides request at once, one fails, so the lower token goes first.
+  const getInitiatorDelayMs = token =>
+    ownToken < token ? 0 : INITIATOR_FALLBACK_MS;
+
+  /** Adds or renews the endpoint, and returns it. */
+  const keepEndpoint = ({token, endpointId}) => {
+    const nowMs = clock.getMonotonicMs();
+    const endpoint = endpoints.get(token) ?? {
+      token,
+      failureCount: 0,
+      retryAtMs: nowMs + getInitiatorDelayMs(token),
+      seenAtMs: -Infinity,
+      joinedAtMs: -Infinity,
+    };
+    Object.assign(endpoint, {
+      endpointId,
+      expiresAtMs: nowMs + ENDPOINT_LIFETIME_MS,
+    });
+    endpoints.delete(token);
+    endpoints.set(token, endpoint);
+    if (endpoints.size > MAX_ENDPOINT_COUNT) {
+      endpoints.delete(endpoints.keys().next().value);
+    }
+    return endpoint;
+  };
+
+  const recordSighting = sighting => {
+    keepEndpoint(sighting).seenAtMs = clock.getMonotonicMs();
+  };
+
+  const recordFailure = endpoint => {
+    const delayMs = Math.min(
+      MAX_RETRY_DELAY_MS,
+      FIRST_RETRY_DELAY_MS * 2 ** endpoint.failureCount,
+    );
+    endpoint.failureCount += 1;
+    endpoint.retryAtMs =
+      clock.getMonotonicMs() + delayMs * (0.5 + random.getFloat() / 2);
+  };
+
+  /** Nearby does not report an endpoint again after a disconnect, so it is kept. */
+  const recordClosedLink = (link, wasStable) => {
+    const endpoint = keepEndpoint(link);
+    if (wasStable) {
+      endpoint.failureCount = 0;
+    }
+    recordFailure(endpoint);
+    endpoint.retryAtMs += getInitiatorDelayMs(link.token);
+  };
+
+  const removeEndpoints = isRemoved =>
+    [...endpoints.values()]
+      .filter(isRemoved)
+      .forEach(({token}) => endpoints.delete(token));
+
+  const listEndpoints = () => {
+    const nowMs = clock.getMonotonicMs();
+    removeEndpoints(({expiresAtMs}) => expiresAtMs <= nowMs);
+    return [...endpoints.values()];
+  };
+
+  return {
+    recordSighting,
+    recordFailure,
+    recordClosedLink,
+    recordLoss: lostId =>
+      removeEndpoints(({endpointId}) => endpointId === lostId),
+    listEndpoints,
+  };
+};

@@ -1,0 +1,122 @@
+import {encodeHex} from '../../utils/bytes';
+import {FrameType} from '../packetTypes';
+import {computeDigest} from '../presence/topology';
+import {
+  decodeAdvertisement,
+  encodeAdvertisement,
+  TOKEN_BYTES,
+} from './advertisement';
+import {createConnector} from './createConnector';
+import {createDiscovery} from './createDiscovery';
+import {createLinks} from './createLinks';
+import {startHeartbeats} from './startHeartbeats';
+
+/**
+ * Everything that lives from starting Nearby to stopping it, under one random
+ * token. It emits `peerFound`, `peerLost` and `presenceDiverged` on `events`.
+ */
+export const createNearbySession = options => {
+  const {
+    services,
+    logger,
+    channelKeys,
+    isPowerSaving,
+    events,
+    getTopology,
+    onFrame,
+  } = options;
+  const {clock, crypto, nearby, random} = services;
+  const {discoveryKey, linkKey} = channelKeys;
+  const ownToken = encodeHex(random.getBytes(TOKEN_BYTES));
+  const endpointInfo = encodeAdvertisement(crypto, discoveryKey, ownToken);
+
+  const links = createLinks({
+    ...options,
+    linkKey,
+    onOpened: link => {
+      discovery.updateScan();
+      connector.schedulePlan();
+      events.emit('peerFound', link.peerId);
+    },
+    onClosed: link => {
+      connector.recordClosedLink(link);
+      if (link.peerId) {
+        discovery.scanEagerly();
+        events.emit('peerLost', link.peerId);
+      }
+    },
+    onFrame: (link, frameType, bytes) =>
+      frameType === FrameType.HEARTBEAT
+        ? heartbeats.receiveHeartbeat(link, bytes)
+        : onFrame(frameType, bytes, link.peerId),
+  });
+  const connector = createConnector({
+    ...options,
+    ownToken,
+    endpointInfo,
+    links,
+  });
+  const discovery = createDiscovery({
+    ...options,
+    hasLinks: () => links.listOpenLinks().length > 0,
+  });
+  const heartbeats = startHeartbeats({
+    clock,
+    links,
+    getDigest: () => computeDigest(getTopology()),
+    onDigestMismatch: peerId => events.emit('presenceDiverged', peerId),
+  });
+
+  const readToken = event => {
+    const token = decodeAdvertisement(crypto, discoveryKey, event.endpointInfo);
+    return token === ownToken ? null : token;
+  };
+
+  const nearbyListeners = {
+    endpointFound: event => {
+      const token = readToken(event);
+      if (token) {
+        connector.recordSighting({token, endpointId: event.endpointId});
+      }
+    },
+    endpointLost: ({endpointId}) => connector.recordLoss(endpointId),
+    connectionInitiated: event =>
+      connector.answerConnection(event, readToken(event)),
+    connectionResult: links.receiveConnectionResult,
+    disconnected: ({endpointId}) => links.removeLink(endpointId),
+    payloadReceived: links.receivePayload,
+  };
+  const unsubscribers = Object.entries(nearbyListeners).map(
+    ([eventName, listener]) =>
+      nearby.on(eventName, event => {
+        try {
+          listener(event);
+        } catch (error) {
+          logger.logError(`mesh.${eventName}`, error);
+        }
+      }),
+  );
+
+  const start = async () => {
+    // Play services can outlive the app's process, with its old session.
+    await nearby.stopAllEndpoints();
+    await nearby.startAdvertising(endpointInfo, {isLowPower: isPowerSaving});
+    await discovery.start();
+  };
+
+  const stop = async () => {
+    unsubscribers.forEach(unsubscribe => unsubscribe());
+    heartbeats.stop();
+    connector.stop();
+    const discoveryStopped = discovery.stop();
+    links.listLinks().forEach(link => links.removeLink(link.endpointId));
+    await discoveryStopped;
+    // Nearby rejects these when the radios or the permission are already gone.
+    await Promise.allSettled([
+      nearby.stopAdvertising(),
+      nearby.stopAllEndpoints(),
+    ]);
+  };
+
+  return {start, stop, ownToken, links, connector, discovery};
+};

@@ -1,0 +1,23 @@
+import {MINUTE_MS} from '../../utils/time';
+
+/** Each scan restarts discovery, because Nearby reports an endpoint only once. */
+export const ScanSchedule = {
+  EAGER: {scanMs: 10000, pauseMs: 0},
+  ALONE: {scanMs: 5000, pauseMs: 12000},
+  CONNECTED: {scanMs: 5000, pauseMs: 22000},
+  POWER_SAVING: {scanMs: 5000, pauseMs: 50000},
+};
+
+const EAGER_CONNECTED_MS = 20000;
+const EAGER_ALONE_MS = 2 * MINUTE_MS;
+
+/** `quietMs` is the time since going online, or since a phone was lost. */
+export const selectScanSchedule = ({hasLinks, quietMs, isPowerSaving}) => {
+  if (quietMs < (hasLinks ? EAGER_CONNECTED_MS : EAGER_ALONE_MS)) {
+    return ScanSchedule.EAGER;
+  }
+  if (!hasLinks) {
+    return ScanSchedule.ALONE;
+  }
+  return isPowerSaving ? ScanSchedule.POWER_SAVING : ScanSchedule.CONNECTED;
+};
