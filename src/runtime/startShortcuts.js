@@ -4,14 +4,12 @@ import {startSosCountdown} from '../redux/sosThunks';
 
 const openTab = screen => requestRoute({name: 'Home', params: {screen}});
 
-const toggleOnline = () => (dispatch, getState) =>
-  dispatch(getState().settings.online ? goOffline() : goOnline());
-
 const LAUNCH_ACTIONS = {
   group: () => openTab('Group'),
   walkie: () => openTab('Walkie'),
   sos: startSosCountdown,
-  toggleOnline,
+  goOnline,
+  goOffline,
 };
 
 /** Acts on notification presses, app shortcuts and the quick-settings tile. */

@@ -1,3 +1,4 @@
+import {IDENTITY_SECRET_NAME} from '../crypto/identity';
 import {CHANNELS_SECRET_NAME} from './channelStorage';
 
 const ERASE_REQUEST_KEY = 'eraseRequest';
@@ -24,6 +25,6 @@ export const eraseIfRequested = async ({
     await files.createDirectory(directory);
   }
   await keychain.deleteSecret(CHANNELS_SECRET_NAME);
-  await keychain.deleteSecret('identity');
+  await keychain.deleteSecret(IDENTITY_SECRET_NAME);
   await keyValueStore.clear();
 };
