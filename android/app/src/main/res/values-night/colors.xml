@@ -1,0 +1,3 @@
+<resources>
+    <color name="window_background">#161210</color>
+</resources>
