@@ -1,0 +1,57 @@
+import {ensurePermission} from './checksThunks';
+import {voiceChanged} from './voiceSlice';
+
+/** Asks for the microphone again, and lets the next press retry it. */
+export const retryMicrophone = () => async dispatch => {
+  await dispatch(ensurePermission('microphone'));
+  dispatch(voiceChanged({microphoneErrorCode: null}));
+};
+
+/**
+ * Presses the talk button. Without the permission it only asks, because the
+ * system dialog takes the user's finger off the button.
+ */
+export const startTalking =
+  () =>
+  async (dispatch, getState, {voice}) => {
+    const {checks, voice: state} = getState();
+    if (
+      checks.permissions.microphone !== 'granted' ||
+      state.microphoneErrorCode === 'MICROPHONE_DENIED'
+    ) {
+      await dispatch(retryMicrophone());
+      return;
+    }
+    dispatch(voiceChanged({microphoneErrorCode: null}));
+    voice.startTalking(state.targetPeerId);
+  };
+
+export const stopTalking =
+  () =>
+  (dispatch, getState, {voice}) =>
+    voice.stopTalking();
+
+export const toggleTalking =
+  () =>
+  async (dispatch, getState, {voice}) =>
+    dispatch(voice.isPressed() ? stopTalking() : startTalking());
+
+/** A null `targetPeerId` is everyone. A running press never changes audience. */
+export const selectTalkTarget =
+  targetPeerId =>
+  (dispatch, getState, {voice}) => {
+    if (targetPeerId !== getState().voice.targetPeerId) {
+      voice.cancelTalking();
+      dispatch(voiceChanged({targetPeerId}));
+    }
+  };
+
+/** VOX, hardware buttons and a running press need the Walkie tab on screen. */
+export const setWalkieOpen =
+  isWalkieOpen =>
+  (dispatch, getState, {voice}) => {
+    if (!isWalkieOpen) {
+      voice.cancelTalking();
+    }
+    dispatch(voiceChanged({isWalkieOpen, microphoneErrorCode: null}));
+  };

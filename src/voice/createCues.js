@@ -1,0 +1,37 @@
+export const ROGER_BEEP_NAMES = [
+  'roger_classic',
+  'roger_double',
+  'roger_chirp',
+  'roger_chime',
+];
+
+const START_PATTERN_MS = [0, 40];
+const DENIED_PATTERN_MS = [0, 70, 70, 70, 70, 70];
+
+/** The sounds and vibrations around a transmission. */
+export const createCues = ({services: {sounds, vibrator}, logger}, isQuiet) => {
+  const playSound = name => {
+    if (!isQuiet()) {
+      sounds.playSound(name).catch(logger.logErrorIn('voice'));
+    }
+  };
+
+  const vibrate = patternMs => vibrator.vibrate(patternMs, {isAlarm: false});
+
+  return {
+    /** A press that starts at once gets no sound, which would mask a word. */
+    signalStart: ({hasWaited}) => {
+      vibrate(START_PATTERN_MS);
+      if (hasWaited) {
+        playSound('talk_start');
+      }
+    },
+    /** While someone is heard, a sound would mask their words. */
+    signalWaiting: () => vibrate(DENIED_PATTERN_MS),
+    signalDenied: () => {
+      vibrate(DENIED_PATTERN_MS);
+      playSound('talk_denied');
+    },
+    playRogerBeep: beep => playSound(ROGER_BEEP_NAMES[beep]),
+  };
+};

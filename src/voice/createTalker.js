@@ -1,0 +1,141 @@
+import {createDeadlineTimer} from '../utils/createDeadlineTimer';
+import {startInterval} from '../utils/time';
+import {REQUEST_INTERVAL_MS} from './createFloor';
+import {createTransmitter} from './createTransmitter';
+import {RELEASE_TAIL_MS} from './voiceLimits';
+
+/**
+ * The user's press: it waits, transmits, and ends after a release tail. The
+ * caller decides when it may transmit.
+ * @param onChange The press ended by itself, or needs a new decision.
+ */
+export const createTalker = (parts, {floor, onChange}) => {
+  const {services, cues, events, logger, getOptions} = parts;
+  const {clock} = services;
+  let press = null;
+
+  const stopWaiting = () => {
+    press.stopRequests?.();
+    press.stopRequests = null;
+  };
+
+  const stopTransmitting = ending => {
+    press.transmitter.finish(ending).catch(logger.logErrorIn('voice'));
+    press.transmitter = null;
+    press.startedAt = null;
+  };
+
+  /** Ends the press at once. */
+  const endPress = () => {
+    if (!press) {
+      return;
+    }
+    tailTimer.cancel();
+    stopWaiting();
+    if (press.transmitter) {
+      const {beep} = getOptions();
+      if (press.startedAt !== null) {
+        cues.playRogerBeep(beep);
+      }
+      stopTransmitting({beep});
+    } else if (press.hasWaited) {
+      floor.cancelRequest(press.claim);
+    }
+    press = null;
+  };
+
+  const tailTimer = createDeadlineTimer(clock, () => {
+    endPress();
+    onChange();
+  });
+
+  const failPress = errorCode => {
+    endPress();
+    cues.signalDenied();
+    events.emit('talkFailed', errorCode);
+    onChange();
+  };
+
+  const beginPress = (recipientId, preRoll) => {
+    if (press?.claim.recipientId === recipientId) {
+      tailTimer.cancel();
+      return;
+    }
+    endPress();
+    press = {
+      claim: floor.createClaim(recipientId),
+      preRoll,
+      transmitter: null,
+      startedAt: null,
+      hasWaited: false,
+      wasOverruled: false,
+    };
+  };
+
+  const releasePress = () => {
+    if (!press?.transmitter) {
+      endPress();
+    } else if (!tailTimer.isPending()) {
+      tailTimer.setDeadline(clock.getMonotonicMs() + RELEASE_TAIL_MS);
+    }
+  };
+
+  const startWaiting = () => {
+    if (press.stopRequests) {
+      return;
+    }
+    Object.assign(press, {hasWaited: true, preRoll: []});
+    cues.signalWaiting();
+    floor.sendRequest(press.claim);
+    press.stopRequests = startInterval(clock, REQUEST_INTERVAL_MS, () => {
+      floor.sendRequest(press.claim);
+      onChange();
+    });
+  };
+
+  const startTransmitting = () => {
+    stopWaiting();
+    const owner = press;
+    // Callbacks arrive after encoding, when a later press may have begun.
+    const whileCurrent = callback => argument => {
+      if (press === owner && press.transmitter === transmitter) {
+        callback(argument);
+      }
+    };
+    const transmitter = createTransmitter(parts, {
+      claim: press.claim,
+      preRoll: press.preRoll,
+      onFirstFrame: whileCurrent(() => {
+        press.startedAt = clock.getWallClockMs();
+        cues.signalStart(press);
+        onChange();
+      }),
+      onLimit: whileCurrent(() => failPress('TALK_LIMIT')),
+      onError: whileCurrent(failPress),
+    });
+    Object.assign(press, {transmitter, preRoll: [], wasOverruled: false});
+  };
+
+  /** Stops transmitting for another speaker. A held press then waits. */
+  const yieldFloor = () => {
+    stopTransmitting({isYielded: true});
+    press.wasOverruled = true;
+    cues.signalDenied();
+    if (tailTimer.isPending()) {
+      endPress();
+      events.emit('talkFailed', 'TALK_OVERRULED');
+    }
+  };
+
+  return {
+    getPress: () => press,
+    isReleased: tailTimer.isPending,
+    beginPress,
+    releasePress,
+    endPress,
+    failPress,
+    startWaiting,
+    startTransmitting,
+    yieldFloor,
+  };
+};
