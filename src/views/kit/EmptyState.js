@@ -58,7 +58,7 @@ const Title = styled(AppText)`
 
 const Actions = styled.View`
   align-self: stretch;
-  gap: 4px;
+  gap: 8px;
   margin-top: 12px;
 `;
 

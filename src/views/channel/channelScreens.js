@@ -1,0 +1,6 @@
+import InviteScreen from './InviteScreen';
+import ScanInviteScreen from './ScanInviteScreen';
+
+const channelScreens = {Invite: InviteScreen, ScanInvite: ScanInviteScreen};
+
+export default channelScreens;

@@ -1,0 +1,32 @@
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+
+import {changeChannel} from '../../redux/connectionThunks';
+import {useSubmit} from '../hooks/useSubmit';
+
+export const formatChannelNumber = number => String(number).padStart(2, '0');
+
+/** The channel sheet's draft. It outlives the sheet until saved or outdated. */
+export const useChannelForm = onSaved => {
+  const channel = useSelector(state => state.connection.channel);
+  const {submitThunk, isSubmitting, errorCode, clearError} = useSubmit();
+  const [draft, setDraft] = useState(null);
+  const values =
+    draft?.channelId === channel.id
+      ? draft
+      : {number: formatChannelNumber(channel.number), passphrase: channel.passphrase ?? ''};
+
+  const updateValues = changes => {
+    clearError();
+    setDraft({...values, ...changes, channelId: channel.id});
+  };
+
+  const saveChannel = async ({number, passphrase}) => {
+    if (await submitThunk(changeChannel({number, passphrase}))) {
+      setDraft(null);
+      onSaved();
+    }
+  };
+
+  return {values, errorCode, isSubmitting, updateValues, saveChannel};
+};

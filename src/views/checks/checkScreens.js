@@ -1,0 +1,3 @@
+const checkScreens = {};
+
+export default checkScreens;

@@ -1,0 +1,65 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import styled from 'styled-components/native';
+
+import AppText from '../kit/AppText';
+import Icon from '../kit/Icon';
+import Touchable from '../kit/Touchable';
+
+const ChannelButton = ({isCompact, onPress}) => {
+  const {t} = useTranslation();
+  const {number, passphrase} = useSelector(state => state.connection.channel);
+  const title = t('common.channel', {number});
+
+  return (
+    <Target
+      label={title}
+      aria-valuetext={t(passphrase ? 'channel.private' : 'channel.public')}
+      accessibilityHint={t('channel.change')}
+      onPress={onPress}
+    >
+      <Labels>
+        <AppText variant={isCompact ? 'label' : 'title'} size={isCompact ? 17 : 23} tone="onHeader" maxScale={1.1} numberOfLines={1} isBold>
+          {title}
+        </AppText>
+        {passphrase ? (
+          <Icon name="lock" size={16} tone="onHeader" />
+        ) : (
+          <PublicTag>
+            <AppText variant="caption" size={11} tone="onHeader" maxScale={1.1} isBold>
+              {t('channel.public')}
+            </AppText>
+          </PublicTag>
+        )}
+      </Labels>
+      {!isCompact && <Icon name="expand-more" tone="onHeader" />}
+    </Target>
+  );
+};
+
+const Target = styled(Touchable)`
+  flex-shrink: 1;
+  flex-direction: row;
+  align-items: center;
+  min-height: 48px;
+  margin-end: auto;
+  padding-start: 4px;
+  border-radius: 12px;
+`;
+
+const Labels = styled.View`
+  flex-shrink: 1;
+  flex-direction: row;
+  flex-wrap: wrap;
+  align-items: center;
+  column-gap: 6px;
+`;
+
+const PublicTag = styled.View`
+  padding: 1px 6px;
+  border-radius: 10px;
+  border-width: 1px;
+  border-color: ${({theme}) => theme.colors.onHeader};
+`;
+
+export default ChannelButton;

@@ -1,0 +1,4 @@
+// STUB: shell
+const SettingsTab = () => null;
+
+export default SettingsTab;

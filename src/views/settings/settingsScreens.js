@@ -1,0 +1,3 @@
+const settingsScreens = {};
+
+export default settingsScreens;
