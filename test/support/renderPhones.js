@@ -1,4 +1,11 @@
-import {act, fireEvent, render, screen, within} from '@testing-library/react-native';
+import '@shopify/flash-list/jestSetup';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import {AccessibilityInfo, Dimensions, View} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
@@ -6,6 +13,16 @@ import App from '../../App';
 import {requestRoute} from '../../src/redux/appSlice';
 
 const POLL_INTERVAL_MS = 100;
+const UI_TIMER_STEP_MS = 100;
+// The scheduler flushes promises with `setImmediate`, so that stays real.
+const REAL_TIMER_APIS = [
+  'setImmediate',
+  'clearImmediate',
+  'nextTick',
+  'queueMicrotask',
+  'hrtime',
+  'performance',
+];
 const WINDOW = {width: 360, height: 780, scale: 2, fontScale: 1};
 const WINDOW_METRICS = {
   frame: {x: 0, y: 0, width: WINDOW.width, height: WINDOW.height},
@@ -21,7 +38,8 @@ const CONTROL_ROLES = /^(button|tab|switch|radio|link|checkbox)$/;
  */
 export const renderPhones = async ({network, phones = network.phones}) => {
   const runtimeKeys = new Map();
-  const hasRestarted = () => phones.some(phone => !runtimeKeys.has(phone.runtime));
+  const hasRestarted = () =>
+    phones.some(phone => !runtimeKeys.has(phone.runtime));
 
   const createTree = () => (
     <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
@@ -36,7 +54,12 @@ export const renderPhones = async ({network, phones = network.phones}) => {
     </SafeAreaProvider>
   );
 
-  const flushEffects = () => act(() => network.advanceTime(0));
+  // Navigation, lists and animations run on Jest's timers, the app on its clock.
+  const flushEffects = () =>
+    act(() => {
+      jest.advanceTimersByTime(UI_TIMER_STEP_MS);
+      return network.advanceTime(0);
+    });
 
   /** Runs anything that changes a phone, and resolves with its result. */
   const runInAct = async action => {
@@ -50,7 +73,8 @@ export const renderPhones = async ({network, phones = network.phones}) => {
     return result;
   };
 
-  const advanceTime = durationMs => runInAct(() => network.advanceTime(durationMs));
+  const advanceTime = durationMs =>
+    runInAct(() => network.advanceTime(durationMs));
 
   /** Advances virtual time until `isDone` returns a truthy value. */
   const waitUntil = async (isDone, timeoutMs = 60000) => {
@@ -65,7 +89,8 @@ export const renderPhones = async ({network, phones = network.phones}) => {
   const createScreen = (phone, index) => {
     const queries = within(screen.getByTestId(`phone-${index}`));
     // A sheet or dialog comes after the control that opened it.
-    const getControl = name => queries.getAllByRole(CONTROL_ROLES, {name}).at(-1);
+    const getControl = name =>
+      queries.getAllByRole(CONTROL_ROLES, {name}).at(-1);
     const fireOn = (element, eventName, ...args) => {
       fireEvent(element, eventName, ...args);
       return runInAct(() => {});
@@ -81,13 +106,16 @@ export const renderPhones = async ({network, phones = network.phones}) => {
       pressControl: name => fireOn(getControl(name), 'press'),
       longPressControl: name => fireOn(getControl(name), 'longPress'),
       pressText: text => fireOn(queries.getByText(text), 'press'),
-      typeText: (label, text) => fireOn(queries.getByLabelText(label), 'changeText', text),
+      typeText: (label, text) =>
+        fireOn(queries.getByLabelText(label), 'changeText', text),
       openRoute: (name, params) => dispatch(requestRoute({name, params})),
-      waitForText: (text, timeoutMs) => waitUntil(() => queries.queryAllByText(text).length > 0, timeoutMs),
+      waitForText: (text, timeoutMs) =>
+        waitUntil(() => queries.queryAllByText(text).length > 0, timeoutMs),
       restartPhone: () => runInAct(phone.restart),
     };
   };
 
+  jest.useFakeTimers({doNotFake: REAL_TIMER_APIS});
   // Without motion, a transition ends within the step that started it.
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
   Dimensions.set({window: WINDOW, screen: WINDOW});

@@ -10,16 +10,34 @@ const ChannelActions = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {createGroup, isCreating} = useCreateGroup();
-  const isPrivate = useSelector(state => Boolean(state.connection.channel.passphrase));
+  const isPrivate = useSelector(state =>
+    Boolean(state.connection.channel.passphrase),
+  );
 
   return (
     <>
       {isPrivate ? (
-        <PillButton label={t('invite.open')} icon="qr-code-2" variant="secondary" onPress={() => navigation.navigate('Invite')} />
+        <PillButton
+          label={t('invite.open')}
+          icon="qr-code-2"
+          variant="secondary"
+          onPress={() => navigation.navigate('Invite')}
+        />
       ) : (
-        <PillButton label={t('channel.createGroup')} icon="group-add" variant="secondary" isLoading={isCreating} onPress={createGroup} />
+        <PillButton
+          label={t('channel.createGroup')}
+          icon="group-add"
+          variant="secondary"
+          isLoading={isCreating}
+          onPress={createGroup}
+        />
       )}
-      <PillButton label={t('invite.scan')} icon="qr-code-scanner" variant="text" onPress={() => navigation.navigate('ScanInvite')} />
+      <PillButton
+        label={t('invite.scan')}
+        icon="qr-code-scanner"
+        variant="text"
+        onPress={() => navigation.navigate('ScanInvite')}
+      />
     </>
   );
 };

@@ -3,7 +3,11 @@ import {View} from 'react-native';
 import styled from 'styled-components/native';
 import * as v from 'valibot';
 
-import {CHANNEL_NUMBER_SCHEMA, MAX_CHANNEL_NUMBER, MIN_CHANNEL_NUMBER} from '../../mesh/channel';
+import {
+  CHANNEL_NUMBER_SCHEMA,
+  MAX_CHANNEL_NUMBER,
+  MIN_CHANNEL_NUMBER,
+} from '../../mesh/channel';
 import AppTextInput from '../kit/AppTextInput';
 import DirectionView from '../kit/DirectionView';
 import FieldMessage from '../kit/FieldMessage';
@@ -22,12 +26,19 @@ const stepChannelNumber = (text, step) => {
 
 const ChannelNumberField = ({value, error, onChangeText}) => {
   const {t} = useTranslation();
-  const handleStep = step => onChangeText(formatChannelNumber(stepChannelNumber(value, step)));
+  const handleStep = step =>
+    onChangeText(formatChannelNumber(stepChannelNumber(value, step)));
 
   return (
     <View>
       <Row direction="ltr">
-        <IconButton icon="remove" variant="outlined" size={56} label={t('channel.previous')} onPress={() => handleStep(-1)} />
+        <IconButton
+          icon="remove"
+          variant="outlined"
+          size={56}
+          label={t('channel.previous')}
+          onPress={() => handleStep(-1)}
+        />
         <NumberInput
           variant="display"
           aria-label={t('channel.number')}
@@ -38,7 +49,13 @@ const ChannelNumberField = ({value, error, onChangeText}) => {
           $hasError={Boolean(error)}
           onChangeText={onChangeText}
         />
-        <IconButton icon="add" variant="outlined" size={56} label={t('channel.next')} onPress={() => handleStep(1)} />
+        <IconButton
+          icon="add"
+          variant="outlined"
+          size={56}
+          label={t('channel.next')}
+          onPress={() => handleStep(1)}
+        />
       </Row>
       <FieldMessage error={error} isCentered />
     </View>
@@ -58,7 +75,8 @@ const NumberInput = styled(AppTextInput)`
   height: 76px;
   text-align: center;
   border-bottom-width: 2px;
-  border-color: ${({theme: {colors}, $hasError}) => ($hasError ? colors.danger : colors.divider)};
+  border-color: ${({theme: {colors}, $hasError}) =>
+    $hasError ? colors.danger : colors.divider};
 `;
 
 export default ChannelNumberField;

@@ -17,7 +17,8 @@ const ChannelSheet = ({isVisible, onClose}) => {
   const navigation = useNavigation();
   const getErrorText = useErrorText();
   const {createGroup} = useCreateGroup();
-  const {values, errorCode, isSubmitting, updateValues, saveChannel} = useChannelForm(onClose);
+  const {values, errorCode, isSubmitting, updateValues, saveChannel} =
+    useChannelForm(onClose);
   const isNumberError = errorCode === 'CHANNEL_INVALID';
   const handleSave = () => saveChannel(values);
 
@@ -30,10 +31,20 @@ const ChannelSheet = ({isVisible, onClose}) => {
     <BottomSheet
       isVisible={isVisible}
       title={t('channel.title')}
-      footer={<PillButton label={t('common.save')} isLoading={isSubmitting} onPress={handleSave} />}
+      footer={
+        <PillButton
+          label={t('common.save')}
+          isLoading={isSubmitting}
+          onPress={handleSave}
+        />
+      }
       onClose={onClose}
     >
-      <ChannelNumberField value={values.number} error={isNumberError && getErrorText(errorCode)} onChangeText={number => updateValues({number})} />
+      <ChannelNumberField
+        value={values.number}
+        error={isNumberError && getErrorText(errorCode)}
+        onChangeText={number => updateValues({number})}
+      />
       <PassphraseField
         value={values.passphrase}
         error={!isNumberError && getErrorText(errorCode)}
@@ -41,9 +52,21 @@ const ChannelSheet = ({isVisible, onClose}) => {
         onSubmitEditing={handleSave}
       />
       <Shortcuts>
-        <ChannelShortcut icon="group-add" label={t('channel.createGroup')} onPress={handleCreateGroup} />
-        <ChannelShortcut icon="qr-code-2" label={t('invite.open')} onPress={() => navigation.navigate('Invite')} />
-        <ChannelShortcut icon="qr-code-scanner" label={t('invite.scan')} onPress={() => navigation.navigate('ScanInvite')} />
+        <ChannelShortcut
+          icon="group-add"
+          label={t('channel.createGroup')}
+          onPress={handleCreateGroup}
+        />
+        <ChannelShortcut
+          icon="qr-code-2"
+          label={t('invite.open')}
+          onPress={() => navigation.navigate('Invite')}
+        />
+        <ChannelShortcut
+          icon="qr-code-scanner"
+          label={t('invite.scan')}
+          onPress={() => navigation.navigate('ScanInvite')}
+        />
       </Shortcuts>
       <RecentChannels onSelect={saveChannel} />
     </BottomSheet>

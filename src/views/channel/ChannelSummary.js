@@ -17,7 +17,13 @@ const ChannelSummary = ({channel: {number, passphrase}}) => {
           <AppText variant="caption" tone="secondaryText" isBold>
             {t('channel.passphrase')}
           </AppText>
-          <AppText variant="heading" tone="accent" isCentered isUserText selectable>
+          <AppText
+            variant="heading"
+            tone="accent"
+            isCentered
+            isUserText
+            selectable
+          >
             {passphrase}
           </AppText>
         </>

@@ -35,17 +35,37 @@ const InviteScreen = ({navigation}) => {
     <ScreenLayout
       isScrollable
       title={t('invite.title')}
-      subtitle={isOnline ? t('common.nearbyCount', {count: peerCount}) : t('home.offline')}
-      actions={channel.passphrase && <IconButton icon="content-copy" variant="header" label={t('invite.copy')} onPress={copyPassphrase} />}
+      subtitle={
+        isOnline
+          ? t('common.nearbyCount', {count: peerCount})
+          : t('home.offline')
+      }
+      actions={
+        channel.passphrase && (
+          <IconButton
+            icon="content-copy"
+            variant="header"
+            label={t('invite.copy')}
+            onPress={copyPassphrase}
+          />
+        )
+      }
       footer={
         <>
           <FieldMessage error={getErrorText(errorCode)} isCentered />
           <PillButton
             label={t(isOnline ? 'common.done' : 'common.goOnline')}
             isLoading={status === 'starting'}
-            onPress={() => (isOnline ? navigation.goBack() : runThunk(goOnline()))}
+            onPress={() =>
+              isOnline ? navigation.goBack() : runThunk(goOnline())
+            }
           />
-          <PillButton label={t('invite.scan')} icon="qr-code-scanner" variant="text" onPress={() => navigation.replace('ScanInvite')} />
+          <PillButton
+            label={t('invite.scan')}
+            icon="qr-code-scanner"
+            variant="text"
+            onPress={() => navigation.replace('ScanInvite')}
+          />
         </>
       }
     >
@@ -54,7 +74,9 @@ const InviteScreen = ({navigation}) => {
         <ChannelSummary channel={channel} />
       </Panel>
       <AppText tone="secondaryText" isCentered>
-        {t(channel.passphrase ? 'invite.privateMessage' : 'invite.publicMessage')}
+        {t(
+          channel.passphrase ? 'invite.privateMessage' : 'invite.publicMessage',
+        )}
       </AppText>
     </ScreenLayout>
   );

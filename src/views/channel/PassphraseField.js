@@ -25,7 +25,9 @@ const PassphraseField = ({value, ...fieldProps}) => {
       trailing={
         <VisibilityButton
           icon={isHidden ? 'visibility' : 'visibility-off'}
-          label={t(isHidden ? 'channel.showPassphrase' : 'channel.hidePassphrase')}
+          label={t(
+            isHidden ? 'channel.showPassphrase' : 'channel.hidePassphrase',
+          )}
           onPress={() => setIsHidden(!isHidden)}
         />
       }

@@ -29,7 +29,11 @@ const RecentChannels = ({onSelect}) => {
             trailing={null}
             onPress={() => onSelect(channel)}
           />
-          <IconButton icon="close" label={t('channel.forget', {number: channel.number})} onPress={() => runThunk(forgetChannel(channel.id))} />
+          <IconButton
+            icon="close"
+            label={t('channel.forget', {number: channel.number})}
+            onPress={() => runThunk(forgetChannel(channel.id))}
+          />
         </Row>
       ))}
     </View>

@@ -14,7 +14,8 @@ import Notice from '../kit/Notice';
 import QrScanView from '../kit/QrScanView';
 import ScreenLayout from '../kit/ScreenLayout';
 
-const isSameChannel = (first, second) => first.number === second.number && first.passphrase === second.passphrase;
+const isSameChannel = (first, second) =>
+  first.number === second.number && first.passphrase === second.passphrase;
 
 const ScanInviteScreen = ({navigation}) => {
   const {t} = useTranslation();
@@ -52,20 +53,34 @@ const ScanInviteScreen = ({navigation}) => {
   return (
     <ScreenLayout
       title={t('invite.scan')}
-      footer={<Notice variant={isForeign ? 'danger' : 'info'} icon="qr-code-2" title={isForeign && t('invite.foreign')} message={t('invite.scanHint')} />}
+      footer={
+        <Notice
+          variant={isForeign ? 'danger' : 'info'}
+          icon="qr-code-2"
+          title={isForeign && t('invite.foreign')}
+          message={t('invite.scanHint')}
+        />
+      }
     >
       <QrScanView onCode={handleCode} />
       {invite && (
         <ConfirmDialog
           isVisible
           title={t('invite.joinTitle', {number: invite.number})}
-          message={t(invite.passphrase ? 'channel.privateHint' : 'channel.publicHint')}
+          message={t(
+            invite.passphrase ? 'channel.privateHint' : 'channel.publicHint',
+          )}
           confirmLabel={t('invite.join')}
           isLoading={isSubmitting}
           onConfirm={joinChannel}
           onClose={() => setInvite(null)}
         >
-          {!isSameChannel(invite, channel) && <FieldMessage error={getErrorText(errorCode)} hint={t('invite.leaving', {number: channel.number})} />}
+          {!isSameChannel(invite, channel) && (
+            <FieldMessage
+              error={getErrorText(errorCode)}
+              hint={t('invite.leaving', {number: channel.number})}
+            />
+          )}
         </ConfirmDialog>
       )}
     </ScreenLayout>

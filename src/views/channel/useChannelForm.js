@@ -14,7 +14,10 @@ export const useChannelForm = onSaved => {
   const values =
     draft?.channelId === channel.id
       ? draft
-      : {number: formatChannelNumber(channel.number), passphrase: channel.passphrase ?? ''};
+      : {
+          number: formatChannelNumber(channel.number),
+          passphrase: channel.passphrase ?? '',
+        };
 
   const updateValues = changes => {
     clearError();

@@ -27,13 +27,28 @@ const AloneHelp = () => {
           </AppText>
         </Block>
         <Panel isPadded>
-          <IconLine icon="tag" text={t(passphrase ? 'home.tipPrivateChannel' : 'home.tipPublicChannel', {number})} />
+          <IconLine
+            icon="tag"
+            text={t(
+              passphrase ? 'home.tipPrivateChannel' : 'home.tipPublicChannel',
+              {number},
+            )}
+          />
           <IconLine icon="social-distance" text={t('home.tipRange')} />
           <IconLine icon="android" text={t('home.tipAndroid')} />
         </Panel>
         <Block>
-          <PillButton label={t('checks.title')} icon="network-check" onPress={() => navigation.navigate('ConnectionCheck')} />
-          <PillButton label={t('invite.open')} icon="qr-code-2" variant="text" onPress={() => navigation.navigate('Invite')} />
+          <PillButton
+            label={t('checks.title')}
+            icon="network-check"
+            onPress={() => navigation.navigate('ConnectionCheck')}
+          />
+          <PillButton
+            label={t('invite.open')}
+            icon="qr-code-2"
+            variant="text"
+            onPress={() => navigation.navigate('Invite')}
+          />
         </Block>
       </Column>
     </ScrollBody>

@@ -19,14 +19,27 @@ const ChannelButton = ({isCompact, onPress}) => {
       onPress={onPress}
     >
       <Labels>
-        <AppText variant={isCompact ? 'label' : 'title'} size={isCompact ? 17 : 23} tone="onHeader" maxScale={1.1} numberOfLines={1} isBold>
+        <AppText
+          variant={isCompact ? 'label' : 'title'}
+          size={isCompact ? 17 : 23}
+          tone="onHeader"
+          maxScale={1.1}
+          numberOfLines={1}
+          isBold
+        >
           {title}
         </AppText>
         {passphrase ? (
           <Icon name="lock" size={16} tone="onHeader" />
         ) : (
           <PublicTag>
-            <AppText variant="caption" size={11} tone="onHeader" maxScale={1.1} isBold>
+            <AppText
+              variant="caption"
+              size={11}
+              tone="onHeader"
+              maxScale={1.1}
+              isBold
+            >
               {t('channel.public')}
             </AppText>
           </PublicTag>

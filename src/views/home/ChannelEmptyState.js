@@ -29,8 +29,15 @@ const ChannelEmptyState = ({children = null}) => {
   }
   if (status === 'offline') {
     return (
-      <EmptyState illustration={<LogoHalo />} title={t('home.offlineTitle')} message={t('home.offlineMessage', {number})}>
-        <PillButton label={t('common.goOnline')} onPress={() => runThunk(goOnline())} />
+      <EmptyState
+        illustration={<LogoHalo />}
+        title={t('home.offlineTitle')}
+        message={t('home.offlineMessage', {number})}
+      >
+        <PillButton
+          label={t('common.goOnline')}
+          onPress={() => runThunk(goOnline())}
+        />
         <ChannelActions />
       </EmptyState>
     );
@@ -39,7 +46,11 @@ const ChannelEmptyState = ({children = null}) => {
     return <AloneHelp />;
   }
   return (
-    <EmptyState illustration={<LogoHalo isSearching />} title={t('home.searchingTitle')} message={t('home.searchingMessage', {number})}>
+    <EmptyState
+      illustration={<LogoHalo isSearching />}
+      title={t('home.searchingTitle')}
+      message={t('home.searchingMessage', {number})}
+    >
       <ChannelActions />
     </EmptyState>
   );

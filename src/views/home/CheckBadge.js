@@ -16,7 +16,11 @@ const CheckBadge = () => {
     return null;
   }
   return (
-    <Target label={t('checks.failedTitle', {count: failedCount})} hitSlop={4} onPress={() => navigation.navigate('ConnectionCheck')}>
+    <Target
+      label={t('checks.failedTitle', {count: failedCount})}
+      hitSlop={4}
+      onPress={() => navigation.navigate('ConnectionCheck')}
+    >
       <Disc>
         <Icon name="priority-high" size={16} tone="onPrimary" />
       </Disc>

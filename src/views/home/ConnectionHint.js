@@ -15,7 +15,8 @@ const FIX_ACTIONS = {
   RADIOS_OFF: openConnectionCheck,
   NO_PLAY_SERVICES: openConnectionCheck,
   LOCATION_OFF: () => fixCheck('location'),
-  NEARBY_DENIED: () => requestRoute({name: 'PermissionRationale', params: {permission: 'nearby'}}),
+  NEARBY_DENIED: () =>
+    requestRoute({name: 'PermissionRationale', params: {permission: 'nearby'}}),
 };
 
 /** Says why the phone is offline against the user's will, and how to fix it. */
@@ -39,7 +40,14 @@ const ConnectionHint = () => {
       onAction={() => runThunk((createFixAction ?? goOnline)())}
       onDismiss={isInterrupted ? undefined : stayOffline}
     >
-      {isInterrupted && <PillButton label={t('home.stayOffline')} variant="text" isCompact onPress={stayOffline} />}
+      {isInterrupted && (
+        <PillButton
+          label={t('home.stayOffline')}
+          variant="text"
+          isCompact
+          onPress={stayOffline}
+        />
+      )}
     </HomeNotice>
   );
 };

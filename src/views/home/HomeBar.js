@@ -16,14 +16,20 @@ const HomeBar = ({isCompact}) => {
     <Bar $topInset={top} $isCompact={isCompact}>
       <Column>
         <TitleRow>
-          <ChannelButton isCompact={isCompact} onPress={() => setIsSheetVisible(true)} />
+          <ChannelButton
+            isCompact={isCompact}
+            onPress={() => setIsSheetVisible(true)}
+          />
           <CheckBadge />
           {isCompact && <StatusControls isCompact />}
         </TitleRow>
         {!isCompact && <StatusControls />}
       </Column>
       <SosButton isCompact={isCompact} />
-      <ChannelSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+      <ChannelSheet
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </Bar>
   );
 };
@@ -31,7 +37,8 @@ const HomeBar = ({isCompact}) => {
 const Bar = styled.View`
   flex-direction: row;
   align-items: center;
-  padding: ${({$topInset, $isCompact}) => ($isCompact ? `${$topInset + 4}px 8px 4px` : `${$topInset}px 12px 6px`)};
+  padding: ${({$topInset, $isCompact}) =>
+    $isCompact ? `${$topInset + 4}px 8px 4px` : `${$topInset}px 12px 6px`};
   background-color: ${({theme}) => theme.colors.header};
 `;
 

@@ -16,7 +16,11 @@ const renderLayout = ({state, children}) => (
 );
 
 const HomeScreen = () => (
-  <Tabs.Navigator layout={renderLayout} tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+  <Tabs.Navigator
+    layout={renderLayout}
+    tabBar={renderTabBar}
+    screenOptions={{headerShown: false}}
+  >
     <Tabs.Screen name="Group" component={GroupTab} />
     <Tabs.Screen name="Chats" component={ChatsTab} />
     <Tabs.Screen name="Walkie" component={WalkieTab} />

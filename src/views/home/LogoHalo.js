@@ -20,24 +20,40 @@ const LogoHalo = ({isSearching}) => {
   const isMotionReduced = useReducedMotion();
   const [phase] = useState(() => new Animated.Value(0));
   const isPulsing = isSearching && isFocused && !isMotionReduced;
-  const size = Math.min(MAX_SIZE_DP, Math.max(MIN_SIZE_DP, height - RESERVED_HEIGHT_DP));
+  const size = Math.min(
+    MAX_SIZE_DP,
+    Math.max(MIN_SIZE_DP, height - RESERVED_HEIGHT_DP),
+  );
 
   useEffect(() => {
     if (isPulsing) {
       const animation = Animated.loop(
-        Animated.timing(phase, {toValue: 1, duration: PULSE_DURATION_MS, easing: Easing.out(Easing.quad), useNativeDriver: true, isInteraction: false}),
+        Animated.timing(phase, {
+          toValue: 1,
+          duration: PULSE_DURATION_MS,
+          easing: Easing.out(Easing.quad),
+          useNativeDriver: true,
+          isInteraction: false,
+        }),
       );
       animation.start();
       return () => animation.stop();
     }
   }, [isPulsing, phase]);
 
-  const interpolatePhase = outputRange => phase.interpolate({inputRange: [0, 1], outputRange});
+  const interpolatePhase = outputRange =>
+    phase.interpolate({inputRange: [0, 1], outputRange});
 
   return (
     <Halo size={size} hasDisc>
       {isPulsing && (
-        <Pulse $size={size} style={{opacity: interpolatePhase([0.8, 0]), transform: [{scale: interpolatePhase([0.64, 1])}]}} />
+        <Pulse
+          $size={size}
+          style={{
+            opacity: interpolatePhase([0.8, 0]),
+            transform: [{scale: interpolatePhase([0.64, 1])}],
+          }}
+        />
       )}
       <Logo size={size * 0.33} />
     </Halo>

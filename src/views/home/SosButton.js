@@ -11,9 +11,18 @@ const SosButton = ({isCompact}) => {
   const {isDark} = useTheme();
   const runThunk = useRunThunk();
   return (
-    <Ring label={t('home.sos')} accessibilityHint={t('home.sosHint')} $size={isCompact ? 50 : 78} onPress={() => runThunk(startSosCountdown())}>
+    <Ring
+      label={t('home.sos')}
+      accessibilityHint={t('home.sosHint')}
+      $size={isCompact ? 50 : 78}
+      onPress={() => runThunk(startSosCountdown())}
+    >
       <Disc $tone={isDark ? 'dangerFill' : 'onHeader'}>
-        <AppText variant="display" size={isCompact ? 14 : 21} tone={isDark ? 'onHeader' : 'dangerFill'}>
+        <AppText
+          variant="display"
+          size={isCompact ? 14 : 21}
+          tone={isDark ? 'onHeader' : 'dangerFill'}
+        >
           {t('home.sos')}
         </AppText>
       </Disc>

@@ -57,9 +57,15 @@ const StatusControls = ({isCompact}) => {
         <SwitchTrack isOn={isOn} variant="header" />
         {!isCompact && <SwitchLabel>{t(`home.${status}`)}</SwitchLabel>}
       </SwitchPill>
-      <Pill label={peerLabel} hitSlop={6} onPress={() => navigation.navigate('Nearby')}>
+      <Pill
+        label={peerLabel}
+        hitSlop={6}
+        onPress={() => navigation.navigate('Nearby')}
+      >
         <Icon name="people" size={18} tone="onHeader" />
-        <Label>{isCompact || hasOverflowed ? formatNumber(peerCount) : peerLabel}</Label>
+        <Label>
+          {isCompact || hasOverflowed ? formatNumber(peerCount) : peerLabel}
+        </Label>
       </Pill>
     </Row>
   );
@@ -88,7 +94,13 @@ const SwitchPill = styled(Pill)`
   padding: 0 5px;
 `;
 
-const Label = styled(AppText).attrs({variant: 'secondary', tone: 'onHeader', maxScale: 1.15, numberOfLines: 1, isBold: true})`
+const Label = styled(AppText).attrs({
+  variant: 'secondary',
+  tone: 'onHeader',
+  maxScale: 1.15,
+  numberOfLines: 1,
+  isBold: true,
+})`
   flex-shrink: 1;
 `;
 

@@ -11,9 +11,13 @@ export const useHasElapsed = (sinceMs, delayMs) => {
   useEffect(() => {
     if (sinceMs !== null) {
       const remainingMs = sinceMs + delayMs - clock.getWallClockMs();
-      return clock.startTimer(Math.max(0, Math.min(delayMs, remainingMs)), () => setElapsedSinceMs(sinceMs));
+      return clock.startTimer(Math.max(0, Math.min(delayMs, remainingMs)), () =>
+        setElapsedSinceMs(sinceMs),
+      );
     }
   }, [clock, sinceMs, delayMs]);
 
-  return sinceMs !== null && (elapsedSinceMs === sinceMs || getRemainingMs() <= 0);
+  return (
+    sinceMs !== null && (elapsedSinceMs === sinceMs || getRemainingMs() <= 0)
+  );
 };

@@ -24,5 +24,10 @@ export const useSubmit = () => {
     }
   };
 
-  return {submitThunk, isSubmitting, errorCode, clearError: () => setErrorCode(null)};
+  return {
+    submitThunk,
+    isSubmitting,
+    errorCode,
+    clearError: () => setErrorCode(null),
+  };
 };

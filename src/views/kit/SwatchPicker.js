@@ -5,14 +5,28 @@ import PremiumMarker from './PremiumMarker';
 import Touchable from './Touchable';
 
 /** A grid of `swatches`, each `{color, label, isPremium}`. */
-const SwatchPicker = ({label, swatches, columnCount, selectedIndex, onSelect}) => (
+const SwatchPicker = ({
+  label,
+  swatches,
+  columnCount,
+  selectedIndex,
+  onSelect,
+}) => (
   <Grid role="radiogroup" aria-label={label}>
     {swatches.map((swatch, index) => {
       const isSelected = index === selectedIndex;
       return (
         <Cell key={swatch.color} $columnCount={columnCount}>
-          <Ring role="radio" label={swatch.label} aria-checked={isSelected} onPress={() => onSelect(index)} $isSelected={isSelected}>
-            <Swatch $color={swatch.color}>{isSelected && <Icon name="check" size={22} tone="onPrimary" />}</Swatch>
+          <Ring
+            role="radio"
+            label={swatch.label}
+            aria-checked={isSelected}
+            onPress={() => onSelect(index)}
+            $isSelected={isSelected}
+          >
+            <Swatch $color={swatch.color}>
+              {isSelected && <Icon name="check" size={22} tone="onPrimary" />}
+            </Swatch>
           </Ring>
           {swatch.isPremium && <CornerMarker />}
         </Cell>
@@ -39,7 +53,8 @@ const Ring = styled(Touchable)`
   padding: 2px;
   border-radius: 24px;
   border-width: 2px;
-  border-color: ${({theme, $isSelected}) => ($isSelected ? theme.colors.text : 'transparent')};
+  border-color: ${({theme, $isSelected}) =>
+    $isSelected ? theme.colors.text : 'transparent'};
 `;
 
 const Swatch = styled.View`

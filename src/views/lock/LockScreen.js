@@ -26,7 +26,11 @@ const LockScreen = () => {
           </AppName>
           <SosButton />
         </Bar>
-        <EmptyState icon="lock" title={t('lock.title')} message={t(isOnline ? 'lock.onlineMessage' : 'lock.offlineMessage')}>
+        <EmptyState
+          icon="lock"
+          title={t('lock.title')}
+          message={t(isOnline ? 'lock.onlineMessage' : 'lock.offlineMessage')}
+        >
           <UnlockButton />
         </EmptyState>
       </Screen>

@@ -34,7 +34,13 @@ const UnlockButton = () => {
     runThunk(unlockApp());
   };
 
-  return <PillButton label={t('lock.unlock')} icon="fingerprint" onPress={handlePress} />;
+  return (
+    <PillButton
+      label={t('lock.unlock')}
+      icon="fingerprint"
+      onPress={handlePress}
+    />
+  );
 };
 
 export default UnlockButton;

@@ -1,4 +1,8 @@
-import {DefaultTheme, NavigationContainer, useNavigationContainerRef} from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import {createStackNavigator, TransitionPresets} from '@react-navigation/stack';
 import {useEffect, useMemo, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
@@ -63,10 +67,23 @@ const RootNavigator = () => {
   }, [isReady, pendingRoute, navigation, dispatch]);
 
   return (
-    <NavigationContainer ref={navigation} theme={navigationTheme} direction={theme.direction} documentTitle={{enabled: false}} onReady={() => setIsReady(true)}>
-      <Stack.Navigator screenOptions={isMotionReduced ? STILL_OPTIONS : ANIMATED_OPTIONS}>
+    <NavigationContainer
+      ref={navigation}
+      theme={navigationTheme}
+      direction={theme.direction}
+      documentTitle={{enabled: false}}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator
+        screenOptions={isMotionReduced ? STILL_OPTIONS : ANIMATED_OPTIONS}
+      >
         {Object.entries(SCREENS).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} getId={getScreenId} />
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            getId={getScreenId}
+          />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

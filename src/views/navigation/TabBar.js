@@ -2,7 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import styled from 'styled-components/native';
 
-import {selectDirectUnreadCount, selectGroupUnreadCount} from '../../redux/conversationsSlice';
+import {
+  selectDirectUnreadCount,
+  selectGroupUnreadCount,
+} from '../../redux/conversationsSlice';
 import {useBottomInset} from '../hooks/useBottomInset';
 import {useKeyboardVisible} from '../hooks/useKeyboardVisible';
 import TabBarItem from './TabBarItem';
@@ -24,7 +27,11 @@ const TabBar = ({state, navigation}) => {
   };
 
   const openTab = route => {
-    navigation.emit({type: 'tabPress', target: route.key, canPreventDefault: true});
+    navigation.emit({
+      type: 'tabPress',
+      target: route.key,
+      canPreventDefault: true,
+    });
     navigation.navigate(route.name, route.params);
   };
 

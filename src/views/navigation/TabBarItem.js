@@ -16,7 +16,9 @@ const TabBarItem = ({icon, label, unreadCount, isSelected, onPress}) => {
       role="tab"
       label={label}
       aria-selected={isSelected}
-      aria-valuetext={unreadCount ? t('tabs.unread', {count: unreadCount}) : undefined}
+      aria-valuetext={
+        unreadCount ? t('tabs.unread', {count: unreadCount}) : undefined
+      }
       $isInline={isInline}
       onPress={onPress}
     >
@@ -24,7 +26,14 @@ const TabBarItem = ({icon, label, unreadCount, isSelected, onPress}) => {
         <Icon name={icon} size={22} tone={tone} />
         <CornerBadge count={unreadCount} />
       </Indicator>
-      <AppText variant="caption" tone={tone} maxScale={1.15} numberOfLines={1} adjustsFontSizeToFit isBold>
+      <AppText
+        variant="caption"
+        tone={tone}
+        maxScale={1.15}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        isBold
+      >
         {label}
       </AppText>
     </Tab>
@@ -47,7 +56,8 @@ const Indicator = styled.View`
   border-radius: 15px;
   align-items: center;
   justify-content: center;
-  background-color: ${({theme: {colors}, $isSelected}) => ($isSelected ? colors.accentContainer : colors.surface)};
+  background-color: ${({theme: {colors}, $isSelected}) =>
+    $isSelected ? colors.accentContainer : colors.surface};
 `;
 
 const CornerBadge = styled(Badge)`

@@ -7,7 +7,11 @@ import ProfileStep from './ProfileStep';
 const OnboardingFlow = () => {
   const [hasProfile, setHasProfile] = useState(false);
   useBackButton(hasProfile, () => setHasProfile(false));
-  return hasProfile ? <PermissionsStep /> : <ProfileStep onSaved={() => setHasProfile(true)} />;
+  return hasProfile ? (
+    <PermissionsStep />
+  ) : (
+    <ProfileStep onSaved={() => setHasProfile(true)} />
+  );
 };
 
 export default OnboardingFlow;

@@ -15,10 +15,17 @@ const OnboardingLayout = ({hasLogo, title, message, footer, children}) => {
 
   return (
     <Screen $topInset={top}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={GROWING_STYLE}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={GROWING_STYLE}
+      >
         <Intro>
           {hasLogo && !isKeyboardVisible && <Logo size={52} tone="onHeader" />}
-          <AppText role="heading" variant={hasLogo && !isKeyboardVisible ? 'headline' : 'title'} tone="onHeader">
+          <AppText
+            role="heading"
+            variant={hasLogo && !isKeyboardVisible ? 'headline' : 'title'}
+            tone="onHeader"
+          >
             {title}
           </AppText>
           {!isKeyboardVisible && <AppText tone="onHeader">{message}</AppText>}

@@ -38,8 +38,17 @@ const PermissionsStep = () => {
       message={t('onboarding.permissionsMessage')}
       footer={
         <>
-          <PillButton label={t('permissions.allow')} isLoading={isAsking} onPress={requestPermissions} />
-          <PillButton label={t('common.notNow')} variant="text" disabled={isAsking} onPress={finishOnboarding} />
+          <PillButton
+            label={t('permissions.allow')}
+            isLoading={isAsking}
+            onPress={requestPermissions}
+          />
+          <PillButton
+            label={t('common.notNow')}
+            variant="text"
+            disabled={isAsking}
+            onPress={finishOnboarding}
+          />
         </>
       }
     >
@@ -50,7 +59,11 @@ const PermissionsStep = () => {
           icon={PERMISSION_ICONS[name]}
           title={t(`permissions.${name}.title`)}
           subtitle={t(`permissions.${name}.reason`)}
-          trailing={permissions[name] === 'granted' && <Icon name="check-circle" tone="success" />}
+          trailing={
+            permissions[name] === 'granted' && (
+              <Icon name="check-circle" tone="success" />
+            )
+          }
         />
       ))}
     </OnboardingLayout>

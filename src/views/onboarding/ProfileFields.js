@@ -1,7 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import styled, {useTheme} from 'styled-components/native';
 
-import {getNameLength, MAX_NAME_LENGTH, normalizeName} from '../../utils/profile';
+import {
+  getNameLength,
+  MAX_NAME_LENGTH,
+  normalizeName,
+} from '../../utils/profile';
 import {useErrorText} from '../hooks/useErrorText';
 import {useFormat} from '../hooks/useFormat';
 import AppText from '../kit/AppText';
@@ -10,10 +14,25 @@ import SectionLabel from '../kit/SectionLabel';
 import SwatchPicker from '../kit/SwatchPicker';
 import TextField from '../kit/TextField';
 
-const COLOR_NAMES = ['orange', 'gold', 'olive', 'green', 'teal', 'cyan', 'blue', 'indigo', 'purple', 'pink', 'brown', 'gray'];
+const COLOR_NAMES = [
+  'orange',
+  'gold',
+  'olive',
+  'green',
+  'teal',
+  'cyan',
+  'blue',
+  'indigo',
+  'purple',
+  'pink',
+  'brown',
+  'gray',
+];
 
 /** @param props.form The result of `useProfileForm`. */
-const ProfileFields = ({form: {values, errorCode, updateValues, submitForm}}) => {
+const ProfileFields = ({
+  form: {values, errorCode, updateValues, submitForm},
+}) => {
   const {t} = useTranslation();
   const {profileColors} = useTheme();
   const {formatNumber} = useFormat();
@@ -32,9 +51,20 @@ const ProfileFields = ({form: {values, errorCode, updateValues, submitForm}}) =>
         autoComplete="given-name"
         autoCorrect={false}
         enterKeyHint="done"
-        leading={<Avatar name={normalizeName(values.name)} color={values.color} size={36} />}
+        leading={
+          <Avatar
+            name={normalizeName(values.name)}
+            color={values.color}
+            size={36}
+          />
+        }
         trailing={
-          <AppText aria-hidden variant="secondary" tone={isTooLong ? 'danger' : 'secondaryText'} maxScale={1.15}>
+          <AppText
+            aria-hidden
+            variant="secondary"
+            tone={isTooLong ? 'danger' : 'secondaryText'}
+            maxScale={1.15}
+          >
             {`${formatNumber(nameLength)}/${formatNumber(MAX_NAME_LENGTH)}`}
           </AppText>
         }
@@ -46,7 +76,10 @@ const ProfileFields = ({form: {values, errorCode, updateValues, submitForm}}) =>
         <SwatchPicker
           label={t('profile.color')}
           columnCount={6}
-          swatches={profileColors.map((color, index) => ({color, label: t(`colors.${COLOR_NAMES[index]}`)}))}
+          swatches={profileColors.map((color, index) => ({
+            color,
+            label: t(`colors.${COLOR_NAMES[index]}`),
+          }))}
           selectedIndex={values.color}
           onSelect={color => updateValues({color})}
         />

@@ -14,10 +14,19 @@ const ProfileStep = ({onSaved}) => {
       hasLogo
       title={t('app.name')}
       message={t('app.tagline')}
-      footer={<PillButton label={t('common.continue')} isLoading={form.isSubmitting} onPress={form.submitForm} />}
+      footer={
+        <PillButton
+          label={t('common.continue')}
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      }
     >
       <ProfileFields form={form} />
-      <Notice icon="download-for-offline" message={t('onboarding.installFirst')} />
+      <Notice
+        icon="download-for-offline"
+        message={t('onboarding.installFirst')}
+      />
     </OnboardingLayout>
   );
 };

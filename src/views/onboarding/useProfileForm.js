@@ -14,7 +14,9 @@ export const useProfileForm = onSaved => {
   // A random first color tells apart the people who never pick one.
   const [values, setValues] = useState(() => ({
     name: profile.name,
-    color: profile.name ? profile.color : Math.floor(random.getFloat() * PROFILE_COLOR_COUNT),
+    color: profile.name
+      ? profile.color
+      : Math.floor(random.getFloat() * PROFILE_COLOR_COUNT),
   }));
 
   const updateValues = changes => {

@@ -1,5 +1,8 @@
 import {I18nextProvider} from 'react-i18next';
-import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
 
 import {RuntimeContext} from '../hooks/useRuntimeContext';

@@ -23,7 +23,9 @@ const FailureScreen = ({errorCode, onRetry}) => {
   const getErrorText = useErrorText();
   const runThunk = useRunThunk();
   const [isErasing, setIsErasing] = useState(false);
-  const canSendSos = useSelector(({app, settings}) => app.launchStatus === 'ready' && settings.isOnboarded);
+  const canSendSos = useSelector(
+    ({app, settings}) => app.launchStatus === 'ready' && settings.isOnboarded,
+  );
 
   return (
     <Screen $bottomInset={insets.bottom}>
@@ -31,10 +33,22 @@ const FailureScreen = ({errorCode, onRetry}) => {
         <Logo size={40} tone="onHeader" />
         {canSendSos && <SosButton isCompact />}
       </Bar>
-      <ErrorState title={errorCode ? t('launch.failedTitle') : null} message={getErrorText(errorCode)} onRetry={onRetry}>
-        <PillButton label={t('crashLog.share')} variant="text" onPress={() => runThunk(shareCrashLog())} />
+      <ErrorState
+        title={errorCode ? t('launch.failedTitle') : null}
+        message={getErrorText(errorCode)}
+        onRetry={onRetry}
+      >
+        <PillButton
+          label={t('crashLog.share')}
+          variant="text"
+          onPress={() => runThunk(shareCrashLog())}
+        />
         {errorCode === 'KEYCHAIN_UNREADABLE' && (
-          <PillButton label={t('settings.erase')} variant="text" onPress={() => setIsErasing(true)} />
+          <PillButton
+            label={t('settings.erase')}
+            variant="text"
+            onPress={() => setIsErasing(true)}
+          />
         )}
       </ErrorState>
       <EraseDialog isVisible={isErasing} onClose={() => setIsErasing(false)} />

@@ -8,7 +8,10 @@ import {createTheme} from '../../assets/themes';
 import {selectSettings} from '../../redux/settingsSlice';
 import {createFormatters} from '../../utils/format';
 import {FormatContext} from '../hooks/useFormat';
-import {ReducedMotionContext, useSystemReducedMotion} from '../hooks/useReducedMotion';
+import {
+  ReducedMotionContext,
+  useSystemReducedMotion,
+} from '../hooks/useReducedMotion';
 import {useServices} from '../hooks/useServices';
 
 /** Provides the theme, the formatters and the reduce-motion setting. */
@@ -28,12 +31,17 @@ const PreferencesProvider = ({children}) => {
     () => createTheme({paletteIndex, isDark, textScale, isRightToLeft}),
     [paletteIndex, isDark, textScale, isRightToLeft],
   );
-  const formatters = useMemo(() => createFormatters({t, language}, clock), [t, language, clock]);
+  const formatters = useMemo(
+    () => createFormatters({t, language}, clock),
+    [t, language, clock],
+  );
 
   return (
     <ThemeProvider theme={theme}>
       <FormatContext value={formatters}>
-        <ReducedMotionContext value={isMotionReduced}>{children}</ReducedMotionContext>
+        <ReducedMotionContext value={isMotionReduced}>
+          {children}
+        </ReducedMotionContext>
       </FormatContext>
     </ThemeProvider>
   );

@@ -26,9 +26,14 @@ const RootLayers = () => {
     <>
       <ScreenLayer layer="content">
         {launchStatus === 'error' ? (
-          <FailureScreen errorCode={launchErrorCode} onRetry={() => dispatch(restartApp())} />
+          <FailureScreen
+            errorCode={launchErrorCode}
+            onRetry={() => dispatch(restartApp())}
+          />
         ) : (
-          <ErrorBoundary>{isOnboarded ? <RootNavigator /> : <OnboardingFlow />}</ErrorBoundary>
+          <ErrorBoundary>
+            {isOnboarded ? <RootNavigator /> : <OnboardingFlow />}
+          </ErrorBoundary>
         )}
       </ScreenLayer>
       {launchStatus === 'ready' && isLocked && <LockScreen />}

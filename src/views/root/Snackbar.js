@@ -30,7 +30,8 @@ const Snackbar = () => {
   useEffect(() => {
     if (notice) {
       AccessibilityInfo.announceForAccessibility(text);
-      const durationMs = BASE_DURATION_MS + text.length * READING_MS_PER_CHARACTER;
+      const durationMs =
+        BASE_DURATION_MS + text.length * READING_MS_PER_CHARACTER;
       return clock.startTimer(durationMs, () => dispatch(clearNotice()));
     }
   }, [notice, text, clock, dispatch]);
@@ -44,7 +45,12 @@ const Snackbar = () => {
         <Message variant="secondary" tone="background">
           {text}
         </Message>
-        <IconButton icon="close" tone="background" label={t('common.close')} onPress={() => dispatch(clearNotice())} />
+        <IconButton
+          icon="close"
+          tone="background"
+          label={t('common.close')}
+          onPress={() => dispatch(clearNotice())}
+        />
       </Bar>
     </Anchor>
   );

@@ -1,4 +1,8 @@
-import {selectGroupConversationId, selectConversation, selectDirectConversations} from '../../../src/redux/conversationsSlice';
+import {
+  selectGroupConversationId,
+  selectConversation,
+  selectDirectConversations,
+} from '../../../src/redux/conversationsSlice';
 import {renderNewPhone} from '../shell/renderPhone';
 
 test('acceptance 1: a first launch as Rin ends on Home, offline on channel 1 with no messages', async () => {
@@ -15,5 +19,7 @@ test('acceptance 1: a first launch as Rin ends on Home, offline on channel 1 wit
   expect(app.getByRole('switch', {name: 'Online'})).not.toBeChecked();
   expect(state.profile).toMatchObject({name: 'Rin', color: 4});
   expect(selectDirectConversations(state)).toEqual([]);
-  expect(selectConversation(state, selectGroupConversationId(state))?.lastMessage).toBeFalsy();
+  expect(
+    selectConversation(state, selectGroupConversationId(state))?.lastMessage,
+  ).toBeFalsy();
 });
