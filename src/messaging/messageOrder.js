@@ -17,6 +17,9 @@ export const createOrderKey = ({position, lamport, id}) =>
 export const getOrderKeyMessageId = orderKey =>
   orderKey.slice(2 * COUNTER_WIDTH);
 
+export const getOrderKeyPosition = orderKey =>
+  parseInt(orderKey.slice(0, COUNTER_WIDTH), COUNTER_RADIX);
+
 export const compareOrderKeys = (first, second) =>
   Number(first.orderKey > second.orderKey) -
   Number(first.orderKey < second.orderKey);

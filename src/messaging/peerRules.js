@@ -24,7 +24,7 @@ export const createPeer = ({id, name, color, publicKey}) => ({
   verified: false,
   isContact: false,
   isDropOutAlertOn: false,
-  dropOutAlertedAt: 0,
+  alertedLastSeen: null,
   lastLocation: null,
   sameNamePeerId: null,
   replacedById: null,

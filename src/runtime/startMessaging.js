@@ -1,2 +1,78 @@
-// STUB: the messaging owner replaces this file.
-export const startMessaging = async () => ({});
+import {createSelector} from '@reduxjs/toolkit';
+
+import {createMessaging} from '../messaging/createMessaging';
+import {
+  conversationChanged,
+  selectIsBeingRead,
+  summariesLoaded,
+  typingChanged,
+  waitingMessagesChanged,
+} from '../redux/conversationsSlice';
+import {loadPhrases} from '../redux/phraseThunks';
+import {DAY_MS, HOUR_MS, startInterval} from '../utils/time';
+import {startMessageNotifications} from './startMessageNotifications';
+import {watchState} from './watchState';
+
+const ACTIONS_BY_EVENT_NAME = {
+  conversationChanged,
+  summariesLoaded,
+  typingChanged,
+  waitingChanged: waitingMessagesChanged,
+};
+
+const createSession = ({getState}) => ({
+  getProfile: () => getState().profile,
+  getChannel: () => getState().connection.channel,
+  listChannels: () => {
+    const {channel, recentChannels} = getState().connection;
+    return [channel, ...recentChannels];
+  },
+  isBeingRead: id => selectIsBeingRead(getState(), id),
+});
+
+const startReadTracking = ({store, logger}, messaging) => {
+  const selectVisibleIds = createSelector(
+    [state => state.conversations.visibleIds, state => state.app],
+    visibleIds => Object.keys(visibleIds),
+  );
+  watchState(store, selectVisibleIds, ids =>
+    ids
+      .filter(id => selectIsBeingRead(store.getState(), id))
+      .forEach(id =>
+        messaging.markConversationRead(id).catch(logger.logErrorIn('markRead')),
+      ),
+  );
+};
+
+const startAutoDelete = ({services: {clock}, store, logger}, messaging) => {
+  const deleteOldMessages = () => {
+    const {autoDeleteDays} = store.getState().settings;
+    if (autoDeleteDays !== null) {
+      messaging
+        .runAutoDelete(clock.getWallClockMs() - autoDeleteDays * DAY_MS)
+        .catch(logger.logErrorIn('autoDelete'));
+    }
+  };
+  // The first run waits for the parts that listen for `autoDelete`.
+  watchState(
+    store,
+    state => state.app.launchStatus === 'ready',
+    isReady => isReady && deleteOldMessages(),
+  );
+  startInterval(clock, HOUR_MS, deleteOldMessages);
+};
+
+/** Keeps `state.conversations` in step with messaging. Returns messaging. */
+export const startMessaging = async context => {
+  const {store} = context;
+  const messaging = await createMessaging(context, createSession(store));
+  for (const [name, createAction] of Object.entries(ACTIONS_BY_EVENT_NAME)) {
+    messaging.on(name, payload => store.dispatch(createAction(payload)));
+  }
+  await messaging.startMessaging();
+  await store.dispatch(loadPhrases());
+  startMessageNotifications(context, messaging);
+  startReadTracking(context, messaging);
+  startAutoDelete(context, messaging);
+  return messaging;
+};

@@ -1,0 +1,96 @@
+import {createNanoEvents} from 'nanoevents';
+
+import {createComposer} from './createComposer';
+import {createHistory} from './createHistory';
+import {createHistoryCleaner} from './createHistoryCleaner';
+import {createHistoryReader} from './createHistoryReader';
+import {createInbox} from './createInbox';
+import {createOutbox} from './createOutbox';
+import {createReceiptSender} from './createReceiptSender';
+import {createTyping} from './createTyping';
+import {listenForReceipts} from './listenForReceipts';
+
+const recordSharedLocation = (peers, message) => {
+  const {kind, senderId, lat, lon, accuracyM, createdAt, fixAgeMs} = message;
+  if (kind === 'location') {
+    const measuredAtMs = createdAt - (fixAgeMs ?? 0);
+    peers.recordLocation(senderId, {lat, lon, accuracyM, measuredAtMs});
+  }
+};
+
+// A message that is marked failed from outside also leaves the outbox.
+const getExternalChanges = changes =>
+  changes.status === 'failed' ? {...changes, isWaiting: false} : changes;
+
+/**
+ * Stores, sends and receives messages; see docs/messaging.md. Subscribe first,
+ * then call `startMessaging`. Events: `summariesLoaded`, `conversationChanged`,
+ * `waitingChanged`, `typingChanged`, `messageReceived`, `messageFailed`,
+ * `messageDeleted`, `conversationRead` and `autoDelete`.
+ * @param session `{getProfile, getChannel, listChannels, isBeingRead}`
+ */
+export const createMessaging = async (context, session) => {
+  const {services, logger, database, identity, mesh, packetStore, peers} =
+    context;
+  const {clock, random, files} = services;
+  const events = createNanoEvents();
+  const history = createHistory({database, logger});
+  const dependencies = {
+    clock,
+    database,
+    events,
+    files,
+    history,
+    logger,
+    mesh,
+    ownId: identity.id,
+    packetStore,
+    peers,
+    random,
+    session,
+  };
+  const receipts = await createReceiptSender(dependencies);
+  const outbox = createOutbox(dependencies);
+  const {deleteExpiredMessages, deleteExport, ...cleaner} =
+    createHistoryCleaner({
+      ...dependencies,
+      onMessageDeleted: message => events.emit('messageDeleted', message),
+    });
+
+  const startMessaging = async () => {
+    const {summaries, waitingMessages} = await history.loadConversations();
+    events.emit('summariesLoaded', summaries);
+    history.on('changed', change => events.emit('conversationChanged', change));
+    events.on('messageReceived', message =>
+      recordSharedLocation(peers, message),
+    );
+    listenForReceipts(dependencies);
+    outbox.startOutbox(waitingMessages);
+    deleteExport().catch(logger.logErrorIn('export'));
+  };
+
+  /** Deletes what this phone stored before `cutoffMs`, in wall-clock time. */
+  const runAutoDelete = async cutoffMs => {
+    events.emit('autoDelete', cutoffMs);
+    await deleteExpiredMessages(cutoffMs);
+  };
+
+  return {
+    ...cleaner,
+    ...createComposer({...dependencies, outbox}),
+    ...createHistoryReader(dependencies),
+    ...createInbox({...dependencies, receipts}),
+    ...createTyping(dependencies),
+    on: events.on.bind(events),
+    getMessage: (conversationId, id) =>
+      history.editConversation(conversationId, editor =>
+        editor.readMessage(id),
+      ),
+    updateMessage: (conversationId, id, changes) =>
+      history.updateMessage(conversationId, id, () =>
+        getExternalChanges(changes),
+      ),
+    runAutoDelete,
+    startMessaging,
+  };
+};

@@ -1,0 +1,44 @@
+import {StorageClass} from '../mesh/packetTypes';
+import {DAY_MS, MINUTE_MS} from '../utils/time';
+
+const PUBLIC_MESSAGE_TIMEOUT_MS = 15 * MINUTE_MS;
+
+/** Returns how long an own message may still wait for its first receiver. */
+export const getRemainingWaitMs = ({isPublic, queuedAt}, wallClockMs) => {
+  const ageMs = Math.max(0, wallClockMs - queuedAt);
+  return isPublic ? Math.max(0, PUBLIC_MESSAGE_TIMEOUT_MS - ageMs) : Infinity;
+};
+
+const getGroupStorageClass = ({kind, isPublic}) => {
+  if (!isPublic) {
+    return StorageClass.GROUP;
+  }
+  return kind === 'text' ? StorageClass.PUBLIC_GROUP : null;
+};
+
+/**
+ * Returns the `storage` header under which other phones keep an own message,
+ * or undefined if they must not. A direct copy expires after a day, so each day
+ * of waiting has its own version. Odd versions are left for withdrawals.
+ */
+export const getStorageHeader = (message, wallClockMs) => {
+  const {scope, kind, wireId: slotId, retryCount, queuedAt} = message;
+  if (scope === 'group') {
+    const storageClass = getGroupStorageClass(message);
+    return storageClass === null
+      ? undefined
+      : {storageClass, slotId, version: retryCount};
+  }
+  const dayCount = Math.floor(Math.max(0, wallClockMs - queuedAt) / DAY_MS);
+  const version = 2 * (dayCount + retryCount);
+  return kind === 'text' || kind === 'location'
+    ? {storageClass: StorageClass.DIRECT, slotId, version}
+    : undefined;
+};
+
+/** Returns the header of the empty packet that replaces a cancelled copy. */
+export const getWithdrawalHeader = ({slotId, version}) => ({
+  storageClass: StorageClass.RECEIPT,
+  slotId,
+  version: version + 1,
+});

@@ -1,0 +1,131 @@
+import {
+  selectConversation,
+  selectIsBeingRead,
+} from '../redux/conversationsSlice';
+import {describeMessage} from '../redux/describeMessage';
+import {selectPeerById, selectPeerLabel} from '../redux/peersSlice';
+import {SECOND_MS} from '../utils/time';
+import {watchState} from './watchState';
+
+// A history sync can bring hundreds of messages at once, and Android drops an
+// app's notifications above 5 a second.
+const MIN_UPDATE_INTERVAL_MS = SECOND_MS;
+const MIN_SOUND_INTERVAL_MS = 5 * SECOND_MS;
+
+const getRoute = ({peerId}) =>
+  peerId
+    ? {name: 'DirectChat', params: {peerId}}
+    : {name: 'Home', params: {screen: 'Group'}};
+
+const getContent = (t, state, message) => {
+  if (state.settings.lock) {
+    return [t('messages.hiddenTitle'), t('messages.hiddenBody')];
+  }
+  const sender = selectPeerLabel(state, message.senderId);
+  const text = describeMessage(t, message);
+  const [name, body] = message.peerId
+    ? [sender, text]
+    : [
+        t('common.channel', {number: message.channel}),
+        t('messages.fromSender', {name: sender, text}),
+      ];
+  const count = selectConversation(state, message.conversationId).unreadCount;
+  return [count > 1 ? t('messages.unreadTitle', {name, count}) : name, body];
+};
+
+/** Shows one notification per conversation with unread messages. */
+export const startMessageNotifications = (context, messaging) => {
+  const {services, store, i18n, logger} = context;
+  const {clock, notifier} = services;
+  const logError = logger.logErrorIn('messageNotifications');
+  // By conversation id: the update that waits for the interval to pass, if any.
+  const nextUpdates = new Map();
+  const shownMessageIds = new Map();
+  const soundTimesMs = new Map();
+
+  const claimSound = conversationId => {
+    const nowMs = clock.getMonotonicMs();
+    if (nowMs - soundTimesMs.get(conversationId) < MIN_SOUND_INTERVAL_MS) {
+      return false;
+    }
+    soundTimesMs.set(conversationId, nowMs);
+    return true;
+  };
+
+  const showUpdate = ({message, isAudible}) => {
+    const id = message.conversationId;
+    const [title, body] = getContent(i18n.t, store.getState(), message);
+    const isSilent = !(isAudible && claimSound(id));
+    notifier
+      .show('message', title, body, {id, route: getRoute(message), isSilent})
+      .catch(logError);
+    shownMessageIds.set(id, message.id);
+    nextUpdates.set(id, null);
+    clock.startTimer(MIN_UPDATE_INTERVAL_MS, () => {
+      const update = nextUpdates.get(id);
+      nextUpdates.delete(id);
+      if (update) {
+        showUpdate(update);
+      }
+    });
+  };
+
+  const handleMessage = message => {
+    const state = store.getState();
+    const id = message.conversationId;
+    if (selectIsBeingRead(state, id)) {
+      return;
+    }
+    const isAudible =
+      !selectPeerById(state, message.senderId)?.muted ||
+      Boolean(nextUpdates.get(id)?.isAudible);
+    if (nextUpdates.has(id)) {
+      nextUpdates.set(id, {message, isAudible});
+    } else {
+      showUpdate({message, isAudible});
+    }
+  };
+
+  const cancelNotification = id => {
+    if (nextUpdates.has(id)) {
+      nextUpdates.set(id, null);
+    }
+    shownMessageIds.delete(id);
+    notifier.cancel(id).catch(logError);
+  };
+
+  const handleFailure = message => {
+    if (!selectIsBeingRead(store.getState(), message.conversationId)) {
+      const id = `failed-${message.conversationId}`;
+      const title = i18n.t('messages.failedTitle');
+      notifier
+        .show('message', title, i18n.t('messages.failedBody'), {
+          id,
+          route: getRoute(message),
+        })
+        .catch(logError);
+    }
+  };
+
+  // A notification outlives the process, so an unknown one counts as shown.
+  const mayShowDeletedText = (id, removedIds) =>
+    removedIds.length > 0 &&
+    (!shownMessageIds.has(id) ||
+      removedIds.includes(shownMessageIds.get(id)) ||
+      removedIds.includes(nextUpdates.get(id)?.message.id));
+
+  messaging.on('messageReceived', handleMessage);
+  messaging.on('messageFailed', handleFailure);
+  messaging.on('conversationRead', cancelNotification);
+  messaging.on('conversationChanged', ({summary: {id}, removedIds}) => {
+    if (mayShowDeletedText(id, removedIds)) {
+      cancelNotification(id);
+    }
+  });
+  watchState(
+    store,
+    state => state.settings.lock,
+    isLockOn =>
+      isLockOn && [...shownMessageIds.keys()].forEach(cancelNotification),
+  );
+};
