@@ -1,16 +1,16 @@
-import {useWindowDimensions, View} from 'react-native';
-import styled, {useTheme} from 'styled-components/native';
+import {View} from 'react-native';
+import styled from 'styled-components/native';
 
+import {useRowDensity} from '../hooks/useRowDensity';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import PremiumMarker from './PremiumMarker';
 import Touchable from './Touchable';
 
-const MIN_INLINE_VALUE_WIDTH_DP = 340;
-
 /**
  * A pressable row ends in a chevron unless `trailing` is given, even as null.
+ * `value` and `action` (a button) move under the text when space is short.
  * `isPremium` adds the marker only; `usePremiumGate` guards the action.
  */
 const ListRow = ({
@@ -19,6 +19,7 @@ const ListRow = ({
   title,
   subtitle,
   value,
+  action,
   trailing,
   tone = 'accent',
   isPremium,
@@ -26,12 +27,18 @@ const ListRow = ({
   onLongPress,
   ...rowProps
 }) => {
-  const {width, fontScale} = useWindowDimensions();
-  const {textScale} = useTheme();
-  const isValueInline =
-    width / (textScale * fontScale) >= MIN_INLINE_VALUE_WIDTH_DP;
+  const {fitsValue, fitsIcon} = useRowDensity();
   const isPressable = Boolean(onPress || onLongPress);
-  const detail = subtitle || (isValueInline ? null : value);
+  const extras = (value || action) && (
+    <Extras $isInline={fitsValue}>
+      {value ? (
+        <AppText variant="secondary" tone="secondaryText">
+          {value}
+        </AppText>
+      ) : null}
+      {action ? <Action $isInline={fitsValue}>{action}</Action> : null}
+    </Extras>
+  );
 
   return (
     <Row
@@ -39,7 +46,7 @@ const ListRow = ({
       {...(isPressable && {onPress, onLongPress})}
       {...rowProps}
     >
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && fitsIcon && <IconTile icon={icon} tone={tone} />)}
       <TextColumn>
         <AppText
           variant="label"
@@ -47,18 +54,15 @@ const ListRow = ({
         >
           {title}
         </AppText>
-        {detail ? (
+        {subtitle ? (
           <AppText variant="secondary" tone="secondaryText">
-            {detail}
+            {subtitle}
           </AppText>
         ) : null}
+        {extras && !fitsValue ? extras : null}
       </TextColumn>
       {isPremium && <PremiumMarker />}
-      {value && detail !== value ? (
-        <Value variant="secondary" tone="secondaryText">
-          {value}
-        </Value>
-      ) : null}
+      {extras && fitsValue ? extras : null}
       {trailing === undefined && onPress ? (
         <Icon name="chevron-right" />
       ) : (
@@ -80,8 +84,13 @@ const TextColumn = styled.View`
   flex: 1;
 `;
 
-const Value = styled(AppText)`
-  max-width: 35%;
+const Extras = styled.View`
+  align-items: flex-start;
+  max-width: ${({$isInline}) => ($isInline ? 40 : 100)}%;
+`;
+
+const Action = styled.View`
+  margin-top: ${({$isInline}) => ($isInline ? 0 : 8)}px;
 `;
 
 export default ListRow;

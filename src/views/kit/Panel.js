@@ -2,19 +2,23 @@ import {Children, Fragment} from 'react';
 import {View} from 'react-native';
 import styled, {useTheme} from 'styled-components/native';
 
+import {useRowDensity} from '../hooks/useRowDensity';
 import Divider from './Divider';
 import SectionLabel from './SectionLabel';
 
 /** A raised card of divided rows or, with `isPadded`, of free content. */
 const Panel = ({title, isPadded, dividerInset = 64, style, children}) => {
   const {shadows} = useTheme();
+  const {fitsIcon} = useRowDensity();
   return (
     <View style={style}>
       {title ? <Title>{title}</Title> : null}
       <Surface $isPadded={isPadded} style={{boxShadow: shadows.card}}>
         {Children.toArray(children).map((child, index) => (
           <Fragment key={child.key}>
-            {index > 0 && !isPadded && <Divider inset={dividerInset} />}
+            {index > 0 && !isPadded && (
+              <Divider inset={fitsIcon ? dividerInset : 16} />
+            )}
             {child}
           </Fragment>
         ))}
