@@ -27,6 +27,7 @@ export default defineConfig({
   },
   optimizeDeps: {
     include: ['react/jsx-runtime'],
+    entries: ['index.html', 'phone/index.html'],
     rolldownOptions: {
       moduleTypes: {'.js': 'jsx'},
       resolve: {extensions: EXTENSIONS},

@@ -1,6 +1,84 @@
-// STUB: the sos owner replaces this file.
-import {createSlice} from '@reduxjs/toolkit';
+import {createSelector, createSlice} from '@reduxjs/toolkit';
 
-const sosSlice = createSlice({name: 'sos', initialState: {}, reducers: {}});
+const sosSlice = createSlice({
+  name: 'sos',
+  initialState: {
+    secondsLeft: null,
+    own: null,
+    isStatusOpen: false,
+    alerts: [],
+    openSenderId: null,
+    isRinging: false,
+    isStorageFailing: false,
+  },
+  reducers: {
+    countdownChanged: (state, {payload: secondsLeft}) => {
+      state.secondsLeft = secondsLeft;
+    },
+    ownSosChanged: (state, {payload: own}) => {
+      state.own = own?.isActive ? own : null;
+      state.isStatusOpen &&= state.own !== null;
+    },
+    setSosStatusOpen: (state, {payload: isOpen}) => {
+      state.isStatusOpen = isOpen && state.own !== null;
+    },
+    alertsChanged: (state, {payload: alerts}) => {
+      state.alerts = alerts;
+      const openAlert = alerts.find(
+        ({senderId}) => senderId === state.openSenderId,
+      );
+      // An alert that was not looked at yet stays in front of later ones.
+      const unseenAlert = openAlert?.isUnseen
+        ? openAlert
+        : alerts.find(({isUnseen}) => isUnseen);
+      state.openSenderId = (unseenAlert ?? openAlert)?.senderId ?? null;
+    },
+    setOpenAlert: (state, {payload: senderId}) => {
+      state.openSenderId = senderId;
+    },
+    ringingChanged: (state, {payload: isRinging}) => {
+      state.isRinging = isRinging;
+    },
+    sosWriteFinished: (state, {payload: hasSucceeded}) => {
+      state.isStorageFailing = !hasSucceeded;
+    },
+  },
+});
+
+export const {
+  alertsChanged,
+  countdownChanged,
+  ownSosChanged,
+  ringingChanged,
+  setOpenAlert,
+  setSosStatusOpen,
+  sosWriteFinished,
+} = sosSlice.actions;
+
+export const selectAlertBySender = (state, peerId) =>
+  state.sos.alerts.find(({senderId}) => senderId === peerId);
+
+export const selectOpenAlert = state =>
+  selectAlertBySender(state, state.sos.openSenderId);
+
+/** The alerts on Home: active ones first, then those that ended. */
+export const selectVisibleAlerts = createSelector(
+  state => state.sos.alerts,
+  alerts =>
+    alerts
+      .filter(({isDismissed}) => !isDismissed)
+      .sort((first, second) => second.isActive - first.isActive),
+);
+
+export const selectHasUnseenAlert = state =>
+  state.sos.alerts.some(({isUnseen}) => isUnseen);
+
+/** Returns why this phone has no position, or null if it may get one. */
+export const selectLocationErrorCode = ({checks}) => {
+  if (checks.permissions.location !== 'granted') {
+    return 'LOCATION_DENIED';
+  }
+  return checks.deviceState.isLocationOn ? null : 'LOCATION_OFF';
+};
 
 export default sosSlice.reducer;

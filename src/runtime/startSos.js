@@ -1,2 +1,117 @@
-// STUB: the sos owner replaces this file.
-export const startSos = async () => ({});
+import {settingsChanged} from '../redux/settingsSlice';
+import {updateSettings} from '../redux/settingsThunks';
+import {
+  alertsChanged,
+  countdownChanged,
+  ownSosChanged,
+  selectLocationErrorCode,
+  setSosStatusOpen,
+  sosWriteFinished,
+} from '../redux/sosSlice';
+import {createCountdown} from '../sos/createCountdown';
+import {createHeadingFeed} from '../sos/createHeadingFeed';
+import {createPositionFeed} from '../sos/createPositionFeed';
+import {createSosReceiver} from '../sos/createSosReceiver';
+import {createSosSender} from '../sos/createSosSender';
+import {openSosRecords} from '../storage/openSosRecords';
+import {startSosAlarm} from './startSosAlarm';
+import {startSosHistory} from './startSosHistory';
+import {watchState} from './watchState';
+
+const selectIsSharingPosition = state =>
+  state.sos.own !== null && selectLocationErrorCode(state) === null;
+
+const readSenderDetails = ({profile, checks}) => ({
+  name: profile.name,
+  color: profile.color,
+  batteryLevel: checks.deviceState.batteryLevel,
+});
+
+// An SOS counts as the choice to be online, so a mesh that cannot start now
+// starts by itself later. The choice applies even if it cannot be stored.
+const keepOnline = ({store, connection, logger}) => {
+  store.dispatch(settingsChanged({online: true}));
+  store
+    .dispatch(updateSettings({online: true}))
+    .catch(logger.logErrorIn('sos'));
+  connection.resumeConnection();
+};
+
+const startSender = (context, {records, positionFeed, getSenderDetails}) => {
+  const {store, connection} = context;
+  const {storedSos} = records;
+  store.dispatch(ownSosChanged(storedSos));
+  const sender = createSosSender(context, {
+    storedSos,
+    positionFeed,
+    getSenderDetails,
+  });
+  sender.on('changed', own => {
+    records.saveOwn(own);
+    store.dispatch(ownSosChanged(own));
+  });
+  watchState(store, selectIsSharingPosition, connection.setUsesLocation);
+  return sender;
+};
+
+const startReceiver = (context, {records, getSenderDetails}) => {
+  const {store, peers} = context;
+  const {storedAlerts, flushStorage} = records;
+  store.dispatch(alertsChanged(storedAlerts));
+  const receiver = createSosReceiver(context, {
+    storedAlerts,
+    flushStorage,
+    getSenderDetails,
+  });
+  receiver.on('changed', alerts => {
+    records.saveAlerts(alerts);
+    store.dispatch(alertsChanged(alerts));
+  });
+  receiver.on('located', ({senderId, fix}) =>
+    peers.recordLocation(senderId, fix),
+  );
+  return receiver;
+};
+
+/** Starts SOS, and the position and heading feeds that the views share. */
+export const startSos = async context => {
+  const {services, store} = context;
+  const positionFeed = createPositionFeed(context);
+  const parts = {
+    positionFeed,
+    getSenderDetails: () => readSenderDetails(store.getState()),
+    records: await openSosRecords(context, hasSucceeded =>
+      store.dispatch(sosWriteFinished(hasSucceeded)),
+    ),
+  };
+  const sender = startSender(context, parts);
+  const receiver = startReceiver(context, parts);
+  const alarm = startSosAlarm(context, {sender, receiver});
+  const countdown = createCountdown(services.clock, positionFeed);
+  startSosHistory(context, {sender, receiver});
+
+  const sendSos = () => {
+    sender.startSos();
+    store.dispatch(setSosStatusOpen(true));
+    keepOnline(context);
+  };
+
+  countdown.on('changed', seconds => store.dispatch(countdownChanged(seconds)));
+  countdown.on('pulse', alarm.vibrateOnce);
+  countdown.on('finished', sendSos);
+  watchState(store, selectLocationErrorCode, positionFeed.restartSensor);
+
+  return {
+    positionFeed,
+    headingFeed: createHeadingFeed(context, positionFeed),
+    startCountdown: countdown.startCountdown,
+    cancelCountdown: countdown.cancelCountdown,
+    sendSos,
+    endSos: sender.endSos,
+    offerHelp: receiver.offerHelp,
+    dismissAlerts: receiver.dismissAlerts,
+    silenceAlarm: alarm.silenceAlarm,
+    testAlarm: alarm.testAlarm,
+    onAlarm: listener => receiver.on('alarmed', listener),
+  };
+};

@@ -38,7 +38,7 @@ export const createAlarm = ({services: {clock, sounds, vibrator}, logger}) => {
     isRinging = false;
     cancelTimeout();
     cancelRetry?.();
-    sounds.stopAlarm().catch(error => logger.logError('alarm', error));
+    sounds.stopAlarm().catch(logger.logErrorIn('alarm'));
     vibrator.cancel();
     events.emit('changed', false);
   };

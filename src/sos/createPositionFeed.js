@@ -15,7 +15,7 @@ export const createPositionFeed = ({services: {location}, logger}) => {
         }
       };
       updateSnapshot({isLive: false, errorCode: null});
-      loadCachedFix().catch(error => logger.logError('location', error));
+      loadCachedFix().catch(logger.logErrorIn('location'));
       return location.watchPosition(
         fix => updateSnapshot({fix, isLive: true, errorCode: null}),
         error => updateSnapshot({isLive: false, errorCode: error.code}),

@@ -12,8 +12,8 @@ import {createSosReplier} from './createSosReplier';
 import {SOS_PAYLOAD_SCHEMA, SOS_SUBTYPE} from './sosPayloads';
 
 /**
- * Keeps one alert per sender. Events: `changed(alert)`, `removed(senderId)`,
- * and for a packet `alarmed(alert)`, `located(alert)` and `ended(alert)`.
+ * Keeps one alert per sender. Events: `changed(alerts)`, and for a packet
+ * `alarmed(alert)`, `located(alert)` and `ended(alert)`.
  * @param flushStorage Resolves when the changes so far were written, or failed.
  */
 export const createSosReceiver = (
@@ -25,25 +25,26 @@ export const createSosReceiver = (
   const alerts = new Map(storedAlerts.map(alert => [alert.senderId, alert]));
   const replier = createSosReplier(context, getSenderDetails);
 
-  const removeAlert = senderId => {
-    if (alerts.delete(senderId)) {
-      replier.forgetSender(senderId);
-      events.emit('removed', senderId);
-    }
+  const reportChange = () => events.emit('changed', [...alerts.values()]);
+
+  const deleteAlert = senderId => {
+    alerts.delete(senderId);
+    replier.forgetSender(senderId);
   };
 
   const setAlert = alert => {
     if (!alerts.has(alert.senderId) && alerts.size >= MAX_ALERT_COUNT) {
-      removeAlert(findAlertToEvict([...alerts.values()]).senderId);
+      deleteAlert(findAlertToEvict([...alerts.values()]).senderId);
     }
     alerts.set(alert.senderId, alert);
-    events.emit('changed', alert);
+    reportChange();
   };
 
-  const updateAlert = (senderId, changes) => {
-    if (alerts.has(senderId)) {
-      setAlert({...alerts.get(senderId), ...changes});
+  const updateAlerts = (senderIds, changes) => {
+    for (const senderId of senderIds.filter(id => alerts.has(id))) {
+      alerts.set(senderId, {...alerts.get(senderId), ...changes});
     }
+    reportChange();
   };
 
   const recordSender = async ({senderId, name, color}, publicKey) => {
@@ -92,20 +93,17 @@ export const createSosReceiver = (
     await confirmReceipt(alert, publicKey, isNew);
   };
 
-  const markAllSeen = () =>
-    [...alerts.values()]
-      .filter(({isUnseen}) => isUnseen)
-      .forEach(({senderId}) => updateAlert(senderId, {isUnseen: false}));
+  const markAllSeen = () => updateAlerts([...alerts.keys()], {isUnseen: false});
 
   const offerHelp = senderId => {
     if (alerts.get(senderId)?.isActive) {
-      updateAlert(senderId, {isOnWay: true});
+      updateAlerts([senderId], {isOnWay: true});
       replier.sendReply(alerts.get(senderId), {isUrgent: true});
     }
   };
 
-  const dismissAlert = senderId =>
-    updateAlert(senderId, {
+  const dismissAlerts = senderIds =>
+    updateAlerts(senderIds, {
       isDismissed: true,
       isUnseen: false,
       hasAlarmed: true,
@@ -118,7 +116,10 @@ export const createSosReceiver = (
       .filter(({isOnWay, isDismissed}) => isOnWay && !isDismissed)
       .forEach(alert => replier.sendReply(alert, {isUrgent: true})),
   );
-  peers.on('blocked', removeAlert);
+  peers.on('blocked', peerId => {
+    deleteAlert(peerId);
+    reportChange();
+  });
 
-  return {markAllSeen, offerHelp, dismissAlert, on: events.on.bind(events)};
+  return {markAllSeen, offerHelp, dismissAlerts, on: events.on.bind(events)};
 };

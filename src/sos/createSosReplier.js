@@ -40,7 +40,7 @@ export const createSosReplier = (
     const isDue = isUrgent || nowMs - lastReplyMs >= MIN_REPLY_INTERVAL_MS;
     if (isDue && mesh.isOnline()) {
       lastReplyTimesMs.set(alert.senderId, nowMs);
-      transmitReply(alert).catch(error => logger.logError('sos', error));
+      transmitReply(alert).catch(logger.logErrorIn('sos'));
     }
   };
 

@@ -23,7 +23,7 @@ const UPDATE_INTERVAL_MS = MINUTE_MS;
 const END_ANNOUNCEMENT_MS = DAY_MS;
 
 /**
- * This phone's SOS. Events: `changed(own)` and `replied(receiver)`.
+ * This phone's SOS. Events: `started(own)`, `changed(own)` and `replied(receiver)`.
  * @param getSenderDetails Returns `{name, color, batteryLevel}`.
  */
 export const createSosSender = (
@@ -65,18 +65,19 @@ export const createSosSender = (
 
   const publishState = () => {
     cancelUpdate?.();
+    sentLiveFix = hasLiveFix ? own.fix : null;
     if (!mesh.isOnline()) {
       return;
     }
     if (own.isActive) {
       cancelUpdate = clock.startTimer(UPDATE_INTERVAL_MS, publishState);
     }
-    sentLiveFix = hasLiveFix ? own.fix : null;
-    sendState().catch(error => logger.logError('sos', error));
+    sendState().catch(logger.logErrorIn('sos'));
   };
 
   const handleFix = (fix, isLive) => {
-    if (fix === own.fix || (!isLive && own.fix)) {
+    const isNewer = !own.fix || fix.measuredAtMs > own.fix.measuredAtMs;
+    if (fix === own.fix || !(isLive || isNewer)) {
       return;
     }
     hasLiveFix = isLive;
@@ -109,6 +110,7 @@ export const createSosSender = (
     });
     publishState();
     startTracking();
+    events.emit('started', own);
   };
 
   const endSos = () => {
@@ -155,5 +157,5 @@ export const createSosSender = (
     startTracking();
   }
 
-  return {startSos, endSos, getOwn: () => own, on: events.on.bind(events)};
+  return {startSos, endSos, on: events.on.bind(events)};
 };

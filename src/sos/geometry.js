@@ -73,11 +73,10 @@ export const getRelativeDirection = arrowDeg =>
 export const roundDistance = distanceM => {
   const meters = Math.round(distanceM);
   return meters < METERS_PER_KILOMETER
-    ? {unit: 'meters', value: meters, decimalCount: 0}
+    ? {unit: 'meters', value: meters}
     : {
         unit: 'kilometers',
         value: Math.round(distanceM / 100) / 10,
-        decimalCount: 1,
       };
 };
 

@@ -6,7 +6,7 @@ import {PROFILE_SCHEMA} from '../utils/profile';
 import {SECOND_MS} from '../utils/time';
 
 const OWN_KEY = 'sos:own';
-const ALERT_KEY_PREFIX = 'sos:alert:';
+const ALERTS_KEY = 'sos:alerts';
 const WRITE_RETRY_MS = 30 * SECOND_MS;
 
 const SOS_ENTRIES = {
@@ -41,6 +41,8 @@ const ALERT_SCHEMA = v.object({
   alarmTimesMs: v.array(v.number()),
 });
 
+const ALERTS_SCHEMA = v.array(ALERT_SCHEMA);
+
 /**
  * Loads the own SOS and the alerts. Saving never throws, since an SOS must work
  * on a full disk: changes wait in memory, one per key, and are retried.
@@ -54,21 +56,6 @@ export const openSosRecords = async (
   let pendingValues = new Map();
   let cancelRetry = null;
 
-  const writeValues = async values => {
-    const entries = [...values];
-    const removedKeys = entries
-      .filter(([, value]) => !value)
-      .map(([key]) => key);
-    const savedEntries = entries.filter(([, value]) => value);
-    if (removedKeys.length > 0) {
-      await database.remove(removedKeys);
-      removedKeys.forEach(key => values.delete(key));
-    }
-    if (savedEntries.length > 0) {
-      await database.write(Object.fromEntries(savedEntries));
-    }
-  };
-
   const writePendingValues = async () => {
     const values = pendingValues;
     if (values.size === 0) {
@@ -77,7 +64,7 @@ export const openSosRecords = async (
     pendingValues = new Map();
     cancelRetry?.();
     try {
-      await writeValues(values);
+      await database.write(Object.fromEntries(values));
       onWriteResult(true);
     } catch (error) {
       pendingValues = new Map([...values, ...pendingValues]);
@@ -94,16 +81,12 @@ export const openSosRecords = async (
     flushStorage();
   };
 
-  const alertKeys = await database.listKeys(ALERT_KEY_PREFIX);
-  const alerts = await database.readMany(alertKeys, ALERT_SCHEMA);
+  const alerts = await database.read(ALERTS_KEY, ALERTS_SCHEMA);
   return {
     storedSos: await database.read(OWN_KEY, OWN_SCHEMA),
-    storedAlerts: alerts
-      .filter(Boolean)
-      .sort((first, second) => first.startedAtMs - second.startedAtMs),
+    storedAlerts: alerts ?? [],
     saveOwn: own => setValue(OWN_KEY, own),
-    saveAlert: alert => setValue(ALERT_KEY_PREFIX + alert.senderId, alert),
-    removeAlert: senderId => setValue(ALERT_KEY_PREFIX + senderId, null),
+    saveAlerts: values => setValue(ALERTS_KEY, values),
     flushStorage,
   };
 };

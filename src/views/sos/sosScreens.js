@@ -1,4 +1,5 @@
-// STUB: the sos owner replaces this file.
-const sosScreens = {};
+import CompassScreen from './CompassScreen';
+
+const sosScreens = {Compass: CompassScreen};
 
 export default sosScreens;

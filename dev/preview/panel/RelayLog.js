@@ -1,0 +1,25 @@
+const SHOWN_HEX_LENGTH = 96;
+
+const RelayLog = ({phone, phones}) => {
+  const getLetter = id => phones.find(other => other.id === id)?.letter ?? '?';
+  return (
+    <div className="entries">
+      {phone.relayedPackets.map(packet => (
+        <div key={packet.key} className="entry">
+          <b>
+            {getLetter(packet.srcId)} → {getLetter(packet.dstId)} ·{' '}
+            {packet.typeName} · {packet.byteCount} B
+          </b>
+          <code>{packet.payloadHex.slice(0, SHOWN_HEX_LENGTH)}</code>
+        </div>
+      ))}
+      {phone.relayedPackets.length === 0 && (
+        <p className="hint">
+          Nothing yet. A direct message from A to C passes through B.
+        </p>
+      )}
+    </div>
+  );
+};
+
+export default RelayLog;

@@ -1,0 +1,104 @@
+import {ringingChanged, selectHasUnseenAlert} from '../redux/sosSlice';
+import {createAlarm} from '../sos/createAlarm';
+import {createTaskQueue} from '../utils/createTaskQueue';
+import {SECOND_MS} from '../utils/time';
+import {watchState} from './watchState';
+
+const TEST_DURATION_MS = 4 * SECOND_MS;
+const REPLY_PATTERN_MS = [0, 200, 120, 200];
+const HOME_ROUTE = {name: 'Home'};
+// One notification of each kind, however many phones send an SOS.
+const ALARM_NOTIFICATION_ID = 'sos-alarm';
+const ENDED_NOTIFICATION_ID = 'sos-ended';
+const REPLY_NOTIFICATION_ID = 'sos-reply';
+
+const createNotifications = ({services: {notifier}, logger}) => {
+  const runInOrder = createTaskQueue();
+  const runTask = task => runInOrder(task).catch(logger.logErrorIn('notifier'));
+  return {
+    // Android launches a full-screen intent for a new notification only.
+    showNotification: (kind, id, title, body) =>
+      runTask(async () => {
+        await notifier.cancel(id);
+        await notifier.show(kind, title, body, {id, route: HOME_ROUTE});
+      }),
+    cancelNotification: id => runTask(() => notifier.cancel(id)),
+  };
+};
+
+/**
+ * Gets the user's attention. The sound, the vibration, the notification and the
+ * screen do not depend on each other, since Android can withhold any of them.
+ */
+export const startSosAlarm = (context, {sender, receiver}) => {
+  const {services, store, i18n, voice} = context;
+  const alarm = createAlarm(context);
+  const {showNotification, cancelNotification} = createNotifications(context);
+
+  const raiseAlarm = ({name}) => {
+    const title = i18n.t('sos.alert.title', {name});
+    const body = i18n.t('sos.alert.notification');
+    showNotification('sos', ALARM_NOTIFICATION_ID, title, body);
+    alarm.startAlarm();
+  };
+
+  const reportEnd = ({name}) => {
+    const title = i18n.t('sos.alert.safeTitle', {name});
+    const body = i18n.t('sos.alert.safeMessage');
+    showNotification('alert', ENDED_NOTIFICATION_ID, title, body);
+  };
+
+  const reportReply = ({name, isOnWay}) => {
+    if (isOnWay || store.getState().sos.own.receivers.length === 1) {
+      const key = isOnWay ? 'sos.own.isOnWay' : 'sos.own.hasReceived';
+      const title = i18n.t(key, {name});
+      const body = i18n.t('sos.own.title');
+      showNotification('alert', REPLY_NOTIFICATION_ID, title, body);
+      alarm.vibrateOnce(REPLY_PATTERN_MS);
+    }
+  };
+
+  alarm.on('changed', isRinging => {
+    store.dispatch(ringingChanged(isRinging));
+    voice.setSuspended(isRinging);
+  });
+  receiver.on('alarmed', raiseAlarm);
+  receiver.on('ended', reportEnd);
+  sender.on('replied', reportReply);
+
+  watchState(store, selectHasUnseenAlert, hasUnseenAlert => {
+    if (!hasUnseenAlert) {
+      alarm.stopAlarm();
+      cancelNotification(ALARM_NOTIFICATION_ID);
+    }
+  });
+  watchState(
+    store,
+    state => state.sos.own === null,
+    hasEnded => hasEnded && cancelNotification(REPLY_NOTIFICATION_ID),
+  );
+  watchState(
+    store,
+    state => state.sos.openSenderId !== null,
+    services.system.setShownOverLockScreen,
+  );
+
+  // The process may have died while the alarm was ringing.
+  const unseenAlert = store.getState().sos.alerts.find(alert => alert.isUnseen);
+  if (unseenAlert) {
+    raiseAlarm(unseenAlert);
+  }
+
+  return {
+    vibrateOnce: alarm.vibrateOnce,
+    silenceAlarm: () => {
+      receiver.markAllSeen();
+      alarm.stopAlarm();
+    },
+    testAlarm: () => {
+      if (!store.getState().sos.isRinging) {
+        alarm.startAlarm(TEST_DURATION_MS);
+      }
+    },
+  };
+};
