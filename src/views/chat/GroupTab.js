@@ -1,4 +1,97 @@
-// STUB: the chat owner replaces this file.
-const GroupTab = () => null;
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import styled from 'styled-components/native';
+
+import {
+  selectConversation,
+  selectGroupConversationId,
+} from '../../redux/conversationsSlice';
+import {selectReachableCount} from '../../redux/peersSlice';
+import ChannelEmptyState from '../home/ChannelEmptyState';
+import {useKeyboardVisible} from '../hooks/useKeyboardVisible';
+import AppText from '../kit/AppText';
+import EmptyState from '../kit/EmptyState';
+import Icon from '../kit/Icon';
+import IconButton from '../kit/IconButton';
+import ConversationMenu from './ConversationMenu';
+import ConversationView from './ConversationView';
+import StatusLine from './StatusLine';
+
+const GroupTab = () => {
+  const {t} = useTranslation();
+  const conversationId = useSelector(selectGroupConversationId);
+  const hasMessages = useSelector(state =>
+    Boolean(selectConversation(state, conversationId)?.lastMessage),
+  );
+  const isOffline = useSelector(state => state.connection.status === 'offline');
+  const isPrivate = useSelector(state =>
+    Boolean(state.connection.channel.passphrase),
+  );
+  const isAlone = useSelector(state => selectReachableCount(state) === 0);
+  const isKeyboardVisible = useKeyboardVisible();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const audienceText = t(isPrivate ? 'chat.groupPrivate' : 'chat.groupPublic');
+
+  return (
+    <Screen>
+      {hasMessages && !isKeyboardVisible && (
+        <AudienceBar>
+          <Icon name={isPrivate ? 'lock' : 'public'} size={16} />
+          <AudienceText variant="caption" tone="secondaryText" maxScale={1.2}>
+            {audienceText}
+          </AudienceText>
+          <IconButton
+            icon="more-horiz"
+            size={40}
+            label={t('common.more')}
+            onPress={() => setIsMenuOpen(true)}
+          />
+        </AudienceBar>
+      )}
+      <ConversationView
+        key={conversationId}
+        conversationId={conversationId}
+        composerLabel={hasMessages || !isOffline ? t('composer.group') : null}
+        emptyState={
+          <ChannelEmptyState>
+            <EmptyState
+              icon="waving-hand"
+              title={t('chat.groupEmptyTitle')}
+              message={audienceText}
+            />
+          </ChannelEmptyState>
+        }
+      >
+        {hasMessages && isAlone && (
+          <StatusLine icon="schedule" text={t('chat.alone')} />
+        )}
+      </ConversationView>
+      <ConversationMenu
+        conversationId={isMenuOpen ? conversationId : null}
+        onClose={() => setIsMenuOpen(false)}
+      />
+    </Screen>
+  );
+};
+
+const Screen = styled.View`
+  flex: 1;
+  background-color: ${({theme}) => theme.colors.background};
+`;
+
+const AudienceBar = styled.View`
+  flex-direction: row;
+  align-items: center;
+  gap: 6px;
+  padding-start: 16px;
+  padding-end: 4px;
+  border-bottom-width: 1px;
+  border-color: ${({theme}) => theme.colors.divider};
+`;
+
+const AudienceText = styled(AppText)`
+  flex: 1;
+`;
 
 export default GroupTab;

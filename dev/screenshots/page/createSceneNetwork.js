@@ -1,0 +1,143 @@
+import {getDirectConversationId} from '../../../src/messaging/conversationIds';
+import {sendText as sendTextThunk} from '../../../src/redux/conversationThunks';
+import {selectGroupConversationId} from '../../../src/redux/conversationsSlice';
+import {updateSettings} from '../../../src/redux/settingsThunks';
+import {TEXT_SCALES} from '../../../src/redux/settingsSlice';
+import {START_WALL_CLOCK_MS} from '../../../test/fakes/createFakeClock';
+import {createFakeNetwork} from '../../../test/support/createFakeNetwork';
+import {createScheduler} from '../../../test/support/createScheduler';
+import {nobleCrypto} from '../../preview/services/nobleCrypto';
+import {SAMPLE_CAST} from '../sampleCast';
+
+const OUT_OF_RANGE_M = 10000;
+const DELIVERY_MS = 2000;
+const FAST_RADIO = {
+  discoveryMs: [100, 200],
+  connectMs: [100, 200],
+  connectFailureRate: 0,
+  lossDetectionMs: 500,
+};
+
+// Unlike setTimeout, a posted task is not delayed to 4 ms.
+const flushMicrotasks = () => window.scheduler.postTask(() => {});
+
+const canReach = (phone, other) =>
+  phone.runtime.context.mesh.getRoute(other.id) !== null;
+
+const findLocalId = async (phone, conversationId, {wireId}) => {
+  const {messages} = await phone.runtime.context.messaging.readPage(
+    conversationId,
+    {},
+  );
+  return messages.find(message => message.wireId === wireId).id;
+};
+
+/** The phones of one scene, in virtual time. The first takes on `variant`. */
+export const createSceneNetwork = variant => {
+  const network = createFakeNetwork({
+    scheduler: createScheduler(flushMicrotasks),
+    crypto: nobleCrypto,
+    radio: FAST_RADIO,
+  });
+  const {phones, waitUntil} = network;
+
+  const setSystemLanguage = ({fakes}) => {
+    fakes.system.languageTags = [variant.languageTag];
+    fakes.system.isRightToLeft = variant.direction === 'rtl';
+  };
+
+  const applyVariant = addToNetwork => async options => {
+    if (phones.length > 0) {
+      return addToNetwork(options);
+    }
+    const onLaunch = launchingPhone => {
+      setSystemLanguage(launchingPhone);
+      options?.onLaunch?.(launchingPhone);
+    };
+    const phone = await addToNetwork({
+      ...SAMPLE_CAST.rin,
+      ...options,
+      onLaunch,
+    });
+    if (
+      variant.hasLargestText &&
+      phone.getState().app.launchStatus === 'ready'
+    ) {
+      await phone.dispatch(updateSettings({textScale: TEXT_SCALES.at(-1)}));
+    }
+    return phone;
+  };
+  const addPhone = applyVariant(network.addPhone);
+
+  /** Sets every wall clock to `offsetMs` from 9:41 on the sample day. */
+  const setClocks = offsetMs =>
+    phones.forEach(({fakes: {clock}}) =>
+      clock.shiftWallClock(
+        START_WALL_CLOCK_MS + offsetMs - clock.getWallClockMs(),
+      ),
+    );
+
+  /** Adds Rin and the named cast members; resolves once Rin reaches them. */
+  const addCast = async (keys, {passphrase, ...shownPhoneOptions} = {}) => {
+    const cast = {rin: await addPhone({passphrase, ...shownPhoneOptions})};
+    for (const key of keys) {
+      cast[key] = await addPhone({...SAMPLE_CAST[key], passphrase});
+    }
+    await waitUntil(() =>
+      keys.every(
+        key => canReach(cast.rin, cast[key]) && canReach(cast[key], cast.rin),
+      ),
+    );
+    await network.advanceTime(1000);
+    setClocks(0);
+    return cast;
+  };
+
+  const moveOutOfRange = async phone => {
+    phone.moveTo(OUT_OF_RANGE_M, OUT_OF_RANGE_M * phones.indexOf(phone));
+    await waitUntil(() => !canReach(phones[0], phone));
+    await network.advanceTime(1000);
+  };
+
+  /** Advances virtual time until `promise` settles, and returns its result. */
+  const awaitResult = async promise => {
+    let isSettled = false;
+    Promise.allSettled([promise]).then(() => {
+      isSettled = true;
+    });
+    await waitUntil(() => isSettled);
+    return promise;
+  };
+
+  /** Sends `text` to `recipient`, or to the group if null, dated `ageMs` ago. */
+  const sendText = async (
+    sender,
+    recipient,
+    text,
+    {ageMs = 0, replyTo} = {},
+  ) => {
+    const conversationId = recipient
+      ? getDirectConversationId(recipient.id)
+      : selectGroupConversationId(sender.getState());
+    const replyToId =
+      replyTo && (await findLocalId(sender, conversationId, replyTo));
+    setClocks(-ageMs);
+    const message = await awaitResult(
+      sender.dispatch(sendTextThunk({conversationId, text, replyToId})),
+    );
+    await network.advanceTime(DELIVERY_MS);
+    setClocks(0);
+    return message;
+  };
+
+  return {
+    ...network,
+    sendText,
+    addNewPhone: applyVariant(network.addNewPhone),
+    addPhone,
+    addCast,
+    setClocks,
+    moveOutOfRange,
+    awaitResult,
+  };
+};

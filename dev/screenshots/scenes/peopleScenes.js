@@ -1,0 +1,122 @@
+import {goOffline} from '../../../src/redux/connectionThunks';
+import {updatePeer} from '../../../src/redux/peerThunks';
+import {peersChanged, selectPeerById} from '../../../src/redux/peersSlice';
+import {MINUTE_MS} from '../../../src/utils/time';
+import {SAMPLE_CAST} from '../sampleCast';
+
+const CROWD_NAMES = [
+  'Amara',
+  'Bao',
+  'Chidi',
+  'Dara',
+  'Elif',
+  'Farid',
+  'Greta',
+  'Hana',
+  'Ivo',
+  'Kenji',
+];
+
+const openNearby = async stage => {
+  const cast = await stage.addCast([
+    'aiko',
+    'mateo',
+    'noor',
+    'jonas',
+    'sam',
+    'ilse',
+  ]);
+  await cast.rin.dispatch(updatePeer(cast.aiko.id, {verified: true}));
+  stage.setClocks(-38 * MINUTE_MS);
+  await stage.moveOutOfRange(cast.ilse);
+  stage.setClocks(MINUTE_MS / 2);
+  await stage.openRoute('Nearby');
+};
+
+/** Running a crowd's phones would take minutes, so only its records are made. */
+const openCrowd = async (stage, peerCount, childCount) => {
+  const {rin, aiko} = await stage.addCast(['aiko']);
+  const template = selectPeerById(rin.getState(), aiko.id);
+  const peers = [template];
+  while (peers.length < peerCount) {
+    const index = peers.length;
+    const parent = peers[Math.floor((index - 3) / childCount)];
+    const id = rin.fakes.crypto
+      .createHash('sha256')
+      .update(String(index))
+      .digest('hex');
+    peers.push({
+      ...template,
+      id,
+      name: CROWD_NAMES[index % CROWD_NAMES.length],
+      color: (index * 5) % 12,
+      hops: parent ? parent.hops + 1 : 0,
+      parentId: parent?.id ?? null,
+      nextHopId: parent?.nextHopId ?? id,
+    });
+  }
+  rin.dispatch(peersChanged(peers));
+  await stage.openRoute('Nearby');
+};
+
+const openSafetyNumber = async stage => {
+  const cast = await stage.addCast(['mateo']);
+  await stage.openRoute('SafetyNumber', {peerId: cast.mateo.id});
+  return cast;
+};
+
+export default {
+  nearby: openNearby,
+  'nearby-menu': async stage => {
+    await openNearby(stage);
+    await stage.longPress('Mateo');
+  },
+  'nearby-20': stage => openCrowd(stage, 20, 2),
+  'nearby-100': stage => openCrowd(stage, 100, 2),
+  'nearby-long-names': async stage => {
+    const {rin} = await stage.addCast([]);
+    await stage.addPhone({
+      ...SAMPLE_CAST.aiko,
+      name: 'Maximiliane Wolkenburger',
+    });
+    await stage.addPhone({...SAMPLE_CAST.jonas, name: 'ليلى'});
+    await stage.addPhone({...SAMPLE_CAST.mateo, name: '🦊 Fox'});
+    await stage.waitUntil(() => rin.getState().peers.ids.length === 3);
+    await stage.openRoute('Nearby');
+  },
+  'nearby-searching': async stage => {
+    await stage.addPhone();
+    await stage.openRoute('Nearby');
+  },
+  'nearby-offline': async stage => {
+    const {rin} = await stage.addCast(['aiko', 'mateo']);
+    await stage.awaitResult(rin.dispatch(goOffline()));
+    await stage.openRoute('Nearby');
+  },
+  'block-confirmation': async stage => {
+    await stage.addCast(['mateo']);
+    await stage.openRoute('Nearby');
+    await stage.longPress('Mateo');
+    await stage.press(stage.t('people.block'));
+  },
+  blocked: async stage => {
+    const {rin, aiko, mateo} = await stage.addCast(['aiko', 'mateo']);
+    await rin.dispatch(updatePeer(aiko.id, {blocked: true}));
+    await rin.dispatch(updatePeer(mateo.id, {blocked: true}));
+    await stage.openRoute('BlockedPeers');
+  },
+  'blocked-empty': async stage => {
+    await stage.addPhone();
+    await stage.openRoute('BlockedPeers');
+  },
+  'safety-number': openSafetyNumber,
+  'safety-number-verified': async stage => {
+    await openSafetyNumber(stage);
+    await stage.press(stage.t('safety.markVerified'));
+  },
+  'safety-number-foreign-code': async stage => {
+    const {rin} = await openSafetyNumber(stage);
+    await stage.press(stage.t('safety.scan'));
+    rin.fakes.views.scanCode('A parcel label');
+  },
+};

@@ -1,0 +1,19 @@
+const DEFAULTS = {
+  width: 360,
+  height: 780,
+  colorScheme: 'light',
+  languageTag: 'en-US',
+  direction: 'ltr',
+  hasLargestText: false,
+};
+
+/** The conditions that a scene is rendered under, by name. Sizes are in dp. */
+export const VARIANTS = {
+  light: DEFAULTS,
+  dark: {...DEFAULTS, colorScheme: 'dark'},
+  narrow: {...DEFAULTS, width: 320, height: 640},
+  wide: {...DEFAULTS, width: 412, height: 892},
+  large: {...DEFAULTS, hasLargestText: true},
+  german: {...DEFAULTS, languageTag: 'de-DE'},
+  arabic: {...DEFAULTS, languageTag: 'ar-EG', direction: 'rtl'},
+};

@@ -1,0 +1,97 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import styled from 'styled-components/native';
+
+import {deleteMessage} from '../../redux/conversationThunks';
+import {selectWaitingMessages} from '../../redux/conversationsSlice';
+import {describeMessage} from '../../redux/describeMessage';
+import {useRunThunk} from '../hooks/useRunThunk';
+import AppText from '../kit/AppText';
+import ConfirmDialog from '../kit/ConfirmDialog';
+import EmptyState from '../kit/EmptyState';
+import IconButton from '../kit/IconButton';
+import Notice from '../kit/Notice';
+import ScreenLayout from '../kit/ScreenLayout';
+import SectionLabel from '../kit/SectionLabel';
+import PanelList from '../people/PanelList';
+import MessageSummaryRow from './MessageSummaryRow';
+
+const OutboxScreen = () => {
+  const {t} = useTranslation();
+  const runThunk = useRunThunk();
+  const messages = useSelector(selectWaitingMessages);
+  const carriedCount = useSelector(state => state.connection.carriedCount);
+  const [cancelledId, setCancelledId] = useState(null);
+  // A message that is delivered while the dialog is open closes the dialog.
+  const cancelledMessage = messages.find(message => message.id === cancelledId);
+
+  const cancelMessage = () => {
+    setCancelledId(null);
+    runThunk(deleteMessage(cancelledMessage.conversationId, cancelledId));
+  };
+
+  const renderRow = message => (
+    <MessageSummaryRow
+      message={message}
+      trailing={
+        <CancelButton
+          icon="close"
+          label={t('outbox.cancel')}
+          onPress={() => setCancelledId(message.id)}
+        />
+      }
+    >
+      <AppText variant="secondary" tone="secondaryText" numberOfLines={1}>
+        {describeMessage(t, message)}
+      </AppText>
+    </MessageSummaryRow>
+  );
+
+  const header = (
+    <>
+      <Notice
+        icon="sync-lock"
+        title={t('outbox.carried', {count: carriedCount})}
+        message={t('outbox.carriedHint')}
+      />
+      {messages.length > 0 && (
+        <SectionLabel>{t('outbox.waiting')}</SectionLabel>
+      )}
+    </>
+  );
+
+  return (
+    <ScreenLayout title={t('outbox.title')}>
+      <PanelList
+        items={messages}
+        header={header}
+        empty={
+          <EmptyState
+            icon="done-all"
+            tone="success"
+            message={t('outbox.empty')}
+          />
+        }
+        renderRow={renderRow}
+      />
+      <ConfirmDialog
+        isVisible={Boolean(cancelledMessage)}
+        title={t('chat.deleteMessageTitle')}
+        message={t('outbox.cancelMessage')}
+        confirmLabel={t('common.delete')}
+        cancelLabel={t('outbox.keep')}
+        isDestructive
+        onConfirm={cancelMessage}
+        onClose={() => setCancelledId(null)}
+      />
+    </ScreenLayout>
+  );
+};
+
+const CancelButton = styled(IconButton)`
+  margin-start: -12px;
+  margin-end: 4px;
+`;
+
+export default OutboxScreen;

@@ -1,0 +1,27 @@
+import styled from 'styled-components/native';
+
+import AppText from '../kit/AppText';
+import Icon from '../kit/Icon';
+
+/** A passing remark above the composer. */
+const StatusLine = ({icon, text}) => (
+  <Row aria-live="polite">
+    {icon && <Icon name={icon} size={16} />}
+    <Text variant="secondary" tone="secondaryText" maxScale={1.3}>
+      {text}
+    </Text>
+  </Row>
+);
+
+const Row = styled.View`
+  flex-direction: row;
+  align-items: center;
+  gap: 6px;
+  padding: 4px 18px 2px;
+`;
+
+const Text = styled(AppText)`
+  flex: 1;
+`;
+
+export default StatusLine;

@@ -1,0 +1,118 @@
+import {FlashList} from '@shopify/flash-list';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import styled, {useTheme} from 'styled-components/native';
+
+import {
+  loadNewerMessages,
+  loadOlderMessages,
+} from '../../../redux/conversationThunks';
+import {MINUTE_MS} from '../../../utils/time';
+import {useFormat} from '../../hooks/useFormat';
+import {useNow} from '../../hooks/useNow';
+import {useReducedMotion} from '../../hooks/useReducedMotion';
+import {useRunThunk} from '../../hooks/useRunThunk';
+import IconButton from '../../kit/IconButton';
+import {buildMessageRows} from './buildMessageRows';
+import MessageRow from './MessageRow';
+
+// Distances from an end of the list, in list heights.
+const AUTOSCROLL_THRESHOLD = 0.25;
+const PAGING_THRESHOLD = 1;
+const CONTENT_STYLE = {paddingBottom: 4};
+
+const isAwayFromEnd = ({contentOffset, contentSize, layoutMeasurement}) =>
+  contentSize.height - contentOffset.y >
+  layoutMeasurement.height * (1 + AUTOSCROLL_THRESHOLD);
+
+/**
+ * The loaded page of a conversation. It starts at `initialMessageId`, or else
+ * at the end. `intro` is shown above the conversation's first message.
+ */
+const MessageList = ({
+  ref,
+  conversationId,
+  page,
+  initialMessageId,
+  highlightedId,
+  intro,
+  handlers,
+  onJumpToLatest,
+}) => {
+  const {t} = useTranslation();
+  const {shadows} = useTheme();
+  const {formatDay} = useFormat();
+  const runThunk = useRunThunk();
+  const isMotionReduced = useReducedMotion();
+  const {messages, firstUnreadId, hasOlder, hasNewer} = page;
+  const rows = useMemo(
+    () => buildMessageRows(messages, firstUnreadId),
+    [messages, firstUnreadId],
+  );
+  const [initialIndex] = useState(() =>
+    messages.findIndex(message => message.id === initialMessageId),
+  );
+  const [isScrolledUp, setIsScrolledUp] = useState(false);
+  // "Today" becomes "Yesterday" while the chat is open.
+  useNow(MINUTE_MS);
+
+  const renderRow = ({item: {isFirstOfDay, ...row}, index}) => (
+    <>
+      {index === 0 && !hasOlder && intro}
+      <MessageRow
+        {...row}
+        dayLabel={isFirstOfDay && formatDay(row.message.createdAt)}
+        isHighlighted={row.message.id === highlightedId}
+        handlers={handlers}
+      />
+    </>
+  );
+
+  return (
+    <Container>
+      <FlashList
+        ref={ref}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={row => row.message.id}
+        getItemType={row => row.message.kind}
+        initialScrollIndex={initialIndex === -1 ? undefined : initialIndex}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: true,
+          autoscrollToBottomThreshold: hasNewer
+            ? undefined
+            : AUTOSCROLL_THRESHOLD,
+          animateAutoScrollToBottom: !isMotionReduced,
+        }}
+        onStartReached={() => runThunk(loadOlderMessages(conversationId))}
+        onStartReachedThreshold={PAGING_THRESHOLD}
+        onEndReached={() => runThunk(loadNewerMessages(conversationId))}
+        onEndReachedThreshold={PAGING_THRESHOLD}
+        onScroll={event => setIsScrolledUp(isAwayFromEnd(event.nativeEvent))}
+        contentContainerStyle={CONTENT_STYLE}
+        keyboardShouldPersistTaps="handled"
+      />
+      {(isScrolledUp || hasNewer) && (
+        <JumpButton
+          icon="keyboard-double-arrow-down"
+          variant="outlined"
+          label={t('chat.jumpToLatest')}
+          style={{boxShadow: shadows.floating}}
+          onPress={onJumpToLatest}
+        />
+      )}
+    </Container>
+  );
+};
+
+const Container = styled.View`
+  flex: 1;
+`;
+
+const JumpButton = styled(IconButton)`
+  position: absolute;
+  bottom: 12px;
+  end: 12px;
+`;
+
+export default MessageList;

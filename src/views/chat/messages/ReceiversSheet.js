@@ -1,0 +1,28 @@
+import {useTranslation} from 'react-i18next';
+
+import BottomSheet from '../../kit/BottomSheet';
+import Icon from '../../kit/Icon';
+import PeerRow from '../../people/PeerRow';
+
+/** Lists who acknowledged a group `message`; hidden without one. */
+const ReceiversSheet = ({message, onClose}) => {
+  const {t} = useTranslation();
+  return (
+    <BottomSheet
+      isVisible={Boolean(message)}
+      title={message && t('chat.receivedBy', {count: message.receivedCount})}
+      isPadded={false}
+      onClose={onClose}
+    >
+      {message?.receiverIds.map(peerId => (
+        <PeerRow
+          key={peerId}
+          peerId={peerId}
+          trailing={<Icon name="done-all" size={20} tone="success" />}
+        />
+      ))}
+    </BottomSheet>
+  );
+};
+
+export default ReceiversSheet;

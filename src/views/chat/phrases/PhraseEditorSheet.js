@@ -1,0 +1,83 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch} from 'react-redux';
+
+import {deletePhrase, savePhrase} from '../../../redux/phraseThunks';
+import {useErrorText} from '../../hooks/useErrorText';
+import BottomSheet from '../../kit/BottomSheet';
+import ConfirmDialog from '../../kit/ConfirmDialog';
+import PillButton from '../../kit/PillButton';
+import TextField from '../../kit/TextField';
+
+/** Edits `phrase`, which is new if it has no id. Give each edit its own key. */
+const PhraseEditorSheet = ({phrase, isVisible, onClose}) => {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const getErrorText = useErrorText();
+  const [text, setText] = useState(phrase.text);
+  const [error, setError] = useState(null);
+  const [isSaving, setIsSaving] = useState(false);
+  const [isDiscarding, setIsDiscarding] = useState(false);
+
+  const applyChange = thunk => {
+    setIsSaving(true);
+    dispatch(thunk)
+      .then(onClose, setError)
+      .finally(() => setIsSaving(false));
+  };
+
+  const footer = (
+    <>
+      <PillButton
+        label={t('common.save')}
+        isLoading={isSaving}
+        onPress={() => applyChange(savePhrase({id: phrase.id, text}))}
+      />
+      {phrase.id && (
+        <PillButton
+          label={t('common.delete')}
+          icon="delete"
+          variant="text"
+          onPress={() => applyChange(deletePhrase(phrase.id))}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <BottomSheet
+        isVisible={isVisible}
+        title={t(phrase.id ? 'phrases.field' : 'phrases.add')}
+        footer={footer}
+        onClose={() =>
+          text === phrase.text ? onClose() : setIsDiscarding(true)
+        }
+      >
+        <TextField
+          label={t('phrases.field')}
+          placeholder={t('phrases.example')}
+          isLabelHidden
+          autoFocus
+          multiline
+          value={text}
+          error={getErrorText(error)}
+          onChangeText={newText => {
+            setText(newText);
+            setError(null);
+          }}
+        />
+      </BottomSheet>
+      <ConfirmDialog
+        isVisible={isVisible && isDiscarding}
+        title={t('phrases.discardTitle')}
+        confirmLabel={t('phrases.discard')}
+        isDestructive
+        onConfirm={onClose}
+        onClose={() => setIsDiscarding(false)}
+      />
+    </>
+  );
+};
+
+export default PhraseEditorSheet;

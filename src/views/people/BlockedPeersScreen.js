@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import {updatePeer} from '../../redux/peerThunks';
+import {selectBlockedPeers} from '../../redux/peersSlice';
+import {useRunThunk} from '../hooks/useRunThunk';
+import EmptyState from '../kit/EmptyState';
+import Notice from '../kit/Notice';
+import PillButton from '../kit/PillButton';
+import ScreenLayout from '../kit/ScreenLayout';
+import PanelList from './PanelList';
+import PeerRow from './PeerRow';
+
+const BlockedPeersScreen = () => {
+  const {t} = useTranslation();
+  const runThunk = useRunThunk();
+  const peers = useSelector(selectBlockedPeers);
+
+  const renderRow = peer => (
+    <PeerRow
+      peerId={peer.id}
+      trailing={
+        <PillButton
+          label={t('people.unblock')}
+          variant="secondary"
+          isCompact
+          onPress={() => runThunk(updatePeer(peer.id, {blocked: false}))}
+        />
+      }
+    />
+  );
+
+  return (
+    <ScreenLayout title={t('people.blockedTitle')}>
+      {peers.length === 0 ? (
+        <EmptyState icon="block" message={t('people.blockedEmpty')} />
+      ) : (
+        <PanelList
+          items={peers}
+          header={<Notice message={t('people.blockMessage')} />}
+          renderRow={renderRow}
+        />
+      )}
+    </ScreenLayout>
+  );
+};
+
+export default BlockedPeersScreen;

@@ -1,0 +1,12 @@
+import {View} from 'react-native';
+
+import Icon from '../kit/Icon';
+
+/** An icon that states something by itself, so TalkBack reads its `label`. */
+const LabelledIcon = ({label, ...iconProps}) => (
+  <View role="img" aria-label={label}>
+    <Icon {...iconProps} />
+  </View>
+);
+
+export default LabelledIcon;

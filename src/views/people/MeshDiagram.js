@@ -1,0 +1,133 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Svg, {Circle, G, Line} from 'react-native-svg';
+import styled, {useTheme} from 'styled-components/native';
+
+import AppText from '../kit/AppText';
+import Avatar from '../kit/Avatar';
+import DirectionView from '../kit/DirectionView';
+import Icon from '../kit/Icon';
+import {layOutMesh} from './layOutMesh';
+
+const HEIGHT = 200;
+const MAX_WIDTH = 420;
+const OWN_RADIUS = 20;
+const MIN_AVATAR_RADIUS = 10;
+const RING_FILL_OPACITY = 0.13;
+
+const hasAvatar = node => node.radius >= MIN_AVATAR_RADIUS;
+
+/** Who relays for whom. It is decorative: the list states the same in words. */
+const MeshDiagram = ({peers}) => {
+  const {t} = useTranslation();
+  const {colors, nameColors} = useTheme();
+  const [width, setWidth] = useState(0);
+  const {ringRadii, nodes} = useMemo(
+    () =>
+      layOutMesh(peers, {width: Math.min(width, MAX_WIDTH), height: HEIGHT}),
+    [peers, width],
+  );
+
+  const renderRing = radius => (
+    <Circle
+      key={radius}
+      r={radius}
+      fill={colors.accent}
+      fillOpacity={RING_FILL_OPACITY / ringRadii.length}
+      stroke={colors.accent}
+      strokeOpacity={0.16}
+    />
+  );
+  const renderLink = node => (
+    <Line
+      key={node.peer.id}
+      x1={node.parent?.x ?? 0}
+      y1={node.parent?.y ?? 0}
+      x2={node.x}
+      y2={node.y}
+      stroke={colors.accent}
+      strokeWidth={hasAvatar(node) ? 2 : 0.75}
+      strokeOpacity={hasAvatar(node) ? 1 : 0.5}
+      strokeDasharray={
+        node.peer.hops > 0 && hasAvatar(node) ? '3 4' : undefined
+      }
+    />
+  );
+  const renderDot = ({peer, x, y, radius}) => (
+    <Circle
+      key={peer.id}
+      cx={x}
+      cy={y}
+      r={radius * 0.85}
+      fill={nameColors[peer.color]}
+    />
+  );
+  const getDiscStyle = ({x, y}) => ({
+    transform: [{translateX: x}, {translateY: y}],
+  });
+
+  return (
+    <>
+      <Canvas
+        aria-hidden
+        direction="ltr"
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      >
+        {width > 0 && (
+          <>
+            <Svg width={width} height={HEIGHT}>
+              <G transform={`translate(${width / 2} ${HEIGHT / 2})`}>
+                {ringRadii.map(renderRing)}
+                {nodes.map(renderLink)}
+                {nodes.filter(node => !hasAvatar(node)).map(renderDot)}
+              </G>
+            </Svg>
+            {nodes.filter(hasAvatar).map(node => (
+              <Disc key={node.peer.id} style={getDiscStyle(node)}>
+                <Avatar
+                  name={node.peer.name}
+                  color={node.peer.color}
+                  size={node.radius * 2 - 4}
+                />
+              </Disc>
+            ))}
+          </>
+        )}
+        <OwnDisc>
+          <Icon name="person" tone="onPrimary" />
+        </OwnDisc>
+      </Canvas>
+      <Caption variant="caption" tone="secondaryText" isCentered>
+        {t('people.rings')}
+      </Caption>
+    </>
+  );
+};
+
+const Canvas = styled(DirectionView)`
+  height: ${HEIGHT}px;
+  align-items: center;
+  justify-content: center;
+`;
+
+const Disc = styled.View`
+  position: absolute;
+  border-radius: ${OWN_RADIUS + 2}px;
+  border-width: 2px;
+  border-color: ${({theme}) => theme.colors.surface};
+  background-color: ${({theme}) => theme.colors.surface};
+`;
+
+const OwnDisc = styled(Disc)`
+  width: ${OWN_RADIUS * 2 + 4}px;
+  height: ${OWN_RADIUS * 2 + 4}px;
+  align-items: center;
+  justify-content: center;
+  background-color: ${({theme}) => theme.colors.primary};
+`;
+
+const Caption = styled(AppText)`
+  padding: 10px 16px;
+`;
+
+export default MeshDiagram;
