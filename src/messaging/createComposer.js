@@ -13,6 +13,7 @@ export const MAX_DRAFT_CODE_UNITS = 100000;
 export const createComposer = dependencies => {
   const {clock, random, logger, ownId, peers, history, outbox, session} =
     dependencies;
+  const {packetStore} = dependencies;
 
   const requireOutboxSpace = () => {
     if (outbox.getWaitingCount() >= MAX_WAITING_COUNT) {
@@ -58,7 +59,8 @@ export const createComposer = dependencies => {
     });
   };
 
-  const storeOwnMessage = async (editor, content, {replyToId, mediaPath}) => {
+  const storeOwnMessage = async (editor, content, input) => {
+    const {id = createUuid(random), replyToId, mediaPath} = input;
     requireOutboxSpace();
     const quoted = replyToId && (await editor.readMessage(replyToId));
     if (editor.conversation.draft.trim() === content.body) {
@@ -67,7 +69,7 @@ export const createComposer = dependencies => {
     return editor.insertMessage(
       createNextMessage(editor.conversation, {
         ...content,
-        wireId: createUuid(random),
+        wireId: id,
         mediaPath,
         replyTo: quoted ? createQuote(quoted) : null,
         status: 'queued',
@@ -77,7 +79,10 @@ export const createComposer = dependencies => {
     );
   };
 
-  /** Resolves the message once it is stored. The outbox sends it from there. */
+  /**
+   * Resolves the message once it is stored. The outbox sends it from there.
+   * `input.id` is an optional new UUID, for a caller that needs it beforehand.
+   */
   const sendMessage = async input => {
     const content = parseInput(CONTENT_SCHEMA, input, 'message');
     const peerId = getConversationPeerId(input.conversationId);
@@ -117,6 +122,16 @@ export const createComposer = dependencies => {
       );
     });
 
+  /** Stops sending an own message but keeps it, as failed if nobody has it. */
+  const cancelSending = async (conversationId, id) => {
+    await history.updateMessage(conversationId, id, ({isOwn, receivedCount}) =>
+      isOwn && receivedCount === 0
+        ? {isWaiting: false, status: 'failed'}
+        : null,
+    );
+    await packetStore.removePacket(ownId, id);
+  };
+
   const retryMessage = (conversationId, id) =>
     history.updateMessage(conversationId, id, message => {
       if (!message.isOwn || message.status !== 'failed') {
@@ -144,5 +159,5 @@ export const createComposer = dependencies => {
       }
     });
 
-  return {addLocalMessage, retryMessage, saveDraft, sendMessage};
+  return {addLocalMessage, cancelSending, retryMessage, saveDraft, sendMessage};
 };

@@ -7,7 +7,7 @@ import {
   scanAllMessages,
   setMessage,
 } from '../storage/messageStorage';
-import {getOrderKeyMessageId} from './messageOrder';
+import {compareOrderKeys, getOrderKeyMessageId} from './messageOrder';
 
 export const MAX_UNSEEN_ID_COUNT = 500;
 
@@ -31,6 +31,15 @@ export const createConversationEditor = (transaction, conversation) => {
   const readConversationMessage = async id => {
     const message = await readMessage(transaction, id);
     return message?.conversationId === conversation.id ? message : null;
+  };
+
+  // A message that was unreadable and arrived again can have a second key.
+  const readIndexedMessages = async orderKeys => {
+    const ids = new Set(orderKeys.map(getOrderKeyMessageId));
+    const messages = await readMessages(transaction, [...ids]);
+    return messages
+      .filter(message => orderKeys.includes(message.orderKey))
+      .sort(compareOrderKeys);
   };
 
   const refreshLastMessage = async () => {
@@ -166,8 +175,7 @@ export const createConversationEditor = (transaction, conversation) => {
     markRead,
     readMessage: readConversationMessage,
     readMessageRecord: id => readMessageRecord(transaction, id),
-    readMessages: orderKeys =>
-      readMessages(transaction, orderKeys.map(getOrderKeyMessageId)),
+    readMessages: readIndexedMessages,
     rebuildConversation,
     removeMessages,
     saveMessage,

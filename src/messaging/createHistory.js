@@ -25,6 +25,15 @@ const createSummary = (conversation, lastMessage) => ({
   draft: conversation.draft,
 });
 
+const getListedIds = ({waitingIds, lastMessageId}) =>
+  waitingIds.concat(lastMessageId ?? []);
+
+// Its last message cannot be found, which leads to a repair.
+const createDamagedConversation = id => ({
+  ...createConversation(id),
+  lastMessageId: 'unknown',
+});
+
 /**
  * All stored conversations. After each committed change it emits `changed` with
  * `{summary, savedMessages, removedIds}`.
@@ -35,6 +44,8 @@ export const createHistory = ({database, logger}) => {
   const conversations = new Map();
 
   const getConversation = id => conversations.get(id) ?? createConversation(id);
+
+  const listConversations = () => [...conversations.values()];
 
   const stageChanges = async (transaction, editor, original) => {
     const {conversation, savedMessages, removedIds} = editor;
@@ -104,36 +115,37 @@ export const createHistory = ({database, logger}) => {
       return changes ? editor.saveMessage({...message, ...changes}) : message;
     });
 
-  const readMessagesById = async ids =>
-    new Map(
-      (await readMessages(database, ids)).map(message => [message.id, message]),
-    );
+  const readListedMessages = async () => {
+    const ids = listConversations().flatMap(getListedIds);
+    const messages = await readMessages(database, ids);
+    return new Map(messages.map(message => [message.id, message]));
+  };
 
   /** Resolves `{summaries, waitingMessages}`. Call it once, first. */
   const loadConversations = async () => {
     const entries = await readConversationEntries(database);
     for (const [id, conversation] of entries) {
-      // The made-up last message makes an unreadable index count as damaged.
-      conversations.set(
-        id,
-        conversation ?? {...createConversation(id), lastMessageId: id},
-      );
+      conversations.set(id, conversation ?? createDamagedConversation(id));
     }
-    for (const [id] of entries.filter(([, conversation]) => !conversation)) {
-      await repairConversation(id).catch(logger.logErrorIn('history'));
+    let messagesById = await readListedMessages();
+    for (const conversation of listConversations()) {
+      if (!getListedIds(conversation).every(id => messagesById.has(id))) {
+        await repairConversation(conversation.id).catch(
+          logger.logErrorIn('history'),
+        );
+        messagesById = await readListedMessages();
+      }
     }
-    const all = [...conversations.values()];
-    const waitingIds = all.flatMap(conversation => conversation.waitingIds);
-    const lastIds = all.flatMap(({lastMessageId}) => lastMessageId ?? []);
-    const messagesById = await readMessagesById([...waitingIds, ...lastIds]);
     return {
-      summaries: all.map(conversation =>
+      summaries: listConversations().map(conversation =>
         createSummary(
           conversation,
           messagesById.get(conversation.lastMessageId) ?? null,
         ),
       ),
-      waitingMessages: waitingIds.flatMap(id => messagesById.get(id) ?? []),
+      waitingMessages: [...messagesById.values()].filter(
+        message => message.isWaiting,
+      ),
     };
   };
 
@@ -143,7 +155,7 @@ export const createHistory = ({database, logger}) => {
     editConversations,
     findMessage,
     getConversation,
-    listConversations: () => [...conversations.values()],
+    listConversations,
     loadConversations,
     updateMessage,
   };

@@ -40,7 +40,7 @@ export const createInbox = dependencies => {
     events,
   } = dependencies;
   const logError = logger.logErrorIn('inbox');
-  const quota = createStorageQuota(clock);
+  const reserveSpace = createStorageQuota(clock);
   let mediaHandler = null;
 
   const isTrusted = peerId => {
@@ -64,7 +64,7 @@ export const createInbox = dependencies => {
     const request = {senderId, payloadBytes, isTrusted: isTrusted(senderId)};
     if (
       !hasRoomForConversation(conversation, senderId) ||
-      !quota.reserveSpace(request)
+      !reserveSpace(request)
     ) {
       throw new AppError(
         'QUOTA_EXCEEDED',

@@ -18,6 +18,15 @@ const recordSharedLocation = (peers, message) => {
   }
 };
 
+const forgetSharedLocation = (peers, {senderId, lat, lon}) => {
+  if (lat !== null) {
+    peers.forgetLocations(
+      (location, peerId) =>
+        peerId === senderId && location.lat === lat && location.lon === lon,
+    );
+  }
+};
+
 // A message that is marked failed from outside also leaves the outbox.
 const getExternalChanges = changes =>
   changes.status === 'failed' ? {...changes, isWaiting: false} : changes;
@@ -64,6 +73,9 @@ export const createMessaging = async (context, session) => {
     events.on('messageReceived', message =>
       recordSharedLocation(peers, message),
     );
+    events.on('messageDeleted', message =>
+      forgetSharedLocation(peers, message),
+    );
     listenForReceipts(dependencies);
     outbox.startOutbox(waitingMessages);
     deleteExport().catch(logger.logErrorIn('export'));
@@ -72,7 +84,9 @@ export const createMessaging = async (context, session) => {
   /** Deletes what this phone stored before `cutoffMs`, in wall-clock time. */
   const runAutoDelete = async cutoffMs => {
     events.emit('autoDelete', cutoffMs);
+    peers.forgetLocations(({measuredAtMs}) => measuredAtMs < cutoffMs);
     await deleteExpiredMessages(cutoffMs);
+    await deleteExport();
   };
 
   return {

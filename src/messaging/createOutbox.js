@@ -137,10 +137,7 @@ export const createOutbox = dependencies => {
 
   /** Starts with the messages that were waiting when the app last ran. */
   const startOutbox = waitingMessages => {
-    waitingMessages
-      .filter(({isWaiting}) => isWaiting)
-      .sort(compareOrderKeys)
-      .forEach(putMessage);
+    waitingMessages.sort(compareOrderKeys).forEach(putMessage);
     history.on('changed', handleHistoryChange);
     watchReachability(dependencies, refreshOutbox);
     refreshOutbox();

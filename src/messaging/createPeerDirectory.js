@@ -174,9 +174,17 @@ export const createPeerDirectory = async (context, session) => {
     }
   };
 
+  /** Forgets each last location for which `isMatch(location, peerId)` holds. */
+  const forgetLocations = isMatch => {
+    listPeers()
+      .filter(({id, lastLocation}) => lastLocation && isMatch(lastLocation, id))
+      .forEach(({id}) => applyChanges(id, {lastLocation: null}));
+    savePeers().catch(logError);
+  };
+
   /** Records that `newId` is the person of `oldId`, with a new key. */
   const replacePeer = (oldId, newId) => {
-    const {muted, isContact, isDropOutAlertOn} = peers.get(oldId);
+    const {muted, blocked, isContact, isDropOutAlertOn} = peers.get(oldId);
     const newPeer = peers.get(newId);
     applyChanges(oldId, {
       replacedById: newId,
@@ -186,6 +194,7 @@ export const createPeerDirectory = async (context, session) => {
     applyChanges(newId, {
       sameNamePeerId: null,
       muted: muted || newPeer.muted,
+      blocked: blocked || newPeer.blocked,
       isContact: isContact || newPeer.isContact,
       isDropOutAlertOn: isDropOutAlertOn || newPeer.isDropOutAlertOn,
     });
@@ -194,6 +203,7 @@ export const createPeerDirectory = async (context, session) => {
 
   return {
     on: events.on.bind(events),
+    forgetLocations,
     getPeer: id => peers.get(id) ?? null,
     getPublicKey: id =>
       peers.has(id) ? decodeHex(peers.get(id).publicKey) : null,

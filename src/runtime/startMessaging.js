@@ -4,10 +4,12 @@ import {createMessaging} from '../messaging/createMessaging';
 import {
   conversationChanged,
   selectIsBeingRead,
+  selectOpenPage,
   summariesLoaded,
   typingChanged,
   waitingMessagesChanged,
 } from '../redux/conversationsSlice';
+import {loadLatestMessages} from '../redux/conversationThunks';
 import {loadPhrases} from '../redux/phraseThunks';
 import {DAY_MS, HOUR_MS, startInterval} from '../utils/time';
 import {startMessageNotifications} from './startMessageNotifications';
@@ -44,6 +46,14 @@ const startReadTracking = ({store, logger}, messaging) => {
   );
 };
 
+// Deletions can empty the loaded range of a conversation that has more.
+const refillEmptyPage = (store, id) => {
+  const {messages, hasOlder, hasNewer} = selectOpenPage(store.getState(), id);
+  if (messages.length === 0 && (hasOlder || hasNewer)) {
+    store.dispatch(loadLatestMessages(id));
+  }
+};
+
 const startAutoDelete = ({services: {clock}, store, logger}, messaging) => {
   const deleteOldMessages = () => {
     const {autoDeleteDays} = store.getState().settings;
@@ -69,6 +79,9 @@ export const startMessaging = async context => {
   for (const [name, createAction] of Object.entries(ACTIONS_BY_EVENT_NAME)) {
     messaging.on(name, payload => store.dispatch(createAction(payload)));
   }
+  messaging.on('conversationChanged', ({summary}) =>
+    refillEmptyPage(store, summary.id),
+  );
   await messaging.startMessaging();
   await store.dispatch(loadPhrases());
   startMessageNotifications(context, messaging);

@@ -1,3 +1,4 @@
+import {createLruCache} from '../utils/createLruCache';
 import {createTaskQueue} from '../utils/createTaskQueue';
 
 const MAX_CACHED_RECORD_COUNT = 64;
@@ -10,26 +11,17 @@ const MAX_CACHED_RECORD_COUNT = 64;
  */
 export const createTransactions = database => {
   const runInOrder = createTaskQueue();
-  const cache = new Map();
-
-  const cacheRecord = (key, value) => {
-    cache.delete(key);
-    cache.set(key, value);
-    if (cache.size > MAX_CACHED_RECORD_COUNT) {
-      cache.delete(cache.keys().next().value);
-    }
-    return value;
-  };
+  const cache = createLruCache(MAX_CACHED_RECORD_COUNT);
 
   const createTransaction = (changes, commitListeners) => ({
     read: async (key, schema) => {
       if (changes.has(key)) {
         return changes.get(key);
       }
-      return cacheRecord(
-        key,
-        cache.has(key) ? cache.get(key) : await database.read(key, schema),
-      );
+      const cached = cache.get(key);
+      return cached === undefined
+        ? cache.set(key, await database.read(key, schema))
+        : cached;
     },
     readMany: async (keys, schema) =>
       (await database.readMany(keys, schema)).map((value, index) =>
@@ -44,7 +36,7 @@ export const createTransactions = database => {
   // A write and a removal are not atomic together, so the write stores null.
   const commitChanges = async changes => {
     await database.write(Object.fromEntries(changes));
-    changes.forEach((value, key) => cacheRecord(key, value));
+    changes.forEach((value, key) => cache.set(key, value));
   };
 
   return runTask =>

@@ -84,7 +84,11 @@ export const openMessageIndex = (transaction, conversation) => {
     const directory = await readDirectory();
     const pageIndex = findPageIndex(directory, orderKey);
     const entries =
-      directory.length > 0 ? [...(await readPage(directory[pageIndex]))] : [];
+      directory.length > 0
+        ? (await readPage(directory[pageIndex])).filter(
+            ([key]) => key !== orderKey,
+          )
+        : [];
     const index = entries.findLastIndex(([key]) => key < orderKey) + 1;
     const isAppend =
       pageIndex === directory.length - 1 && index === entries.length;
