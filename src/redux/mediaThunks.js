@@ -1,2 +1,95 @@
-export const sendMediaFile = request => (dispatch, getState, context) =>
-  context.transfers.sendFile(request);
+import {
+  FREE_PHOTO_SIDE_PX,
+  MAX_FILE_BYTES,
+  PREMIUM_PHOTO_SIDE_PX,
+} from '../media/mediaLimits';
+import {AppError} from '../utils/AppError';
+import {showNotice} from './appSlice';
+import {ensurePermission} from './checksThunks';
+import {requirePremium} from './premiumThunks';
+import {selectIsPremium} from './settingsSlice';
+
+const selectPhotoSidePx = state =>
+  selectIsPremium(state) ? PREMIUM_PHOTO_SIDE_PX : FREE_PHOTO_SIDE_PX;
+
+/**
+ * Sends the file at `path` as it is, and moves it into the app's storage.
+ * @param request `{conversationId, kind, path, media, replyToId}`
+ */
+export const sendMediaFile =
+  request =>
+  (dispatch, getState, {transfers}) =>
+    transfers.sendFile(request);
+
+/** `file` is a picker's result, or null if the user cancelled. */
+export const sendPickedPhoto =
+  (conversationId, file) =>
+  async (dispatch, getState, {transfers}) =>
+    file &&
+    transfers.sendPickedPhoto(conversationId, file, selectPhotoSidePx(getState()));
+
+export const sendPickedFile =
+  (conversationId, file) =>
+  async (dispatch, getState, {transfers}) => {
+    dispatch(requirePremium());
+    return (
+      file &&
+      transfers.sendPickedFile(conversationId, file, selectPhotoSidePx(getState()))
+    );
+  };
+
+export const takePhoto =
+  conversationId =>
+  async (dispatch, getState, {services: {pickers}}) =>
+    (await dispatch(ensurePermission('camera')))
+      ? dispatch(sendPickedPhoto(conversationId, await pickers.takePhoto()))
+      : null;
+
+export const pickPhoto =
+  conversationId =>
+  async (dispatch, getState, {services: {pickers}}) =>
+    dispatch(sendPickedPhoto(conversationId, await pickers.pickPhoto()));
+
+const pickPremiumFile =
+  (conversationId, openPicker) =>
+  async (dispatch, getState, {services: {pickers}}) => {
+    dispatch(requirePremium());
+    return dispatch(sendPickedFile(conversationId, await openPicker(pickers)));
+  };
+
+export const pickVideo = conversationId =>
+  pickPremiumFile(conversationId, pickers => pickers.pickVideo({maxBytes: MAX_FILE_BYTES}));
+
+export const pickFile = conversationId =>
+  pickPremiumFile(conversationId, pickers =>
+    pickers.pickFile({maxBytes: MAX_FILE_BYTES}),
+  );
+
+export const cancelTransfer =
+  message =>
+  (dispatch, getState, {transfers}) =>
+    transfers.cancelTransfer(message);
+
+export const retryTransfer =
+  message =>
+  (dispatch, getState, {transfers}) =>
+    transfers.retryTransfer(message);
+
+const exportMedia =
+  (methodName, {mediaPath: path, media: {name, mimeType}}) =>
+  async (dispatch, getState, {services: {files, sharing}}) => {
+    if ((await files.getSize(path)) === null) {
+      throw new AppError('MEDIA_UNAVAILABLE', 'mediaPath does not exist');
+    }
+    return sharing[methodName]({path, name, mimeType});
+  };
+
+export const openMedia = message => exportMedia('openFile', message);
+
+export const shareMedia = message => exportMedia('shareFile', message);
+
+export const saveMedia = message => async dispatch => {
+  if (await dispatch(exportMedia('saveFile', message))) {
+    dispatch(showNotice({key: 'media.saved'}));
+  }
+};

@@ -1,10 +1,38 @@
-// STUB: the media owner replaces this file.
 import {createSlice} from '@reduxjs/toolkit';
+
+import {selectPeerById} from './peersSlice';
+
+// A sender cannot tell when the last group member is done, so old entries go.
+const MAX_ENTRY_COUNT = 500;
 
 const transfersSlice = createSlice({
   name: 'transfers',
   initialState: {},
-  reducers: {},
+  reducers: {
+    transferChanged: (state, {payload: {messageId, progress, isActive}}) => {
+      if (!(messageId in state)) {
+        Object.keys(state)
+          .slice(0, 1 - MAX_ENTRY_COUNT)
+          .forEach(oldId => delete state[oldId]);
+      }
+      state[messageId] = {progress, isActive};
+    },
+    transferEnded: (state, {payload: messageId}) => {
+      delete state[messageId];
+    },
+  },
 });
+
+export const {transferChanged, transferEnded} = transfersSlice.actions;
+
+/** `{progress, isActive}` for a message whose file is on its way. */
+export const selectTransfer = (state, messageId) => state.transfers[messageId];
+
+/** True for a photo on a public channel from someone the user never wrote to. */
+export const selectShouldBlurPhoto = (state, {isOwn, scope, senderId}) =>
+  !isOwn &&
+  scope === 'group' &&
+  !state.connection.channel.passphrase &&
+  !selectPeerById(state, senderId)?.isContact;
 
 export default transfersSlice.reducer;

@@ -1,4 +1,111 @@
-// STUB: the media owner replaces this file.
-const PhotoContent = () => null;
+import {useNavigation} from '@react-navigation/native';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import styled from 'styled-components/native';
+
+import {getThumbnailUri} from '../../media/preparePhoto';
+import {selectShouldBlurPhoto} from '../../redux/transfersSlice';
+import {useServices} from '../hooks/useServices';
+import Touchable from '../kit/Touchable';
+import {getPreviewSize} from './photoGeometry';
+import PhotoOverlay from './PhotoOverlay';
+import {useTransfer} from './useTransfer';
+import {getTransferAction, useTransferText} from './useTransferText';
+
+const PLACEHOLDER_BLUR_RADIUS = 6;
+
+const PhotoContent = ({message, onLongPress}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {files} = useServices();
+  const {id, media, mediaPath} = message;
+  const transfer = useTransfer(message);
+  const statusText = useTransferText(media, transfer);
+  // The list reuses this component for other messages, so state holds ids.
+  const [revealedId, setRevealedId] = useState(null);
+  const [unreadableId, setUnreadableId] = useState(null);
+  const shouldBlur = useSelector(state => selectShouldBlurPhoto(state, message));
+  const isBlurred = shouldBlur && revealedId !== id;
+  const isShown = Boolean(mediaPath) && !isBlurred;
+  const thumbnailUri = useMemo(() => getThumbnailUri(media.thumbnail), [media.thumbnail]);
+  const photoUri = useMemo(
+    () => (isShown ? files.getUri(mediaPath) : null),
+    [files, isShown, mediaPath],
+  );
+  const revealPhoto = () => setRevealedId(id);
+
+  const handlePress = () => {
+    if (isShown) {
+      navigation.navigate('PhotoViewer', {message});
+    } else if (mediaPath) {
+      revealPhoto();
+    } else if (transfer.canRetry) {
+      transfer.retryTransfer();
+    }
+  };
+
+  const getOverlay = () => {
+    if (transfer.isPending || transfer.errorCode) {
+      return {action: getTransferAction(t, transfer), text: statusText};
+    }
+    if (isBlurred) {
+      const text = t('media.tapToView');
+      return {action: {icon: 'visibility', label: text, onPress: revealPhoto}, text};
+    }
+    return unreadableId === id ? {text: t('errors.IMAGE_UNREADABLE')} : null;
+  };
+
+  const overlay = getOverlay();
+  return (
+    <Frame $size={getPreviewSize(media)}>
+      <Surface
+        
+        label={t('messages.kinds.photo')}
+        onPress={handlePress}
+        onLongPress={onLongPress}
+      >
+        {thumbnailUri && (
+          <Picture source={{uri: thumbnailUri}} blurRadius={PLACEHOLDER_BLUR_RADIUS} />
+        )}
+        {photoUri && (
+          <Picture
+            testID="photo"
+            source={{uri: photoUri}}
+            resizeMethod="resize"
+            onError={() => setUnreadableId(id)}
+          />
+        )}
+      </Surface>
+      {overlay && (
+        <PhotoOverlay
+          {...overlay}
+          progress={transfer.isPending ? transfer.progress : null}
+        />
+      )}
+    </Frame>
+  );
+};
+
+const Frame = styled.View`
+  width: ${({$size}) => $size.width}px;
+  min-height: ${({$size}) => $size.height}px;
+  max-width: 100%;
+  overflow: hidden;
+  border-radius: 14px;
+  background-color: ${({theme}) => theme.colors.surfaceVariant};
+`;
+
+const Surface = styled(Touchable)`
+  position: absolute;
+  width: 100%;
+  height: 100%;
+`;
+
+const Picture = styled.Image`
+  position: absolute;
+  width: 100%;
+  height: 100%;
+`;
 
 export default PhotoContent;

@@ -1,4 +1,5 @@
-// STUB: the media owner replaces this file.
-const mediaScreens = {};
+import PhotoViewerScreen from './PhotoViewerScreen';
+
+const mediaScreens = {PhotoViewer: PhotoViewerScreen};
 
 export default mediaScreens;
