@@ -91,9 +91,8 @@ const Input = styled(AppTextInput)`
   flex: 1;
   align-self: center;
   max-height: 140px;
-  padding-top: 12px;
-  padding-bottom: 12px;
-  padding-end: ${({value}) => (value ? 14 : 0)}px;
+  margin-end: ${({value}) => (value ? 14 : 0)}px;
+  padding: 12px 0;
 `;
 
 export default ComposerField;

@@ -21,9 +21,10 @@ const AUTOSCROLL_THRESHOLD = 0.25;
 const PAGING_THRESHOLD = 1;
 const CONTENT_STYLE = {paddingBottom: 4};
 
-const isAwayFromEnd = ({contentOffset, contentSize, layoutMeasurement}) =>
-  contentSize.height - contentOffset.y >
-  layoutMeasurement.height * (1 + AUTOSCROLL_THRESHOLD);
+const LATEST_MESSAGE_COUNT = 2;
+
+const isAmongLatest = (messages, messageId) =>
+  messages.slice(-LATEST_MESSAGE_COUNT).some(({id}) => id === messageId);
 
 /**
  * The loaded page of a conversation. It starts at `initialMessageId`, or else
@@ -52,7 +53,9 @@ const MessageList = ({
   const [initialIndex] = useState(() =>
     messages.findIndex(message => message.id === initialMessageId),
   );
-  const [isScrolledUp, setIsScrolledUp] = useState(false);
+  const [lastVisibleId, setLastVisibleId] = useState(null);
+  const isScrolledUp =
+    Boolean(lastVisibleId) && !isAmongLatest(messages, lastVisibleId);
   // "Today" becomes "Yesterday" while the chat is open.
   useNow(MINUTE_MS);
 
@@ -88,7 +91,9 @@ const MessageList = ({
         onStartReachedThreshold={PAGING_THRESHOLD}
         onEndReached={() => runThunk(loadNewerMessages(conversationId))}
         onEndReachedThreshold={PAGING_THRESHOLD}
-        onScroll={event => setIsScrolledUp(isAwayFromEnd(event.nativeEvent))}
+        onViewableItemsChanged={({viewableItems}) =>
+          setLastVisibleId(viewableItems.at(-1)?.key)
+        }
         contentContainerStyle={CONTENT_STYLE}
         keyboardShouldPersistTaps="handled"
       />
