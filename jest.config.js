@@ -1,6 +1,5 @@
 const nodeBabelOptions = require('./dev/nodeBabelOptions');
 
-const REACT_NATIVE_TEST_DIRECTORIES = ['screens', 'native'];
 const ES_MODULE_PACKAGES = ['uuid', 'nanoevents', 'tinyqueue', '@noble'];
 const REACT_NATIVE_PACKAGES = [
   'react-native',
@@ -18,6 +17,15 @@ const getIgnorePatterns = transformedPackages => [
   `node_modules/(?!(${transformedPackages.join('|')}))`,
 ];
 
+const REACT_NATIVE_PROJECT = {
+  preset: '@react-native/jest-preset',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transformIgnorePatterns: getIgnorePatterns([
+    ...ES_MODULE_PACKAGES,
+    ...REACT_NATIVE_PACKAGES,
+  ]),
+};
+
 module.exports = {
   testTimeout: 60000,
   projects: [
@@ -25,23 +33,23 @@ module.exports = {
       displayName: 'logic',
       testEnvironment: 'node',
       roots: ['<rootDir>/test'],
-      testPathIgnorePatterns: REACT_NATIVE_TEST_DIRECTORIES.map(
-        directory => `<rootDir>/test/${directory}/`,
-      ),
+      testPathIgnorePatterns: [
+        '<rootDir>/test/screens/',
+        '<rootDir>/test/native/',
+      ],
       transform: {'\\.js$': ['babel-jest', nodeBabelOptions]},
       transformIgnorePatterns: getIgnorePatterns(ES_MODULE_PACKAGES),
     },
     {
+      ...REACT_NATIVE_PROJECT,
       displayName: 'react-native',
-      preset: '@react-native/jest-preset',
-      testMatch: REACT_NATIVE_TEST_DIRECTORIES.map(
-        directory => `<rootDir>/test/${directory}/**/*.test.js`,
-      ),
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
-      transformIgnorePatterns: getIgnorePatterns([
-        ...ES_MODULE_PACKAGES,
-        ...REACT_NATIVE_PACKAGES,
-      ]),
+      testMatch: ['<rootDir>/test/screens/**/*.test.js'],
+    },
+    {
+      ...REACT_NATIVE_PROJECT,
+      displayName: 'android',
+      testMatch: ['<rootDir>/test/native/**/*.test.js'],
+      haste: {defaultPlatform: 'android', platforms: ['android', 'native']},
     },
   ],
 };

@@ -22,6 +22,7 @@ export const createFakeSystem = ({onRestartRequest}) => {
     openedTargets: [],
     isRecentsHidden: false,
     isShownOverLockScreen: false,
+    isScreenKeptOn: false,
     isOnline: false,
     isRightToLeft: false,
     on: events.on.bind(events),
@@ -43,6 +44,9 @@ export const createFakeSystem = ({onRestartRequest}) => {
     },
     setShownOverLockScreen: isShown => {
       system.isShownOverLockScreen = isShown;
+    },
+    setScreenKeptOn: isOn => {
+      system.isScreenKeptOn = isOn;
     },
     requestUnlock: async () => {
       system.updateDeviceState({isDeviceLocked: false});
