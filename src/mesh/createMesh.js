@@ -107,8 +107,8 @@ export const createMesh = context => {
     const previous = topology;
     topology = nextTopology;
     transport.reviewLinks();
-    if (topology.paths.size < previous.paths.size) {
-      transport.scanEagerly();
+    if (topology.paths.size !== previous.paths.size) {
+      transport.requestScan();
     }
     if (!arePeersEqual(previous.reachablePeers, topology.reachablePeers)) {
       events.emit('peersChanged');

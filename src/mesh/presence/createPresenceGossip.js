@@ -43,31 +43,31 @@ export const createPresenceGossip = ({
       ({id, sequenceNumber}) => sequenceNumber > (knownSequences.get(id) ?? -1),
     );
 
-  // One frame at a time, so that a slow link gets only the newest records.
-  const sendMissingRecords = async neighbor => {
-    if (neighbor.isSending || !neighbor.hasSummary) {
-      return;
-    }
-    const records = listMissingRecords(neighbor).slice(
-      0,
-      MAX_RECORDS_PER_FRAME,
-    );
-    if (records.length === 0) {
-      return;
-    }
+  const sendRecords = async (neighbor, records) => {
     records.forEach(({id, sequenceNumber}) =>
       neighbor.knownSequences.set(id, sequenceNumber),
     );
-    neighbor.isSending = true;
     const bytes = concatBytes(...records.map(record => record.entryBytes));
+    neighbor.isSending = true;
     const isWritten = await sendFrame(
       neighbor.peerId,
       FrameType.PRESENCE_RECORDS,
       bytes,
     );
     neighbor.isSending = false;
-    if (isWritten) {
-      sendMissingRecords(neighbor);
+    return isWritten;
+  };
+
+  // One frame at a time, so that a slow link gets only the newest records.
+  const sendMissingRecords = async neighbor => {
+    neighbor.isBehind = neighbor.hasSummary;
+    while (neighbor.isBehind && !neighbor.isSending) {
+      const missingRecords = listMissingRecords(neighbor);
+      const records = missingRecords.slice(0, MAX_RECORDS_PER_FRAME);
+      neighbor.isBehind = missingRecords.length > records.length;
+      if (records.length > 0 && !(await sendRecords(neighbor, records))) {
+        return;
+      }
     }
   };
 
@@ -108,6 +108,7 @@ export const createPresenceGossip = ({
       peerId,
       knownSequences: new Map(),
       hasSummary: false,
+      isBehind: false,
       isSending: false,
     });
     sendSummary(peerId);

@@ -19,13 +19,20 @@ export const createPresenceTable = ({clock, ownId, packetCrypto}) => {
   const records = new Map();
   const takeSourceToken = createRateLimiter(clock, SOURCE_RATE_LIMIT);
 
-  const setRecord = (packet, presence) => {
+  const setRecord = (
+    packet,
+    {sequenceNumber, token, name, color, neighborIds},
+  ) => {
     const record = {
-      ...presence,
+      sequenceNumber,
+      token,
+      name,
+      color,
+      neighborIds,
       id: packet.srcId,
       packetId: packet.id,
       publicKey: new Uint8Array(packet.publicKey),
-      fingerprint: createDataView(packet.nonce).getUint32(0),
+      fingerprint: createDataView(packet.nonce).getInt32(0),
       // A copy, so that the record does not keep a larger buffer alive.
       entryBytes: encodeRecordEntry(packet).slice(),
     };

@@ -3,6 +3,10 @@ import {buildGraph, findPaths, getLinkCount} from './graph';
 
 const PEER_FIELD_NAMES = ['name', 'color', 'hops', 'nextHopId', 'parentId'];
 
+/** Returns a 32-bit value that is equal on phones with the same records. */
+const computeDigest = records =>
+  records.reduce((digest, {fingerprint}) => digest ^ fingerprint, 0) >>> 0;
+
 const listReachablePeers = (records, paths) => {
   const peers = new Map();
   paths.forEach(({linkCount, nextHopId, parentId}, id) => {
@@ -23,11 +27,16 @@ export const computeTopology = (records, ownId, linkPeerIds) => {
   const graph = buildGraph(records, ownId, linkPeerIds);
   const paths = findPaths(graph, ownId);
   const joinedIds = [...paths.keys()];
+  const joinedRecords = joinedIds.map(id => records.get(id)).filter(Boolean);
   return {
     ownId,
     graph,
     paths,
-    joinedRecords: joinedIds.map(id => records.get(id)).filter(Boolean),
+    joinedRecords,
+    recordsByToken: new Map(
+      joinedRecords.map(record => [record.token, record]),
+    ),
+    digest: computeDigest(joinedRecords),
     reachablePeers: listReachablePeers(records, paths),
     farthestLinkCount: getLinkCount(paths, joinedIds.at(-1)),
   };
@@ -40,10 +49,3 @@ export const arePeersEqual = (first, second) =>
     const other = second.get(peer.id);
     return other && PEER_FIELD_NAMES.every(name => peer[name] === other[name]);
   });
-
-/** Returns a 32-bit value that is equal on phones with the same joined records. */
-export const computeDigest = ({joinedRecords}) =>
-  joinedRecords.reduce(
-    (digest, {fingerprint}) => (digest ^ fingerprint) >>> 0,
-    0,
-  );

@@ -1,4 +1,5 @@
 import {MAX_LINK_COUNT} from '../packetTypes';
+import {createDistantPairCache} from './createDistantPairCache';
 import {createEndpointTable} from './createEndpointTable';
 import {createSlotReleaser} from './createSlotReleaser';
 import {
@@ -27,7 +28,17 @@ export const createConnector = ({
   isHeld,
 }) => {
   const endpoints = createEndpointTable({clock, random, ownToken});
-  const slotReleaser = createSlotReleaser({clock, random, links, getTopology});
+  const {getDistantPairs, getQuietAtMs} = createDistantPairCache(
+    clock,
+    getTopology,
+  );
+  const slotReleaser = createSlotReleaser({
+    clock,
+    random,
+    links,
+    getTopology,
+    getDistantPairs,
+  });
   const requests = new Map();
   let plan = null;
   let isStopped = false;
@@ -39,6 +50,9 @@ export const createConnector = ({
       plan = {dueAtMs, cancel: clock.startTimer(delayMs, planLinks)};
     }
   };
+
+  const assessToken = token =>
+    assessEndpoint(getTopology(), getDistantPairs(), token);
 
   const endRequest = token => {
     requests.get(token)?.release();
@@ -71,7 +85,6 @@ export const createConnector = ({
   };
 
   const listCandidates = nowMs => {
-    const topology = getTopology();
     const linkedTokens = links.listLinks().map(link => link.token);
     const candidates = [];
     for (const endpoint of endpoints.listEndpoints()) {
@@ -81,7 +94,7 @@ export const createConnector = ({
       ) {
         const candidate = {
           endpoint,
-          ...assessEndpoint(topology, endpoint.token),
+          ...assessToken(endpoint.token),
         };
         if (candidate.distance < Infinity) {
           endpoint.joinedAtMs = nowMs;
@@ -124,6 +137,9 @@ export const createConnector = ({
         }
       }
     }
+    if (nowMs < getQuietAtMs()) {
+      schedulePlan(getQuietAtMs());
+    }
     const isFull = openLinks.length >= MAX_LINK_COUNT;
     schedulePlan(slotReleaser.updateCandidates(isFull ? candidates : []));
   };
@@ -136,7 +152,7 @@ export const createConnector = ({
     const isAccepted =
       token !== null &&
       (connection.isIncoming
-        ? shouldAcceptLink(assessEndpoint(getTopology(), token), {
+        ? shouldAcceptLink(assessToken(token), {
             linkCount,
             isSlotReserved: slotReleaser.isSlotReserved(),
           })

@@ -1,9 +1,11 @@
 import {createTaskQueue} from '../../utils/createTaskQueue';
+import {createRateLimiter} from '../createRateLimiter';
 import {selectScanSchedule} from './discoverySchedule';
 
 // Talk that never ends must not keep two groups from finding each other.
 export const MAX_HOLD_MS = 90000;
 const PAUSE_JITTER = 0.1;
+const EXTRA_SCAN_RATE_LIMIT = {burstCount: 3, countPerSecond: 1 / 60};
 
 /** Turns Nearby discovery on and off by the schedule, and off during a hold. */
 export const createDiscovery = ({
@@ -13,9 +15,11 @@ export const createDiscovery = ({
   hasLinks,
   isHeld,
 }) => {
+  const takeScanToken = createRateLimiter(clock, EXTRA_SCAN_RATE_LIMIT);
   const runInOrder = createTaskQueue();
   let isRunning = false;
   let isScanning = false;
+  let isScanRequested = false;
   let disturbedAtMs = 0;
   let scanStartedAtMs = 0;
   let scanCompletedAtMs = 0;
@@ -26,6 +30,7 @@ export const createDiscovery = ({
 
   const startScan = () => {
     isScanning = true;
+    isScanRequested = false;
     scanStartedAtMs = clock.getMonotonicMs();
     return runInOrder(() => nearby.startDiscovery({isLowPower: isPowerSaving}));
   };
@@ -52,8 +57,9 @@ export const createDiscovery = ({
       pauseScale = 1 + PAUSE_JITTER * (2 * random.getFloat() - 1);
     }
     const isPausedByHold = isHeld() && hasLinks();
+    const scheduledPauseMs = isScanRequested ? 0 : pauseMs * pauseScale;
     const nextScanAtMs =
-      scanCompletedAtMs + (isPausedByHold ? MAX_HOLD_MS : pauseMs * pauseScale);
+      scanCompletedAtMs + (isPausedByHold ? MAX_HOLD_MS : scheduledPauseMs);
     if (isScanning && isPausedByHold && nowMs < nextScanAtMs) {
       stopScan();
     } else if (!isScanning && nowMs >= nextScanAtMs) {
@@ -70,6 +76,14 @@ export const createDiscovery = ({
     updateScan();
   };
 
+  /** Brings the next scan forward, at a limited rate. */
+  const requestScan = () => {
+    if (!isScanning && !isScanRequested && takeScanToken('scan')) {
+      isScanRequested = true;
+      updateScan();
+    }
+  };
+
   /** Rejects if Nearby refuses the first scan. */
   const start = async () => {
     scanCompletedAtMs = clock.getMonotonicMs();
@@ -84,5 +98,5 @@ export const createDiscovery = ({
     return stopScan();
   };
 
-  return {start, stop, updateScan, scanEagerly};
+  return {start, stop, updateScan, scanEagerly, requestScan};
 };

@@ -2,7 +2,9 @@ export const MAX_ENDPOINT_COUNT = 128;
 // Nearby often fails to report a loss, so an endpoint expires after two scans.
 const ENDPOINT_LIFETIME_MS = 60000;
 const FIRST_RETRY_DELAY_MS = 500;
-const MAX_RETRY_DELAY_MS = 30000;
+const MAX_RETRY_DELAY_MS = 300000;
+// An endpoint that a whole scan missed was away, so its failures say nothing.
+const ABSENCE_MS = 35000;
 const INITIATOR_FALLBACK_MS = 2500;
 
 /** The advertisers of this channel that were recently in range, by token. */
@@ -36,7 +38,16 @@ export const createEndpointTable = ({clock, random, ownToken}) => {
   };
 
   const recordSighting = sighting => {
-    keepEndpoint(sighting).seenAtMs = clock.getMonotonicMs();
+    const nowMs = clock.getMonotonicMs();
+    const endpoint = keepEndpoint(sighting);
+    if (nowMs - endpoint.seenAtMs > ABSENCE_MS) {
+      endpoint.failureCount = 0;
+      endpoint.retryAtMs = Math.min(
+        endpoint.retryAtMs,
+        nowMs + getInitiatorDelayMs(endpoint.token),
+      );
+    }
+    endpoint.seenAtMs = nowMs;
   };
 
   const recordFailure = endpoint => {

@@ -1,6 +1,6 @@
 import {encodeHex} from '../../utils/bytes';
 import {FrameType} from '../packetTypes';
-import {computeDigest} from '../presence/topology';
+
 import {
   decodeAdvertisement,
   encodeAdvertisement,
@@ -41,7 +41,10 @@ export const createNearbySession = options => {
     onClosed: link => {
       connector.recordClosedLink(link);
       if (link.peerId) {
-        discovery.scanEagerly();
+        if (!hasLinks()) {
+          discovery.scanEagerly();
+        }
+        discovery.requestScan();
         events.emit('peerLost', link.peerId);
       }
     },
@@ -50,6 +53,7 @@ export const createNearbySession = options => {
         ? heartbeats.receiveHeartbeat(link, bytes)
         : onFrame(frameType, bytes, link.peerId),
   });
+  const hasLinks = () => links.listOpenLinks().length > 0;
   const connector = createConnector({
     ...options,
     ownToken,
@@ -58,12 +62,12 @@ export const createNearbySession = options => {
   });
   const discovery = createDiscovery({
     ...options,
-    hasLinks: () => links.listOpenLinks().length > 0,
+    hasLinks,
   });
   const heartbeats = startHeartbeats({
     clock,
     links,
-    getDigest: () => computeDigest(getTopology()),
+    getDigest: () => getTopology().digest,
     onDigestMismatch: peerId => events.emit('presenceDiverged', peerId),
   });
 

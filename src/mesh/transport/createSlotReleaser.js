@@ -1,5 +1,6 @@
 import {createLruCache} from '../../utils/createLruCache';
 import {createRateLimiter} from '../createRateLimiter';
+import {MAX_LINK_COUNT} from '../packetTypes';
 import {MAX_ENDPOINT_COUNT} from './createEndpointTable';
 import {isNeeded, selectLinkToClose} from './linkPolicy';
 
@@ -14,7 +15,13 @@ const RELEASE_RATE_LIMIT = {burstCount: 2, countPerSecond: 1 / 60};
  * does so once per token and at a limited rate, so that a faulty advertiser
  * cannot cause endless reconnection.
  */
-export const createSlotReleaser = ({clock, random, links, getTopology}) => {
+export const createSlotReleaser = ({
+  clock,
+  random,
+  links,
+  getTopology,
+  getDistantPairs,
+}) => {
   const servedTokens = createLruCache(MAX_ENDPOINT_COUNT);
   const takeReleaseToken = createRateLimiter(clock, RELEASE_RATE_LIMIT);
   let waiting = null;
@@ -30,14 +37,27 @@ export const createSlotReleaser = ({clock, random, links, getTopology}) => {
     );
   };
 
-  const releaseSlot = (token, nowMs) => {
-    const link = selectLinkToClose(getTopology(), links.listOpenLinks());
-    if (link && takeReleaseToken('release')) {
-      servedTokens.set(token, true);
+  const releaseSlot = (candidate, nowMs) => {
+    const link = selectLinkToClose({
+      topology: getTopology(),
+      distantPairs: getDistantPairs(),
+      links: links.listOpenLinks(),
+      candidate,
+    });
+    if (!link) {
+      servedTokens.set(candidate.endpoint.token, candidate.peerId !== null);
+    } else if (takeReleaseToken('release')) {
+      servedTokens.set(candidate.endpoint.token, true);
       reservedUntilMs = nowMs + RESERVATION_MS;
       links.closeLink(link);
     }
   };
+
+  // The random wait lets one phone go first, and the others see its link. A
+  // candidate that is full too costs two links, so it waits for cheaper ones.
+  const drawWaitMs = ({linkCount}) =>
+    (linkCount < MAX_LINK_COUNT ? MIN_WAIT_MS : MAX_WAIT_MS) +
+    random.getFloat() * (MAX_WAIT_MS - MIN_WAIT_MS);
 
   /**
    * Takes the candidates of a full phone, best first, or none if it has room.
@@ -45,20 +65,22 @@ export const createSlotReleaser = ({clock, random, links, getTopology}) => {
    */
   const updateCandidates = candidates => {
     const nowMs = clock.getMonotonicMs();
-    const tokens = candidates
-      .filter(deservesSlot)
-      .map(({endpoint}) => endpoint.token);
-    if (waiting && !tokens.includes(waiting.token)) {
+    const deserving = candidates.filter(deservesSlot);
+    const awaited = deserving.find(
+      ({endpoint}) => endpoint.token === waiting?.token,
+    );
+    if (!awaited) {
+      const best =
+        deserving.find(({linkCount}) => linkCount < MAX_LINK_COUNT) ??
+        deserving[0];
+      waiting = best && {
+        token: best.endpoint.token,
+        dueAtMs: nowMs + drawWaitMs(best),
+      };
+    } else if (nowMs >= waiting.dueAtMs) {
       waiting = null;
-    }
-    if (waiting && nowMs >= waiting.dueAtMs) {
-      releaseSlot(waiting.token, nowMs);
-      waiting = null;
-    } else if (!waiting && tokens.length > 0) {
-      // The random wait lets one phone go first, and the others see its link.
-      const waitMs =
-        MIN_WAIT_MS + random.getFloat() * (MAX_WAIT_MS - MIN_WAIT_MS);
-      waiting = {token: tokens[0], dueAtMs: nowMs + waitMs};
+      releaseSlot(awaited, nowMs);
+      return nowMs;
     }
     return waiting?.dueAtMs ?? Infinity;
   };

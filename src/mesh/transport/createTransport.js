@@ -130,7 +130,7 @@ export const createTransport = ({
     holdDiscovery,
     reviewLinks,
     getPeerIds,
-    scanEagerly: () => session?.discovery.scanEagerly(),
+    requestScan: () => session?.discovery.requestScan(),
     getToken: () => session.ownToken,
     getSendStats: sendQueue.getStats,
     getQueuedBytes: (peerId, priority) =>

@@ -1,43 +1,36 @@
-import {MAX_LINK_COUNT, MAX_PATH_LINK_COUNT} from '../packetTypes';
+import {MAX_LINK_COUNT} from '../packetTypes';
 import {findPaths, getLinkCount} from '../presence/graph';
+import {countGainedPairs, countPairsAfterSwap} from './distantPairs';
 
 /** The last slot is kept for links that shorten the mesh or join another. */
 const PREFERRED_LINK_COUNT = MAX_LINK_COUNT - 1;
 const MIN_LAST_SLOT_DISTANCE = 4;
 const SILENT_HEARTBEAT_COUNT = 2;
 
-/** Returns how many phones a link to `peerId` would bring within 7 links. */
-const countGainedPeers = ({graph, paths, farthestLinkCount}, peerId) => {
-  if (farthestLinkCount <= MAX_PATH_LINK_COUNT) {
-    return 0;
-  }
-  return [...findPaths(graph, peerId)].filter(
-    ([id, {linkCount}]) =>
-      linkCount < MAX_PATH_LINK_COUNT &&
-      getLinkCount(paths, id) > MAX_PATH_LINK_COUNT,
-  ).length;
-};
-
 /**
- * Places the advertiser of `token` in the mesh: its `distance` in links
- * (Infinity without a path), its own `linkCount`, and `gainedPeerCount`.
+ * Places the advertiser of `token` in the mesh: its `distance` in links, its
+ * own `linkCount`, and how many of `distantPairs` a link to it would join.
+ * `distance` and `gainedPairCount` are Infinity if no path leads to it.
  */
-export const assessEndpoint = (topology, token) => {
-  const record = topology.joinedRecords.find(joined => joined.token === token);
-  if (!record) {
-    return {distance: Infinity, linkCount: 0, gainedPeerCount: Infinity};
-  }
-  const linkCount = record.neighborIds.length;
-  return {
-    distance: getLinkCount(topology.paths, record.id),
-    linkCount,
-    gainedPeerCount:
-      linkCount < MAX_LINK_COUNT ? countGainedPeers(topology, record.id) : 0,
-  };
+export const assessEndpoint = (topology, distantPairs, token) => {
+  const record = topology.recordsByToken.get(token);
+  return record
+    ? {
+        peerId: record.id,
+        distance: getLinkCount(topology.paths, record.id),
+        linkCount: record.neighborIds.length,
+        gainedPairCount: countGainedPairs(topology, distantPairs, record.id),
+      }
+    : {
+        peerId: null,
+        distance: Infinity,
+        linkCount: 0,
+        gainedPairCount: Infinity,
+      };
 };
 
 /** Returns true if a link would make some phone reachable. */
-export const isNeeded = ({gainedPeerCount}) => gainedPeerCount > 0;
+export const isNeeded = ({gainedPairCount}) => gainedPairCount > 0;
 
 /** Returns true if a phone with `linkCount` links should request one more. */
 export const shouldRequestLink = (candidate, {linkCount, isSlotReserved}) => {
@@ -73,24 +66,45 @@ const compareDescending = (first, second) =>
 
 /** Orders candidates best first: most gained, most distant, least failed. */
 export const compareCandidates = (first, second) =>
-  compareDescending(first.gainedPeerCount, second.gainedPeerCount) ||
+  compareDescending(first.gainedPairCount, second.gainedPairCount) ||
   compareDescending(first.distance, second.distance) ||
   first.endpoint.failureCount - second.endpoint.failureCount;
 
+const findLowest = (items, getCost, maxCost) =>
+  items
+    .map(item => ({item, cost: getCost(item)}))
+    .filter(({cost}) => cost < maxCost)
+    .sort((first, second) => first.cost - second.cost)[0]?.item ?? null;
+
 /**
- * Returns the link that a full phone gives up: one that has gone silent, or
- * else the one with the shortest detour. Returns null if all are bridges.
+ * Returns the link that a full phone gives up for `candidate`: one that has
+ * gone silent, or else the one with the shortest detour, never a bridge. For a
+ * candidate that has a path, the swap must leave fewer distant pairs. Returns
+ * null if no link qualifies.
  */
-export const selectLinkToClose = ({graph, ownId}, links) => {
+export const selectLinkToClose = ({
+  topology,
+  distantPairs,
+  links,
+  candidate,
+}) => {
+  const {graph, ownId} = topology;
+  const getDetour = ({peerId}) =>
+    getLinkCount(findPaths(graph, ownId, peerId), peerId);
   const silentLink = links.find(
     link => link.missedHeartbeatCount >= SILENT_HEARTBEAT_COUNT,
   );
-  const [shortest] = links
-    .map(link => ({
-      link,
-      detour: getLinkCount(findPaths(graph, ownId, link.peerId), link.peerId),
-    }))
-    .filter(({detour}) => detour < Infinity)
-    .sort((first, second) => first.detour - second.detour);
-  return silentLink ?? shortest?.link ?? null;
+  if (silentLink) {
+    return silentLink;
+  }
+  const redundantLinks = links.filter(
+    link => graph.has(link.peerId) && getDetour(link) < Infinity,
+  );
+  return candidate.peerId === null
+    ? findLowest(redundantLinks, getDetour, Infinity)
+    : findLowest(
+        redundantLinks,
+        link => countPairsAfterSwap(topology, link.peerId, candidate.peerId),
+        distantPairs.length,
+      );
 };
