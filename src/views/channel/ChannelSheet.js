@@ -1,9 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 import styled from 'styled-components/native';
 
+import {selectReachableCount} from '../../redux/peersSlice';
 import {useErrorText} from '../hooks/useErrorText';
 import BottomSheet from '../kit/BottomSheet';
+import ConfirmDialog from '../kit/ConfirmDialog';
 import PillButton from '../kit/PillButton';
 import ChannelNumberField from './ChannelNumberField';
 import ChannelShortcut from './ChannelShortcut';
@@ -19,10 +23,14 @@ const ChannelSheet = ({isVisible, onClose}) => {
   const {createGroup} = useCreateGroup();
   const {values, errorCode, isSubmitting, updateValues, saveChannel} =
     useChannelForm(onClose);
+  const currentNumber = useSelector(state => state.connection.channel.number);
+  const hasPeers = useSelector(state => selectReachableCount(state) > 0);
+  const [isConfirmingGroup, setIsConfirmingGroup] = useState(false);
   const isNumberError = errorCode === 'CHANNEL_INVALID';
   const handleSave = () => saveChannel(values);
 
   const handleCreateGroup = () => {
+    setIsConfirmingGroup(false);
     onClose();
     createGroup();
   };
@@ -55,7 +63,9 @@ const ChannelSheet = ({isVisible, onClose}) => {
         <ChannelShortcut
           icon="group-add"
           label={t('channel.createGroup')}
-          onPress={handleCreateGroup}
+          onPress={
+            hasPeers ? () => setIsConfirmingGroup(true) : handleCreateGroup
+          }
         />
         <ChannelShortcut
           icon="qr-code-2"
@@ -69,6 +79,14 @@ const ChannelSheet = ({isVisible, onClose}) => {
         />
       </Shortcuts>
       <RecentChannels onSelect={saveChannel} />
+      <ConfirmDialog
+        isVisible={isConfirmingGroup}
+        title={t('channel.createGroup')}
+        message={t('invite.leaving', {number: currentNumber})}
+        confirmLabel={t('common.continue')}
+        onConfirm={handleCreateGroup}
+        onClose={() => setIsConfirmingGroup(false)}
+      />
     </BottomSheet>
   );
 };
