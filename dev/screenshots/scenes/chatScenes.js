@@ -5,6 +5,7 @@ import {savePhrase} from '../../../src/redux/phraseThunks';
 import {DAY_MS, MINUTE_MS} from '../../../src/utils/time';
 import {SAMPLE_CAST, SAMPLE_PASSPHRASE} from '../sampleCast';
 
+const LONG_HISTORY_COUNT = 400;
 const SAMPLE_PHRASES = [
   'Taking a short break',
   'Wait for me at the next junction',
@@ -102,6 +103,28 @@ const openSearch = async (stage, query) => {
   await stage.typeText(stage.t('search.title'), query);
 };
 
+const addLongHistory = async stage => {
+  const {rin, aiko} = await stage.addCast(['aiko'], {premium: true});
+  for (let number = 1; number <= LONG_HISTORY_COUNT; number++) {
+    await rin.runtime.context.messaging.addLocalMessage({
+      conversationId: getDirectConversationId(aiko.id),
+      senderId: number % 3 === 0 ? rin.id : aiko.id,
+      kind: 'text',
+      body: `Marker ${number}.${' The path keeps climbing.'.repeat(
+        number % 4,
+      )}`,
+    });
+  }
+  await stage.openRoute('DirectChat', {peerId: aiko.id});
+};
+
+const openOldMessage = async stage => {
+  await addLongHistory(stage);
+  await stage.openRoute('Search');
+  await stage.typeText(stage.t('search.title'), 'marker 120.');
+  await stage.press('Marker 120.');
+};
+
 export default {
   group: openGroup,
   'group-receivers': async stage => {
@@ -124,6 +147,12 @@ export default {
   direct: async stage => {
     const {rin, aiko} = await openDirectChat(stage);
     await startTyping(stage, aiko, rin);
+  },
+  'history-unread': addLongHistory,
+  'history-search-result': openOldMessage,
+  'history-latest': async stage => {
+    await openOldMessage(stage);
+    await stage.press(stage.t('chat.jumpToLatest'));
   },
   'direct-empty': async stage => {
     const {aiko} = await stage.addCast(['aiko']);

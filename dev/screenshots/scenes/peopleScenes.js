@@ -1,9 +1,12 @@
 import {goOffline} from '../../../src/redux/connectionThunks';
 import {updatePeer} from '../../../src/redux/peerThunks';
 import {peersChanged, selectPeerById} from '../../../src/redux/peersSlice';
+import {encodeHex} from '../../../src/utils/bytes';
+import {PROFILE_COLOR_COUNT} from '../../../src/utils/profile';
 import {MINUTE_MS} from '../../../src/utils/time';
 import {SAMPLE_CAST} from '../sampleCast';
 
+const DIRECT_PEER_COUNT = 3;
 const CROWD_NAMES = [
   'Amara',
   'Bao',
@@ -34,22 +37,19 @@ const openNearby = async stage => {
 };
 
 /** Running a crowd's phones would take minutes, so only its records are made. */
-const openCrowd = async (stage, peerCount, childCount) => {
+const openCrowd = async (stage, peerCount) => {
   const {rin, aiko} = await stage.addCast(['aiko']);
   const template = selectPeerById(rin.getState(), aiko.id);
   const peers = [template];
   while (peers.length < peerCount) {
     const index = peers.length;
-    const parent = peers[Math.floor((index - 3) / childCount)];
-    const id = rin.fakes.crypto
-      .createHash('sha256')
-      .update(String(index))
-      .digest('hex');
+    const parent = peers[Math.floor((index - DIRECT_PEER_COUNT) / 2)];
+    const id = encodeHex(rin.fakes.random.getBytes(16));
     peers.push({
       ...template,
       id,
       name: CROWD_NAMES[index % CROWD_NAMES.length],
-      color: (index * 5) % 12,
+      color: (index * 5) % PROFILE_COLOR_COUNT,
       hops: parent ? parent.hops + 1 : 0,
       parentId: parent?.id ?? null,
       nextHopId: parent?.nextHopId ?? id,
@@ -71,8 +71,8 @@ export default {
     await openNearby(stage);
     await stage.longPress('Mateo');
   },
-  'nearby-20': stage => openCrowd(stage, 20, 2),
-  'nearby-100': stage => openCrowd(stage, 100, 2),
+  'nearby-20': stage => openCrowd(stage, 20),
+  'nearby-100': stage => openCrowd(stage, 100),
   'nearby-long-names': async stage => {
     const {rin} = await stage.addCast([]);
     await stage.addPhone({

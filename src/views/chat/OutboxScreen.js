@@ -11,7 +11,8 @@ import AppText from '../kit/AppText';
 import ConfirmDialog from '../kit/ConfirmDialog';
 import EmptyState from '../kit/EmptyState';
 import IconButton from '../kit/IconButton';
-import Notice from '../kit/Notice';
+import ListRow from '../kit/ListRow';
+import Panel from '../kit/Panel';
 import ScreenLayout from '../kit/ScreenLayout';
 import SectionLabel from '../kit/SectionLabel';
 import PanelList from '../people/PanelList';
@@ -50,11 +51,13 @@ const OutboxScreen = () => {
 
   const header = (
     <>
-      <Notice
-        icon="sync-lock"
-        title={t('outbox.carried', {count: carriedCount})}
-        message={t('outbox.carriedHint')}
-      />
+      <Panel>
+        <ListRow
+          icon="sync-lock"
+          title={t('outbox.carried', {count: carriedCount})}
+          subtitle={t('outbox.carriedHint')}
+        />
+      </Panel>
       {messages.length > 0 && (
         <SectionLabel>{t('outbox.waiting')}</SectionLabel>
       )}
@@ -70,7 +73,8 @@ const OutboxScreen = () => {
           <EmptyState
             icon="done-all"
             tone="success"
-            message={t('outbox.empty')}
+            title={t('outbox.empty')}
+            message={t('outbox.emptyHint')}
           />
         }
         renderRow={renderRow}

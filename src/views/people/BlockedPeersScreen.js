@@ -33,7 +33,11 @@ const BlockedPeersScreen = () => {
   return (
     <ScreenLayout title={t('people.blockedTitle')}>
       {peers.length === 0 ? (
-        <EmptyState icon="block" message={t('people.blockedEmpty')} />
+        <EmptyState
+          icon="block"
+          title={t('people.blockedEmptyTitle')}
+          message={t('people.blockedEmpty')}
+        />
       ) : (
         <PanelList
           items={peers}

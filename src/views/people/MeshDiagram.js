@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Svg, {Circle, G, Line} from 'react-native-svg';
 import styled, {useTheme} from 'styled-components/native';
@@ -130,4 +130,4 @@ const Caption = styled(AppText)`
   padding: 10px 16px;
 `;
 
-export default MeshDiagram;
+export default memo(MeshDiagram);

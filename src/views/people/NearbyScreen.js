@@ -11,6 +11,7 @@ import IconButton from '../kit/IconButton';
 import Panel from '../kit/Panel';
 import ScreenLayout from '../kit/ScreenLayout';
 import TextField from '../kit/TextField';
+import AloneNotice from './AloneNotice';
 import ConfirmingActionSheet from './ConfirmingActionSheet';
 import MeshDiagram from './MeshDiagram';
 import NearbyRow from './NearbyRow';
@@ -53,13 +54,10 @@ const NearbyScreen = ({navigation}) => {
           onChangeText={setQuery}
         />
       )}
-      {query === '' && (
+      {reachablePeers.length === 0 && <AloneNotice />}
+      {reachablePeers.length > 0 && query === '' && (
         <Panel>
-          {reachablePeers.length > 0 ? (
-            <MeshDiagram peers={reachablePeers} />
-          ) : (
-            <ChannelEmptyState />
-          )}
+          <MeshDiagram peers={reachablePeers} />
         </Panel>
       )}
     </>

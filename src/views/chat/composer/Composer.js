@@ -121,6 +121,7 @@ const Composer = ({conversationId, label, replyTo, onClearReply}) => {
 };
 
 const Container = styled.View`
+  gap: 6px;
   padding: 6px 12px 8px;
 `;
 

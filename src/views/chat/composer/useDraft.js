@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useSelector, useStore} from 'react-redux';
 
 import {saveDraft} from '../../../redux/conversationThunks';
@@ -17,12 +17,14 @@ export const useDraft = conversationId => {
   const runThunk = useRunThunk();
   const {clock} = useServices();
   const isForeground = useSelector(state => state.app.isForeground);
-  const getSavedText = () =>
-    selectConversation(store.getState(), conversationId)?.draft ?? '';
-  const [text, setText] = useState(getSavedText);
+  const [text, setText] = useState(
+    () => selectConversation(store.getState(), conversationId)?.draft ?? '',
+  );
+  const savedText = useRef(text);
 
   const saveText = useEffectEvent(() => {
-    if (text !== getSavedText()) {
+    if (text !== savedText.current) {
+      savedText.current = text;
       runThunk(saveDraft(conversationId, text));
     }
   });

@@ -54,7 +54,8 @@ const Bubble = styled(Touchable)`
   max-width: 520px;
   gap: 2px;
   padding: 8px 12px 6px;
-  border-radius: 18px;
+  border-top-start-radius: 18px;
+  border-top-end-radius: 18px;
   border-bottom-start-radius: ${({$isOwn}) => ($isOwn ? 18 : 5)}px;
   border-bottom-end-radius: ${({$isOwn}) => ($isOwn ? 5 : 18)}px;
   background-color: ${({theme, $isOwn}) =>

@@ -1,8 +1,24 @@
-import {isSameDay} from 'date-fns/isSameDay';
+import {endOfDay} from 'date-fns/endOfDay';
+import {startOfDay} from 'date-fns/startOfDay';
 
 import {MINUTE_MS} from '../../../utils/time';
 
 const MAX_SEQUENCE_GAP_MS = 5 * MINUTE_MS;
+
+// Calendar arithmetic is slow on a phone, so it runs only when the day changes.
+const findDayStarts = messages => {
+  let day = null;
+  return messages.map(({createdAt}) => {
+    if (day && createdAt >= day.startMs && createdAt <= day.endMs) {
+      return false;
+    }
+    day = {
+      startMs: startOfDay(createdAt).getTime(),
+      endMs: endOfDay(createdAt).getTime(),
+    };
+    return true;
+  });
+};
 
 const continuesSequence = (previous, row) =>
   previous !== undefined &&
@@ -17,11 +33,10 @@ const continuesSequence = (previous, row) =>
  * @param messages Oldest first.
  */
 export const buildMessageRows = (messages, firstUnreadId) => {
+  const dayStarts = findDayStarts(messages);
   const rows = messages.map((message, index) => ({
     message,
-    isFirstOfDay:
-      index === 0 ||
-      !isSameDay(messages[index - 1].createdAt, message.createdAt),
+    isFirstOfDay: dayStarts[index],
     isFirstUnread: message.id === firstUnreadId,
     hasStatusOfNext: message.status === messages[index + 1]?.status,
   }));

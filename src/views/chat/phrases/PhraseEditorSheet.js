@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
 
 import {deletePhrase, savePhrase} from '../../../redux/phraseThunks';
 import {useErrorText} from '../../hooks/useErrorText';
+import {useSubmit} from '../../hooks/useSubmit';
 import BottomSheet from '../../kit/BottomSheet';
 import ConfirmDialog from '../../kit/ConfirmDialog';
 import PillButton from '../../kit/PillButton';
@@ -12,25 +12,22 @@ import TextField from '../../kit/TextField';
 /** Edits `phrase`, which is new if it has no id. Give each edit its own key. */
 const PhraseEditorSheet = ({phrase, isVisible, onClose}) => {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
   const getErrorText = useErrorText();
   const [text, setText] = useState(phrase.text);
-  const [error, setError] = useState(null);
-  const [isSaving, setIsSaving] = useState(false);
+  const {submitThunk, isSubmitting, errorCode, clearError} = useSubmit();
   const [isDiscarding, setIsDiscarding] = useState(false);
 
-  const applyChange = thunk => {
-    setIsSaving(true);
-    dispatch(thunk)
-      .then(onClose, setError)
-      .finally(() => setIsSaving(false));
+  const applyChange = async thunk => {
+    if (await submitThunk(thunk)) {
+      onClose();
+    }
   };
 
   const footer = (
     <>
       <PillButton
         label={t('common.save')}
-        isLoading={isSaving}
+        isLoading={isSubmitting}
         onPress={() => applyChange(savePhrase({id: phrase.id, text}))}
       />
       {phrase.id && (
@@ -61,10 +58,10 @@ const PhraseEditorSheet = ({phrase, isVisible, onClose}) => {
           autoFocus
           multiline
           value={text}
-          error={getErrorText(error)}
+          error={getErrorText(errorCode)}
           onChangeText={newText => {
             setText(newText);
-            setError(null);
+            clearError();
           }}
         />
       </BottomSheet>

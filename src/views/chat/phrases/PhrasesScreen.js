@@ -48,7 +48,11 @@ const PhrasesScreen = () => {
       }
     >
       {phrases.length === 0 ? (
-        <EmptyState icon="bolt" message={t('phrases.empty')} />
+        <EmptyState
+          icon="bolt"
+          title={t('phrases.emptyTitle')}
+          message={t('phrases.empty')}
+        />
       ) : (
         <PanelList items={phrases} dividerInset={64} renderRow={renderRow} />
       )}

@@ -31,7 +31,7 @@ const SearchResultRow = ({message, query}) => {
       : before;
   return (
     <MessageSummaryRow message={message} onPress={openMessage}>
-      <AppText variant="secondary" tone="secondaryText" numberOfLines={2}>
+      <AppText variant="secondary" tone="secondaryText" numberOfLines={3}>
         {leadingText}
         <AppText variant="secondary" tone="accent" isBold>
           {match}

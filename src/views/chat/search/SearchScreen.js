@@ -27,7 +27,13 @@ const SearchScreen = ({route}) => {
 
   const renderResult = () => {
     if (query === '') {
-      return <EmptyState icon="search" message={t('search.hint')} />;
+      return (
+        <EmptyState
+          icon="search"
+          title={t('search.title')}
+          message={t('search.hint')}
+        />
+      );
     }
     if (!result) {
       return <LoadingState />;
@@ -41,7 +47,11 @@ const SearchScreen = ({route}) => {
       );
     }
     return result.messages.length === 0 ? (
-      <EmptyState icon="search-off" message={t('search.noResults')} />
+      <EmptyState
+        icon="search-off"
+        title={t('search.noResults')}
+        message={t('search.noResultsHint')}
+      />
     ) : (
       <PanelList
         items={result.messages}

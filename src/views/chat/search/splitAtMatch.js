@@ -3,6 +3,7 @@ import {splitGraphemes} from 'unicode-segmenter/grapheme';
 import {foldText, getExcerpt} from '../../../messaging/textRules';
 
 const MAX_LEADING_GRAPHEME_COUNT = 24;
+const PARTIAL_WORD = /^\S* /;
 const LEADING_MARKS = /^\p{M}*/u;
 
 /** Returns the lowest value up to `maxValue` that passes a monotonic test. */
@@ -17,9 +18,11 @@ const findLowest = (maxValue, isEnough) => {
 
 const shortenStart = text => {
   const graphemes = [...splitGraphemes(text)];
-  return graphemes.length > MAX_LEADING_GRAPHEME_COUNT
-    ? `…${graphemes.slice(-MAX_LEADING_GRAPHEME_COUNT).join('')}`
-    : text;
+  if (graphemes.length <= MAX_LEADING_GRAPHEME_COUNT) {
+    return text;
+  }
+  const ending = graphemes.slice(-MAX_LEADING_GRAPHEME_COUNT).join('');
+  return `…${ending.replace(PARTIAL_WORD, '')}`;
 };
 
 /**
