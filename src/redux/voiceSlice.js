@@ -1,4 +1,4 @@
-import {createSelector, createSlice} from '@reduxjs/toolkit';
+import {createSlice} from '@reduxjs/toolkit';
 
 import {FREE_MESSAGE_MS, PREMIUM_MESSAGE_MS} from '../voice/voiceLimits';
 import {selectPeerById, selectReachableCount} from './peersSlice';
@@ -83,10 +83,12 @@ export const selectVoxSensitivity = state =>
     ? selectSettings(state).voxLevel
     : null;
 
-/** The newest recording of someone else, or undefined. */
-export const selectLastRecording = createSelector(
-  [state => state.voice.recordings, state => state.profile.id],
-  (recordings, ownId) => recordings.find(({senderId}) => senderId !== ownId),
-);
+/** The newest history entry of someone else, or undefined. */
+export const selectLastTalk = ({voice, profile}) =>
+  voice.history.find(({senderId}) => senderId !== profile.id);
+
+/** The file of the history entry `entryId`, or null if it was not recorded. */
+export const selectRecordingPath = ({voice}, entryId) =>
+  voice.recordings.find(({id}) => id === entryId)?.path ?? null;
 
 export default voiceSlice.reducer;

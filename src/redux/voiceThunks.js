@@ -1,4 +1,6 @@
+import {ROGER_BEEP_NAMES} from '../voice/createCues';
 import {ensurePermission} from './checksThunks';
+import {updateSettings} from './settingsThunks';
 import {voiceChanged} from './voiceSlice';
 
 /** Asks for the microphone again, and lets the next press retry it. */
@@ -54,4 +56,12 @@ export const setWalkieOpen =
       voice.cancelTalking();
     }
     dispatch(voiceChanged({isWalkieOpen, microphoneErrorCode: null}));
+  };
+
+/** Saves the beep, and plays it as a sample. */
+export const chooseRogerBeep =
+  beep =>
+  async (dispatch, getState, {services}) => {
+    await dispatch(updateSettings({beep}));
+    await services.sounds.playSound(ROGER_BEEP_NAMES[beep]);
   };

@@ -94,10 +94,10 @@ const startArchive = async (context, voice, dispatchChanges) => {
       showError(store, 'STORAGE_FULL');
     }),
   );
-  messaging.on?.('autoDelete', cutoffMs =>
+  messaging.on('autoDelete', cutoffMs =>
     archive.deleteOlderThan(cutoffMs).catch(logger.logErrorIn('voice')),
   );
-  messaging.on?.('messageDeleted', ({mediaPath}) => closeIfOpen(mediaPath));
+  messaging.on('messageDeleted', ({mediaPath}) => closeIfOpen(mediaPath));
   return archive;
 };
 

@@ -12,18 +12,24 @@ import {
 } from '../fieldSchemas';
 import {getPercentile} from '../statistics';
 
-/** Summarizes entries of a fake player's `getPlayedFrames`. */
-export const summarizePlayout = playedFrames => {
+/**
+ * Summarizes entries of a fake player's `getPlayedFrames`. Audio that never
+ * resumed counts as a gap until `lastCapturedAtMs`.
+ */
+export const summarizePlayout = (playedFrames, lastCapturedAtMs) => {
   const latenciesMs = playedFrames.map(
     ({playAtMs, capturedAtMs}) => playAtMs - capturedAtMs,
   );
   const gapsMs = playedFrames
     .slice(1)
-    .map(({playAtMs}, index) => playAtMs - playedFrames[index].playAtMs);
+    .map(
+      ({playAtMs}, index) => playAtMs - playedFrames[index].playAtMs - FRAME_MS,
+    );
+  const lostEndingMs = lastCapturedAtMs - playedFrames.at(-1).capturedAtMs;
   return {
     playedFrameCount: playedFrames.length,
     latencyP95Ms: Math.round(getPercentile(latenciesMs, 95)),
-    longestGapMs: Math.round(Math.max(FRAME_MS, ...gapsMs) - FRAME_MS),
+    longestGapMs: Math.round(Math.max(0, lostEndingMs, ...gapsMs)),
   };
 };
 
@@ -67,7 +73,10 @@ const summarizeReceivers = (simulation, phone, captureTimes) =>
         ),
     ])
     .filter(([, playedFrames]) => playedFrames.length > 0)
-    .map(([name, playedFrames]) => [name, summarizePlayout(playedFrames)]);
+    .map(([name, playedFrames]) => [
+      name,
+      summarizePlayout(playedFrames, Math.max(...captureTimes)),
+    ]);
 
 export default {
   fields: {

@@ -1,4 +1,159 @@
-// STUB: the voice owner replaces this file.
-const VoiceRecorderBar = () => null;
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import styled from 'styled-components/native';
+
+import {
+  DRAFT_CLIP_ID,
+  pauseClip,
+  playDraftClip,
+  sendVoiceMessage,
+  stopRecorder,
+} from '../../redux/voiceClipThunks';
+import {selectMaxMessageMs} from '../../redux/voiceSlice';
+import {useErrorText} from '../hooks/useErrorText';
+import {useFormat} from '../hooks/useFormat';
+import {useIsCovered} from '../hooks/useIsCovered';
+import {useRunThunk} from '../hooks/useRunThunk';
+import AppText from '../kit/AppText';
+import Icon from '../kit/Icon';
+import IconButton from '../kit/IconButton';
+import LevelMeter from './LevelMeter';
+import PlayButton from './PlayButton';
+import {useCountdown} from './useCountdown';
+import {useRecorder} from './useRecorder';
+
+const BAR_PITCH_DP = 5;
+
+const selectIsDraftPlaying = ({voice}) =>
+  voice.clipId === DRAFT_CLIP_ID && voice.isClipPlaying;
+
+/** Replaces the composer while a voice message is recorded and reviewed. */
+const VoiceRecorderBar = ({conversationId, onClose}) => {
+  const {t} = useTranslation();
+  const runThunk = useRunThunk();
+  const getErrorText = useErrorText();
+  const {formatDuration} = useFormat();
+  const isFocused = useIsFocused();
+  const isCovered = useIsCovered();
+  const isPlaying = useSelector(selectIsDraftPlaying);
+  const {status, errorCode, recordedMs} = useRecorder({onRefused: onClose});
+  const countdown = useCountdown(recordedMs, useSelector(selectMaxMessageMs));
+  const [meterWidth, setMeterWidth] = useState(0);
+  const [isSending, setIsSending] = useState(false);
+  const isStopped = status === 'stopped';
+
+  useEffect(() => {
+    if (!isFocused || isCovered) {
+      runThunk(stopRecorder());
+    }
+  }, [isFocused, isCovered, runThunk]);
+
+  const sendMessage = async () => {
+    setIsSending(true);
+    const message = await runThunk(sendVoiceMessage(conversationId));
+    setIsSending(false);
+    if (message) {
+      onClose();
+    }
+  };
+
+  return (
+    <Column>
+      {errorCode && (
+        <AppText role="alert" variant="secondary" tone="danger" isCentered>
+          {getErrorText(errorCode)}
+        </AppText>
+      )}
+      <Row>
+        <IconButton
+          icon="delete-outline"
+          label={t('voiceClip.discard')}
+          onPress={() => onClose()}
+        />
+        <Pill>
+          {!isStopped && (
+            <Icon name="fiber-manual-record" size={14} tone="danger" />
+          )}
+          <Time
+            variant="secondary"
+            tone={countdown.isEnding && !isStopped ? 'danger' : 'text'}
+            maxScale={1.15}
+            numberOfLines={1}
+            isTabular
+          >
+            {isStopped ? formatDuration(recordedMs) : countdown.text}
+          </Time>
+          <Meter
+            onLayout={({nativeEvent}) =>
+              setMeterWidth(nativeEvent.layout.width)
+            }
+          >
+            <LevelMeter
+              barCount={Math.max(1, Math.floor(meterWidth / BAR_PITCH_DP))}
+              tone={isStopped ? 'secondaryText' : 'accent'}
+            />
+          </Meter>
+          {isStopped ? (
+            <PlayButton
+              tone="accent"
+              isPlaying={isPlaying}
+              onPress={() =>
+                runThunk(isPlaying ? pauseClip() : playDraftClip())
+              }
+            />
+          ) : (
+            <IconButton
+              icon="stop"
+              tone="danger"
+              size={40}
+              label={t('voiceClip.stop')}
+              onPress={() => runThunk(stopRecorder())}
+            />
+          )}
+        </Pill>
+        <IconButton
+          icon="send"
+          variant="filled"
+          label={t('voiceClip.send')}
+          disabled={isSending || recordedMs === 0}
+          onPress={sendMessage}
+        />
+      </Row>
+    </Column>
+  );
+};
+
+const Column = styled.View`
+  gap: 4px;
+  padding: 8px;
+`;
+
+const Row = styled.View`
+  flex-direction: row;
+  align-items: center;
+  gap: 6px;
+`;
+
+const Pill = styled(Row)`
+  flex: 1;
+  min-height: 48px;
+  padding-start: 12px;
+  padding-end: 4px;
+  border-radius: 24px;
+  border-width: 1px;
+  border-color: ${({theme}) => theme.colors.divider};
+  background-color: ${({theme}) => theme.colors.surface};
+`;
+
+const Time = styled(AppText)`
+  flex-shrink: 1;
+`;
+
+const Meter = styled.View`
+  flex: 1;
+  overflow: hidden;
+`;
 
 export default VoiceRecorderBar;

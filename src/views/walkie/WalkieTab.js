@@ -1,4 +1,70 @@
-// STUB: the voice owner replaces this file.
-const WalkieTab = () => null;
+import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {useDispatch} from 'react-redux';
+import styled from 'styled-components/native';
+
+import {selectTalkTarget, setWalkieOpen} from '../../redux/voiceThunks';
+import {useIsCovered} from '../hooks/useIsCovered';
+import SoundSheet from './SoundSheet';
+import TalkHistorySheet from './TalkHistorySheet';
+import TalkStage from './TalkStage';
+import TargetChips from './TargetChips';
+import TargetSheet from './TargetSheet';
+import VoxSheet from './VoxSheet';
+import WalkieControls from './WalkieControls';
+
+const WalkieTab = () => {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const requestedPeerId = useRoute().params?.targetPeerId;
+  const isFocused = useIsFocused();
+  const isCovered = useIsCovered();
+  const [sheetName, setSheetName] = useState(null);
+  // A sheet hides the talk button, which shows that the microphone is open.
+  const isOpen = isFocused && !isCovered && sheetName === null;
+
+  useEffect(() => {
+    if (requestedPeerId !== undefined) {
+      dispatch(selectTalkTarget(requestedPeerId));
+      navigation.setParams({targetPeerId: undefined});
+    }
+  }, [dispatch, navigation, requestedPeerId]);
+
+  useEffect(() => {
+    if (isOpen) {
+      dispatch(setWalkieOpen(true));
+      return () => dispatch(setWalkieOpen(false));
+    }
+  }, [dispatch, isOpen]);
+
+  const getSheetProps = name => ({
+    isVisible: isFocused && sheetName === name,
+    onClose: () => setSheetName(null),
+  });
+
+  return (
+    <Tab>
+      <TargetChips onSearch={() => setSheetName('target')} />
+      {isFocused ? (
+        <TalkStage onOpenHistory={() => setSheetName('history')} />
+      ) : (
+        <Spacer />
+      )}
+      <WalkieControls onOpenSheet={setSheetName} />
+      <TargetSheet {...getSheetProps('target')} />
+      <VoxSheet {...getSheetProps('vox')} />
+      <TalkHistorySheet {...getSheetProps('history')} />
+      <SoundSheet {...getSheetProps('sound')} />
+    </Tab>
+  );
+};
+
+const Spacer = styled.View`
+  flex: 1;
+`;
+
+const Tab = styled(Spacer)`
+  background-color: ${({theme}) => theme.colors.background};
+`;
 
 export default WalkieTab;

@@ -1,4 +1,5 @@
-// STUB: the voice owner replaces this file.
-const walkieScreens = {};
+import RecordingsScreen from './RecordingsScreen';
+
+const walkieScreens = {Recordings: RecordingsScreen};
 
 export default walkieScreens;

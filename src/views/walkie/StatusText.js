@@ -1,0 +1,44 @@
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
+
+import {MAX_TALK_MS} from '../../voice/voiceLimits';
+import AppText from '../kit/AppText';
+import {describeStatus} from './describeWalkie';
+import {useCountdown} from './useCountdown';
+import {useElapsedMs} from './useElapsedMs';
+
+const StatusText = ({view}) => {
+  const {t} = useTranslation();
+  const {title, detail} = describeStatus(t, view);
+  const isTalking = view.status === 'talking';
+  const countdown = useCountdown(useElapsedMs(view.talkStartedAt), MAX_TALK_MS);
+
+  return (
+    <Column accessible>
+      <AppText
+        variant="heading"
+        tone={isTalking ? 'success' : 'text'}
+        maxScale={1.3}
+        isCentered
+      >
+        {title}
+      </AppText>
+      <AppText
+        variant="secondary"
+        tone={countdown.isEnding ? 'danger' : 'secondaryText'}
+        maxScale={1.3}
+        isBold={countdown.isEnding}
+        isCentered
+        isTabular={isTalking}
+      >
+        {isTalking ? countdown.text : detail}
+      </AppText>
+    </Column>
+  );
+};
+
+const Column = styled.View`
+  gap: 2px;
+`;
+
+export default StatusText;

@@ -1,0 +1,30 @@
+import {shallowEqual, useSelector} from 'react-redux';
+
+import {selectPeerLabel} from '../../redux/peersSlice';
+import {selectListenerCount, selectWalkieStatus} from '../../redux/voiceSlice';
+
+const selectLabel = (state, peerId) =>
+  peerId ? selectPeerLabel(state, peerId) : null;
+
+const selectWalkieView = state => {
+  const {voice, settings, checks} = state;
+  return {
+    status: selectWalkieStatus(state),
+    listenerCount: selectListenerCount(state),
+    isToggle: settings.pttMode === 'toggle',
+    isMicrophoneDenied:
+      checks.permissions.microphone !== 'granted' ||
+      voice.microphoneErrorCode === 'MICROPHONE_DENIED',
+    targetName: selectLabel(state, voice.targetPeerId),
+    blockerName: selectLabel(state, voice.blockerId),
+    speakerName: selectLabel(state, voice.incoming?.speakerId),
+    incoming: voice.incoming,
+    talkStartedAt: voice.talkStartedAt,
+    wasOverruled: voice.wasOverruled,
+    isVoxListening: voice.isVoxListening,
+    isVoxPress: voice.isVoxPress,
+  };
+};
+
+/** Everything that the talk button and the text around it depend on. */
+export const useWalkieView = () => useSelector(selectWalkieView, shallowEqual);
