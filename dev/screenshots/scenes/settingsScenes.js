@@ -41,6 +41,11 @@ export default {
   'erase-confirm': pressSetting('settings.erase'),
   snackbar: async stage => {
     const {fakes} = await openSettings(stage);
+    fakes.keyValueStore.isFull = true;
+    await stage.press(stage.t('settings.powerSaving'));
+  },
+  'no-screen-lock': async stage => {
+    const {fakes} = await openSettings(stage);
     fakes.biometrics.hasScreenLock = false;
     await stage.press(stage.t('settings.appLock'));
   },

@@ -16,6 +16,7 @@ import PillButton from '../kit/PillButton';
 import QrCodeView from '../kit/QrCodeView';
 import ScreenLayout from '../kit/ScreenLayout';
 import ChannelSummary from './ChannelSummary';
+import JoinedPeers from './JoinedPeers';
 
 const InviteScreen = ({navigation}) => {
   const {t} = useTranslation();
@@ -70,10 +71,11 @@ const InviteScreen = ({navigation}) => {
       }
     >
       <Panel isPadded>
-        <QrCodeView value={encodeInvite(channel)} size={208} />
+        <QrCodeView value={encodeInvite(channel)} size={192} />
         <ChannelSummary channel={channel} />
       </Panel>
-      <AppText tone="secondaryText" isCentered>
+      <JoinedPeers />
+      <AppText variant="secondary" tone="secondaryText" isCentered>
         {t(
           channel.passphrase ? 'invite.privateMessage' : 'invite.publicMessage',
         )}

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {Animated, Easing, useWindowDimensions} from 'react-native';
+import {Animated, Easing} from 'react-native';
 import styled from 'styled-components/native';
 
 import {useReducedMotion} from '../hooks/useReducedMotion';
@@ -10,20 +10,14 @@ import Logo from '../kit/Logo';
 const PULSE_DURATION_MS = 2000;
 const MAX_SIZE_DP = 232;
 const MIN_SIZE_DP = 96;
-// The bars, the text and three buttons around the halo.
-const RESERVED_HEIGHT_DP = 560;
 
-/** The logo in rings. While `isSearching`, a ring spreads from it. */
+/** The logo in rings, as large as the room left. While `isSearching`, a ring spreads from it. */
 const LogoHalo = ({isSearching}) => {
-  const {height} = useWindowDimensions();
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const [phase] = useState(() => new Animated.Value(0));
   const isPulsing = isSearching && isFocused && !isMotionReduced;
-  const size = Math.min(
-    MAX_SIZE_DP,
-    Math.max(MIN_SIZE_DP, height - RESERVED_HEIGHT_DP),
-  );
+  const [size, setSize] = useState(0);
 
   useEffect(() => {
     if (isPulsing) {
@@ -45,20 +39,42 @@ const LogoHalo = ({isSearching}) => {
     phase.interpolate({inputRange: [0, 1], outputRange});
 
   return (
-    <Halo size={size} hasDisc>
-      {isPulsing && (
-        <Pulse
-          $size={size}
-          style={{
-            opacity: interpolatePhase([0.8, 0]),
-            transform: [{scale: interpolatePhase([0.64, 1])}],
-          }}
-        />
+    <Slot
+      onLayout={({nativeEvent}) =>
+        setSize(Math.floor(nativeEvent.layout.height))
+      }
+    >
+      {size > 0 && (
+        <Drawing>
+          <Halo size={size} hasDisc>
+            {isPulsing && (
+              <Pulse
+                $size={size}
+                style={{
+                  opacity: interpolatePhase([0.8, 0]),
+                  transform: [{scale: interpolatePhase([0.64, 1])}],
+                }}
+              />
+            )}
+            <Logo size={size * 0.33} />
+          </Halo>
+        </Drawing>
       )}
-      <Logo size={size * 0.33} />
-    </Halo>
+    </Slot>
   );
 };
+
+const Slot = styled.View`
+  flex-grow: 1;
+  align-self: stretch;
+  align-items: center;
+  height: ${MIN_SIZE_DP}px;
+  max-height: ${MAX_SIZE_DP}px;
+`;
+
+const Drawing = styled.View`
+  position: absolute;
+`;
 
 const Pulse = styled(Animated.View)`
   position: absolute;

@@ -3,7 +3,9 @@ import {ScrollView} from 'react-native';
 import styled from 'styled-components/native';
 
 import {useBottomInset} from '../hooks/useBottomInset';
+import {useScrollOverflow} from '../hooks/useScrollOverflow';
 import AppText from './AppText';
+import Divider from './Divider';
 import IconButton from './IconButton';
 import ModalFrame from './ModalFrame';
 
@@ -23,6 +25,7 @@ const BottomSheet = ({
 }) => {
   const {t} = useTranslation();
   const bottomInset = useBottomInset();
+  const {canScroll, scrollProps} = useScrollOverflow();
   const content = <Content $isPadded={isPadded}>{children}</Content>;
 
   return (
@@ -39,10 +42,13 @@ const BottomSheet = ({
           />
         </TitleRow>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled">{content}</ScrollView>
+          <ScrollView keyboardShouldPersistTaps="handled" {...scrollProps}>
+            {content}
+          </ScrollView>
         ) : (
           content
         )}
+        {footer && canScroll ? <Divider /> : null}
         {footer ? <Footer>{footer}</Footer> : null}
       </Sheet>
     </ModalFrame>

@@ -52,7 +52,7 @@ const QrScanView = ({onCode}) => {
     return (
       <EmptyState
         icon="no-photography"
-        title={t('permissions.camera.title')}
+        title={t('permissions.needed')}
         message={t('permissions.camera.reason')}
       >
         <PillButton

@@ -1,7 +1,9 @@
 import styled from 'styled-components/native';
 
 import {useBottomInset} from '../hooks/useBottomInset';
+import {useScrollOverflow} from '../hooks/useScrollOverflow';
 import AppBar from './AppBar';
+import Divider from './Divider';
 import ScrollBody from './ScrollBody';
 
 /**
@@ -18,15 +20,19 @@ const ScreenLayout = ({
   ...appBarProps
 }) => {
   const bottomInset = useBottomInset();
+  const {canScroll, scrollProps} = useScrollOverflow();
   const bodyInset = footer ? 0 : bottomInset;
   return (
     <Screen $tone={tone}>
       <AppBar {...appBarProps}>{titleContent}</AppBar>
       {isScrollable ? (
-        <ScrollBody bottomInset={bodyInset}>{children}</ScrollBody>
+        <ScrollBody bottomInset={bodyInset} {...scrollProps}>
+          {children}
+        </ScrollBody>
       ) : (
         <Body $bottomInset={bodyInset}>{children}</Body>
       )}
+      {footer && isScrollable && canScroll ? <Divider /> : null}
       {footer ? <Footer $bottomInset={bottomInset}>{footer}</Footer> : null}
     </Screen>
   );
@@ -47,7 +53,7 @@ const Footer = styled.View`
   width: 100%;
   max-width: 640px;
   gap: 4px;
-  padding: 8px 16px ${({$bottomInset}) => $bottomInset + 12}px;
+  padding: 12px 16px ${({$bottomInset}) => $bottomInset + 12}px;
 `;
 
 export default ScreenLayout;

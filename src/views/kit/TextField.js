@@ -76,8 +76,7 @@ const Input = styled(AppTextInput)`
   flex: 1;
   min-height: 52px;
   max-height: 160px;
-  padding-top: 12px;
-  padding-bottom: 12px;
+  padding: 12px 0;
 `;
 
 export default TextField;

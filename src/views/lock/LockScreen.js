@@ -4,11 +4,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import styled from 'styled-components/native';
 
-import SosButton from '../home/SosButton';
-import AppText from '../kit/AppText';
 import EmptyState from '../kit/EmptyState';
-import Logo from '../kit/Logo';
 import ScreenCover from '../kit/ScreenCover';
+import BrandBar from '../root/BrandBar';
 import UnlockButton from './UnlockButton';
 
 const LockScreen = () => {
@@ -19,20 +17,15 @@ const LockScreen = () => {
   return (
     <ScreenCover layer="lock" onBack={BackHandler.exitApp}>
       <Screen $bottomInset={insets.bottom}>
-        <Bar $topInset={insets.top}>
-          <Logo size={40} tone="onHeader" />
-          <AppName variant="title" tone="onHeader">
-            {t('app.name')}
-          </AppName>
-          <SosButton />
-        </Bar>
+        <BrandBar hasSosButton />
         <EmptyState
           icon="lock"
           title={t('lock.title')}
           message={t(isOnline ? 'lock.onlineMessage' : 'lock.offlineMessage')}
-        >
+        />
+        <Footer>
           <UnlockButton />
-        </EmptyState>
+        </Footer>
       </Screen>
     </ScreenCover>
   );
@@ -44,16 +37,11 @@ const Screen = styled.View`
   background-color: ${({theme}) => theme.colors.background};
 `;
 
-const Bar = styled.View`
-  flex-direction: row;
-  align-items: center;
-  gap: 12px;
-  padding: ${({$topInset}) => $topInset + 8}px 16px 12px;
-  background-color: ${({theme}) => theme.colors.header};
-`;
-
-const AppName = styled(AppText)`
-  flex: 1;
+const Footer = styled.View`
+  align-self: center;
+  width: 100%;
+  max-width: 432px;
+  padding: 12px 16px 16px;
 `;
 
 export default LockScreen;

@@ -4,13 +4,16 @@ import styled from 'styled-components/native';
 
 import {useBottomInset} from '../hooks/useBottomInset';
 import {useKeyboardVisible} from '../hooks/useKeyboardVisible';
+import {useScrollOverflow} from '../hooks/useScrollOverflow';
 import AppText from '../kit/AppText';
+import Divider from '../kit/Divider';
 import Logo from '../kit/Logo';
 
 /** A colored introduction over a sheet. The keyboard takes the former's room. */
 const OnboardingLayout = ({hasLogo, title, message, footer, children}) => {
   const {top} = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const {canScroll, scrollProps} = useScrollOverflow();
   const isKeyboardVisible = useKeyboardVisible();
 
   return (
@@ -18,6 +21,7 @@ const OnboardingLayout = ({hasLogo, title, message, footer, children}) => {
       <ScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={GROWING_STYLE}
+        {...scrollProps}
       >
         <Intro>
           {hasLogo && !isKeyboardVisible && <Logo size={52} tone="onHeader" />}
@@ -35,6 +39,7 @@ const OnboardingLayout = ({hasLogo, title, message, footer, children}) => {
         </Sheet>
       </ScrollView>
       <Surface>
+        {canScroll && <Divider />}
         <Footer $bottomInset={bottomInset}>{footer}</Footer>
       </Surface>
     </Screen>
@@ -73,12 +78,12 @@ const Sheet = styled(Surface)`
 const Body = styled(Column)`
   flex-grow: 1;
   gap: 16px;
-  padding-bottom: 4px;
+  padding-bottom: 16px;
 `;
 
 const Footer = styled(Column)`
   gap: 4px;
-  padding-top: 8px;
+  padding-top: 12px;
   padding-bottom: ${({$bottomInset}) => $bottomInset + 16}px;
 `;
 

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import styled from 'styled-components/native';
+import styled, {useTheme} from 'styled-components/native';
 
 import {selectIsPremium} from '../../redux/settingsSlice';
 import AppText from '../kit/AppText';
@@ -26,6 +26,7 @@ const FEATURE_ICONS = {
 
 const PremiumScreen = ({navigation}) => {
   const {t} = useTranslation();
+  const {colors} = useTheme();
   const isPremium = useSelector(selectIsPremium);
   const tone = isPremium ? 'success' : 'accent';
 
@@ -45,7 +46,7 @@ const PremiumScreen = ({navigation}) => {
       }
     >
       <Intro>
-        <Halo size={96} hasDisc>
+        <Halo size={96} color={colors[tone]} hasDisc>
           <Icon
             name={isPremium ? 'verified' : 'workspace-premium'}
             size={36}

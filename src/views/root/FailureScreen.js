@@ -5,13 +5,12 @@ import {useSelector} from 'react-redux';
 import styled from 'styled-components/native';
 
 import {shareCrashLog} from '../../redux/appThunks';
-import SosButton from '../home/SosButton';
 import {useErrorText} from '../hooks/useErrorText';
 import {useRunThunk} from '../hooks/useRunThunk';
 import ErrorState from '../kit/ErrorState';
-import Logo from '../kit/Logo';
 import PillButton from '../kit/PillButton';
 import EraseDialog from '../settings/EraseDialog';
+import BrandBar from './BrandBar';
 
 /**
  * Shown when the launch failed with `errorCode`, or a screen failed to render.
@@ -29,10 +28,7 @@ const FailureScreen = ({errorCode, onRetry}) => {
 
   return (
     <Screen $bottomInset={insets.bottom}>
-      <Bar $topInset={insets.top}>
-        <Logo size={40} tone="onHeader" />
-        {canSendSos && <SosButton isCompact />}
-      </Bar>
+      <BrandBar hasSosButton={canSendSos} />
       <ErrorState
         title={errorCode ? t('launch.failedTitle') : null}
         message={getErrorText(errorCode)}
@@ -59,14 +55,6 @@ const FailureScreen = ({errorCode, onRetry}) => {
 const Screen = styled.View`
   flex: 1;
   padding-bottom: ${({$bottomInset}) => $bottomInset}px;
-`;
-
-const Bar = styled.View`
-  flex-direction: row;
-  align-items: center;
-  justify-content: space-between;
-  padding: ${({$topInset}) => $topInset + 8}px 16px 8px;
-  background-color: ${({theme}) => theme.colors.header};
 `;
 
 export default FailureScreen;

@@ -2,11 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {setAppLock} from '../../redux/settingsThunks';
-import {useRunThunk} from '../hooks/useRunThunk';
 import ListRow from '../kit/ListRow';
 import Panel from '../kit/Panel';
 import SwitchRow from '../kit/SwitchRow';
+import AppLockRow from './AppLockRow';
 import AutoDeleteRow from './AutoDeleteRow';
 import EraseDialog from './EraseDialog';
 import {useSettings} from './useSettings';
@@ -14,20 +13,13 @@ import {useSettings} from './useSettings';
 const PrivacyPanel = () => {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
-  const runThunk = useRunThunk();
   const [settings, saveSettings] = useSettings();
   const [isErasing, setIsErasing] = useState(false);
 
   return (
     <>
       <Panel title={t('settings.privacy')}>
-        <SwitchRow
-          icon="fingerprint"
-          title={t('settings.appLock')}
-          subtitle={t('settings.appLockHint')}
-          value={settings.lock}
-          onValueChange={isOn => runThunk(setAppLock(isOn))}
-        />
+        <AppLockRow />
         <SwitchRow
           icon="visibility-off"
           title={t('settings.hideRecents')}

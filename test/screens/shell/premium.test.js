@@ -1,6 +1,6 @@
 import {renderPhone} from './renderPhone';
 
-const OWNED_TEXT = 'You have Premium. Thank you!';
+const OWNED_TEXT = 'You have Premium';
 
 const renderPremium = async () => {
   const app = await renderPhone();
