@@ -13,7 +13,6 @@ export const MAX_DRAFT_CODE_UNITS = 100000;
 export const createComposer = dependencies => {
   const {clock, random, logger, ownId, peers, history, outbox, session} =
     dependencies;
-  const {packetStore} = dependencies;
 
   const requireOutboxSpace = () => {
     if (outbox.getWaitingCount() >= MAX_WAITING_COUNT) {
@@ -122,16 +121,6 @@ export const createComposer = dependencies => {
       );
     });
 
-  /** Stops sending an own message but keeps it, as failed if nobody has it. */
-  const cancelSending = async (conversationId, id) => {
-    await history.updateMessage(conversationId, id, ({isOwn, receivedCount}) =>
-      isOwn && receivedCount === 0
-        ? {isWaiting: false, status: 'failed'}
-        : null,
-    );
-    await packetStore.removePacket(ownId, id);
-  };
-
   const retryMessage = (conversationId, id) =>
     history.updateMessage(conversationId, id, message => {
       if (!message.isOwn || message.status !== 'failed') {
@@ -159,5 +148,5 @@ export const createComposer = dependencies => {
       }
     });
 
-  return {addLocalMessage, cancelSending, retryMessage, saveDraft, sendMessage};
+  return {addLocalMessage, retryMessage, saveDraft, sendMessage};
 };

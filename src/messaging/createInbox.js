@@ -15,7 +15,7 @@ import {
   isMediaMessage,
 } from './message';
 import {
-  clampLamport,
+  sanitizeLamport,
   getOrderKeyPosition,
   getReceivedPosition,
 } from './messageOrder';
@@ -89,7 +89,7 @@ export const createInbox = dependencies => {
       editor.conversation;
     const ageMs = fields.ageMs + Math.round(delivery.ageMs ?? 0);
     const receivedAt = clock.getWallClockMs();
-    const lamport = clampLamport(fields.lamport, conversationLamport);
+    const lamport = sanitizeLamport(fields.lamport, conversationLamport);
     const {replyTo, quotedPosition} = fields.replyTo
       ? await resolveQuote(editor, fields.replyTo)
       : {};
@@ -221,7 +221,12 @@ export const createInbox = dependencies => {
       }
     });
 
-  mesh.onPacket(PacketType.MSG, Subtype.CONTENT, handleMessage);
+  mesh.onPacket(PacketType.MSG, Subtype.CONTENT, delivery =>
+    handleMessage(delivery).catch(error => {
+      events.emit('receiveFailed', error);
+      throw error;
+    }),
+  );
   history.on('changed', ({summary: {id}}) => {
     const {unreadCount, unseenWireIds} = history.getConversation(id);
     if (unreadCount + unseenWireIds.length > 0 && session.isBeingRead(id)) {

@@ -31,12 +31,11 @@ export const compareOrderKeys = (first, second) =>
 export const getNextLamport = (conversationLamport, wallClockMs) =>
   Math.max(conversationLamport + 1, Math.min(wallClockMs, MAX_CLOCK_COUNTER));
 
-/** Limits a received counter, so that no sender can make it overflow. */
-export const clampLamport = (lamport, conversationLamport) =>
-  Math.min(
-    lamport,
-    Math.max(MAX_CLOCK_COUNTER, conversationLamport + MAX_COUNTER_STEP),
-  );
+/** Replaces a made-up counter, so that no sender can cause an overflow. */
+export const sanitizeLamport = (lamport, conversationLamport) =>
+  lamport <= Math.max(MAX_CLOCK_COUNTER, conversationLamport) + MAX_COUNTER_STEP
+    ? lamport
+    : conversationLamport + 1;
 
 /**
  * Returns where a received message sorts: at its counter, and after the message

@@ -1,3 +1,4 @@
+import {createRateLimiter} from '../mesh/createRateLimiter';
 import {
   selectConversation,
   selectIsBeingRead,
@@ -10,7 +11,8 @@ import {watchState} from './watchState';
 // A history sync can bring hundreds of messages at once, and Android drops an
 // app's notifications above 5 a second.
 const MIN_UPDATE_INTERVAL_MS = SECOND_MS;
-const MIN_SOUND_INTERVAL_MS = 5 * SECOND_MS;
+const SOUND_RATE_LIMIT = {burstCount: 1, countPerSecond: 1 / 5};
+const STORAGE_ALERT_RATE_LIMIT = {burstCount: 1, countPerSecond: 1 / 3600};
 
 const getRoute = ({peerId}) =>
   peerId
@@ -41,21 +43,16 @@ export const startMessageNotifications = (context, messaging) => {
   // By conversation id: the update that waits for the interval to pass, if any.
   const nextUpdates = new Map();
   const shownMessageIds = new Map();
-  const soundTimesMs = new Map();
-
-  const claimSound = conversationId => {
-    const nowMs = clock.getMonotonicMs();
-    if (nowMs - soundTimesMs.get(conversationId) < MIN_SOUND_INTERVAL_MS) {
-      return false;
-    }
-    soundTimesMs.set(conversationId, nowMs);
-    return true;
-  };
+  const takeSoundToken = createRateLimiter(clock, SOUND_RATE_LIMIT);
+  const takeStorageAlertToken = createRateLimiter(
+    clock,
+    STORAGE_ALERT_RATE_LIMIT,
+  );
 
   const showUpdate = ({message, isAudible}) => {
     const id = message.conversationId;
     const [title, body] = getContent(i18n.t, store.getState(), message);
-    const isSilent = !(isAudible && claimSound(id));
+    const isSilent = !(isAudible && takeSoundToken(id));
     notifier
       .show('message', title, body, {id, route: getRoute(message), isSilent})
       .catch(logError);
@@ -107,6 +104,17 @@ export const startMessageNotifications = (context, messaging) => {
     }
   };
 
+  const handleReceiveFailure = error => {
+    if (error.code === 'STORAGE_FULL' && takeStorageAlertToken('storage')) {
+      const title = i18n.t('messages.storageFullTitle');
+      notifier
+        .show('alert', title, i18n.t('errors.STORAGE_FULL'), {
+          id: 'storageFull',
+        })
+        .catch(logError);
+    }
+  };
+
   // A notification outlives the process, so an unknown one counts as shown.
   const mayShowDeletedText = (id, removedIds) =>
     removedIds.length > 0 &&
@@ -116,6 +124,7 @@ export const startMessageNotifications = (context, messaging) => {
 
   messaging.on('messageReceived', handleMessage);
   messaging.on('messageFailed', handleFailure);
+  messaging.on('receiveFailed', handleReceiveFailure);
   messaging.on('conversationRead', cancelNotification);
   messaging.on('conversationChanged', ({summary: {id}, removedIds}) => {
     if (mayShowDeletedText(id, removedIds)) {

@@ -4,16 +4,15 @@ import {
   selectIsTyping,
   selectWaitingMessages,
 } from '../../src/redux/conversationsSlice';
-import {
-  deleteMessage,
-  reportTyping,
-  setConversationVisible,
-} from '../../src/redux/conversationThunks';
+import {deleteMessage, reportTyping} from '../../src/redux/conversationThunks';
 import {updatePeer} from '../../src/redux/peerThunks';
 import {DAY_MS, MINUTE_MS} from '../../src/utils/time';
 import {canReach, createChain} from '../support/createTestNetwork';
 import {
   createNumberedBodies,
+  createPair,
+  createSeparatedPair,
+  showConversation,
   deliverText,
   getConversationId,
   getStatus,
@@ -23,20 +22,6 @@ import {
   sendTextTo,
   waitForStatus,
 } from './messagingHelpers';
-
-const createPair = async () => {
-  const {network, phones} = await createChain(['Ana', 'Ben']);
-  return {network, ana: phones[0], ben: phones[1]};
-};
-
-const createSeparatedPair = async () => {
-  const pair = await createPair();
-  await moveOutOfRange(pair.network, pair.ben);
-  return pair;
-};
-
-const showConversation = (phone, other) =>
-  phone.dispatch(setConversationVisible(getConversationId(phone, other), true));
 
 describe('delivery', () => {
   test('delivers through a relay that stores no readable copy', async () => {

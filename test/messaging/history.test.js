@@ -1,0 +1,317 @@
+import {MAX_WAITING_COUNT} from '../../src/messaging/createComposer';
+import {PAGE_SIZE} from '../../src/messaging/createHistoryReader';
+import {MAX_OPEN_MESSAGE_COUNT} from '../../src/messaging/openPage';
+import {
+  selectConversation,
+  selectDirectConversations,
+  selectDirectUnreadCount,
+  selectOpenPage,
+} from '../../src/redux/conversationsSlice';
+import {
+  closeConversation,
+  deleteConversation,
+  deleteMessage,
+  loadNewerMessages,
+  loadOlderMessages,
+  openConversation,
+  saveDraft,
+} from '../../src/redux/conversationThunks';
+import {selectPeerById} from '../../src/redux/peersSlice';
+import {updateSettings} from '../../src/redux/settingsThunks';
+import {DAY_MS, HOUR_MS} from '../../src/utils/time';
+import {
+  addLocalTexts,
+  createNumberedBodies,
+  createPair,
+  createSinglePhone,
+  deliverText,
+  getConversationId,
+  getMessaging,
+  readAllMessages,
+  readBodies,
+  sendTextTo,
+  showConversation,
+} from './messagingHelpers';
+
+const getPage = (phone, other) =>
+  selectOpenPage(phone.getState(), getConversationId(phone, other));
+
+const getPageBodies = phone => getPage(phone).messages.map(({body}) => body);
+
+const getStoredText = phone =>
+  [...phone.fakes.keyValueStore.entries.values()].join();
+
+const createOpenHistory = async (messageCount, aroundIndex) => {
+  const {network, phone} = await createSinglePhone();
+  const id = getConversationId(phone);
+  const bodies = createNumberedBodies(messageCount);
+  const messages = await addLocalTexts(phone, null, bodies);
+  const aroundMessageId = messages[aroundIndex]?.id;
+  await phone.dispatch(openConversation(id, {aroundMessageId}));
+  return {network, phone, id, bodies};
+};
+
+describe('pages', () => {
+  test('opening loads only the latest page', async () => {
+    const {phone, bodies} = await createOpenHistory(200);
+
+    expect(getPageBodies(phone)).toEqual(bodies.slice(-PAGE_SIZE));
+  });
+
+  test('paging back stops at the start and keeps a bounded range', async () => {
+    const {phone, id, bodies} = await createOpenHistory(1100);
+
+    while (getPage(phone).hasOlder) {
+      await phone.dispatch(loadOlderMessages(id));
+    }
+
+    expect(getPageBodies(phone)).toEqual(
+      bodies.slice(0, MAX_OPEN_MESSAGE_COUNT),
+    );
+    expect(getPage(phone).hasNewer).toBe(true);
+  });
+
+  test('paging forward from a message reaches the end without gaps', async () => {
+    const {phone, id, bodies} = await createOpenHistory(300, 10);
+
+    while (getPage(phone).hasNewer) {
+      await phone.dispatch(loadNewerMessages(id));
+    }
+
+    expect(getPageBodies(phone)).toEqual(bodies);
+  });
+
+  test('sending from an old range jumps to the latest messages', async () => {
+    const {phone} = await createOpenHistory(300, 10);
+
+    await sendTextTo(phone, null, 'new');
+
+    expect(getPageBodies(phone).slice(-2)).toEqual(['message 299', 'new']);
+  });
+
+  test('a page stays loaded until its last screen closes', async () => {
+    const {phone, id} = await createOpenHistory(1);
+    await phone.dispatch(openConversation(id));
+
+    phone.dispatch(closeConversation(id));
+    expect(getPage(phone).status).toBe('ready');
+    phone.dispatch(closeConversation(id));
+    expect(getPage(phone).messages).toEqual([]);
+  });
+
+  test('an open chat shows new messages after it was deleted', async () => {
+    const {phone, id} = await createOpenHistory(200);
+    await phone.dispatch(deleteConversation(id));
+
+    await addLocalTexts(phone, null, ['new']);
+
+    expect(getPageBodies(phone)).toEqual(['new']);
+  });
+});
+
+describe('unread messages', () => {
+  const createUnreadChat = async () => {
+    const {network, ana, ben} = await createPair();
+    await deliverText(network, ben, ana, 'own');
+    await deliverText(network, ana, ben, 'first');
+    await deliverText(network, ana, ben, 'second');
+    const [, first, second] = await readAllMessages(ben, ana);
+    return {network, ana, ben, first, second};
+  };
+
+  test('are still counted after a restart', async () => {
+    const {ben} = await createUnreadChat();
+
+    await ben.restart();
+
+    expect(selectDirectUnreadCount(ben.getState())).toBe(2);
+  });
+
+  test('keep their marker after the chat is marked read', async () => {
+    const {network, ana, ben, first} = await createUnreadChat();
+
+    ben.dispatch(openConversation(first.conversationId));
+    showConversation(ben, ana);
+    await network.advanceTime(0);
+
+    expect(selectDirectUnreadCount(ben.getState())).toBe(0);
+    expect(getPage(ben, ana).firstUnreadId).toBe(first.id);
+  });
+
+  test('deleting the first moves the marker and lowers the count', async () => {
+    const {ben, first, second} = await createUnreadChat();
+
+    await ben.dispatch(deleteMessage(first.conversationId, first.id));
+
+    expect(
+      selectConversation(ben.getState(), first.conversationId),
+    ).toMatchObject({
+      unreadCount: 1,
+      firstUnreadId: second.id,
+    });
+  });
+});
+
+describe('composing', () => {
+  test.each([
+    ['TEXT_EMPTY', ' \n '],
+    ['TEXT_TOO_LONG', 'x'.repeat(4001)],
+  ])('%s refuses the text and keeps the draft', async (code, text) => {
+    const {phone} = await createSinglePhone();
+    const id = getConversationId(phone);
+    await phone.dispatch(saveDraft(id, 'draft'));
+
+    await expect(sendTextTo(phone, null, text)).rejects.toMatchObject({code});
+
+    expect(selectConversation(phone.getState(), id).draft).toBe('draft');
+  });
+
+  test('4,000 emoji arrive unchanged', async () => {
+    const {network, ana, ben} = await createPair();
+    const text = '🏔'.repeat(4000);
+
+    await deliverText(network, ana, ben, text);
+
+    expect(await readBodies(ben, ana)).toEqual([text]);
+  });
+
+  test('a draft survives a restart', async () => {
+    const {ana, ben} = await createPair();
+    await ana.dispatch(saveDraft(getConversationId(ana, ben), 'see you'));
+
+    await ana.restart();
+
+    expect(selectDirectConversations(ana.getState())).toMatchObject([
+      {peerId: ben.id, draft: 'see you'},
+    ]);
+  });
+
+  test('sending a draft clears it', async () => {
+    const {phone} = await createSinglePhone();
+    const id = getConversationId(phone);
+    await phone.dispatch(saveDraft(id, 'see you '));
+
+    await sendTextTo(phone, null, 'see you ');
+
+    expect(selectConversation(phone.getState(), id).draft).toBe('');
+  });
+
+  test('a reply points to the local copy of the quoted message', async () => {
+    const {network, ana, ben} = await createPair();
+    const question = await deliverText(network, ana, ben, 'Where?');
+    const [{id}] = await readAllMessages(ben, ana);
+
+    await deliverText(network, ben, ana, 'Here', id);
+
+    expect((await readAllMessages(ana, ben))[1].replyTo).toMatchObject({
+      id: question.id,
+      senderId: ana.id,
+      body: 'Where?',
+    });
+  });
+
+  test('a full outbox refuses more messages', async () => {
+    const {phone} = await createSinglePhone();
+    for (const body of createNumberedBodies(MAX_WAITING_COUNT)) {
+      await sendTextTo(phone, null, body);
+    }
+
+    await expect(sendTextTo(phone, null, 'more')).rejects.toMatchObject({
+      code: 'OUTBOX_FULL',
+    });
+  });
+});
+
+describe('deleting', () => {
+  const addPhoto = async phone => {
+    const mediaPath = '/documents/photo.jpg';
+    await phone.fakes.files.appendBytes(mediaPath, new Uint8Array(10));
+    const conversationId = getConversationId(phone);
+    await getMessaging(phone).addLocalMessage({
+      conversationId,
+      kind: 'photo',
+      mediaPath,
+    });
+    return mediaPath;
+  };
+
+  test('a deleted chat leaves the list and no text in storage', async () => {
+    const {network, ana, ben} = await createPair();
+    await deliverText(network, ana, ben, 'secret question');
+    await deliverText(network, ben, ana, 'secret answer');
+
+    await ana.dispatch(deleteConversation(getConversationId(ana, ben)));
+
+    expect(selectDirectConversations(ana.getState())).toEqual([]);
+    expect(getStoredText(ana)).not.toContain('secret');
+  });
+
+  test('a deleted group message is no longer handed to newcomers', async () => {
+    const {network, ana, ben} = await createPair();
+    await deliverText(network, ana, null, 'secret');
+    ana.kill();
+    await ben.dispatch(deleteConversation(getConversationId(ben)));
+
+    const cy = await network.addPhone({name: 'Cy', x: 80});
+    await deliverText(network, ben, null, 'hello');
+    await network.advanceTime(10000);
+
+    expect(await readBodies(cy)).toEqual(['hello']);
+  });
+
+  test("deleting a location forgets its sender's last location", async () => {
+    const {network, ana, ben} = await createPair();
+    const conversationId = getConversationId(ana, ben);
+    await getMessaging(ana).sendMessage({
+      conversationId,
+      kind: 'location',
+      lat: 1,
+      lon: 2,
+    });
+    await network.advanceTime(1000);
+
+    await ben.dispatch(deleteConversation(getConversationId(ben, ana)));
+
+    expect(selectPeerById(ben.getState(), ana.id).lastLocation).toBeNull();
+  });
+
+  test('auto-delete at launch removes only old messages, with their media', async () => {
+    const {network, phone} = await createSinglePhone();
+    await addLocalTexts(phone, null, createNumberedBodies(200));
+    const mediaPath = await addPhoto(phone);
+    phone.fakes.clock.shiftWallClock(2 * DAY_MS);
+    await addLocalTexts(phone, null, ['recent']);
+    await phone.dispatch(updateSettings({autoDeleteDays: 1}));
+
+    await phone.restart();
+    await network.advanceTime(0);
+
+    expect(await readBodies(phone)).toEqual(['recent']);
+    expect(await phone.fakes.files.getSize(mediaPath)).toBeNull();
+  });
+
+  test('auto-delete runs hourly and clears the preview', async () => {
+    const {network, phone} = await createSinglePhone();
+    await phone.dispatch(updateSettings({autoDeleteDays: 1}));
+    const [{conversationId}] = await addLocalTexts(phone, null, ['old']);
+    phone.fakes.clock.shiftWallClock(DAY_MS);
+
+    await network.advanceTime(HOUR_MS);
+
+    expect(
+      selectConversation(phone.getState(), conversationId).lastMessage,
+    ).toBeNull();
+  });
+
+  test("auto-delete counts from receipt, not from the sender's clock", async () => {
+    const {network, ana, ben} = await createPair();
+    ana.fakes.clock.shiftWallClock(-30 * DAY_MS);
+    await deliverText(network, ana, ben, 'hello');
+    await ben.dispatch(updateSettings({autoDeleteDays: 1}));
+
+    await ben.restart();
+    await network.advanceTime(0);
+
+    expect(await readBodies(ben, ana)).toEqual(['hello']);
+  });
+});

@@ -1,0 +1,317 @@
+import fc from 'fast-check';
+
+import {PacketType, Priority} from '../../src/mesh/packetTypes';
+import {MAX_STRANGER_CONVERSATION_COUNT} from '../../src/messaging/createInbox';
+import {getDirectConversationId} from '../../src/messaging/conversationIds';
+import {deleteMessage} from '../../src/redux/conversationThunks';
+import {updatePeer} from '../../src/redux/peerThunks';
+import {MINUTE_MS} from '../../src/utils/time';
+import {createChain} from '../support/createTestNetwork';
+import {
+  createPair,
+  createTextPayload,
+  deliverText,
+  getMessaging,
+  getStatus,
+  moveOutOfRange,
+  readAllMessages,
+  readBodies,
+  reloadMessage,
+  sendRawPacket,
+  sendTextTo,
+} from './messagingHelpers';
+
+const SEEN_CACHE_LIFETIME_MS = 10 * MINUTE_MS;
+
+const createTrio = async () => {
+  const {network, phones} = await createChain(['Ana', 'Eve', 'Cy']);
+  return {network, ana: phones[0], eve: phones[1], cy: phones[2]};
+};
+
+const capturePackets = (phone, type) => {
+  const packets = [];
+  phone.runtime.context.mesh.onPacket(type, 0, ({packet}) =>
+    packets.push(packet),
+  );
+  return packets;
+};
+
+const resendPacket = (phone, packet) =>
+  phone.runtime.context.mesh.sendPacket(packet, {
+    priority: Priority.TEXT,
+    isFlooded: true,
+  });
+
+describe('receipts', () => {
+  test.each([
+    ['delivered', PacketType.ACK],
+    ['read', PacketType.READ],
+    ['envelope', PacketType.ACK],
+  ])(
+    'a %s receipt from a third phone leaves the message queued',
+    async (status, type) => {
+      const {network, ana, eve, cy} = await createTrio();
+      await moveOutOfRange(network, cy);
+      const message = await sendTextTo(ana, cy, 'hello');
+
+      sendRawPacket(eve, {
+        type,
+        dstId: ana.id,
+        value: {[status]: [message.id]},
+      });
+      await network.advanceTime(1000);
+
+      expect(await reloadMessage(ana, message)).toMatchObject({
+        status: 'queued',
+        isWaiting: true,
+      });
+    },
+  );
+
+  test('a receipt sealed with the group key is ignored', async () => {
+    const {network, ana, ben} = await createPair();
+    ben.fakes.keyValueStore.isFull = true;
+    const message = await sendTextTo(ana, ben, 'hello');
+
+    sendRawPacket(ben, {
+      type: PacketType.ACK,
+      value: {delivered: [message.id]},
+    });
+    await network.advanceTime(1000);
+
+    expect(await getStatus(ana, message)).toBe('sent');
+  });
+
+  test('repeated receipts count one receiver', async () => {
+    const {network, ana, ben} = await createPair();
+    const message = await deliverText(network, ana, null, 'hello');
+    const value = {delivered: [message.id, message.id], read: [message.id]};
+
+    sendRawPacket(ben, {type: PacketType.ACK, dstId: ana.id, value});
+    await network.advanceTime(1000);
+
+    expect(await reloadMessage(ana, message)).toMatchObject({
+      status: 'delivered',
+      receivedCount: 1,
+    });
+  });
+});
+
+describe('duplicates', () => {
+  test('a repeated message is shown once and acknowledged each time', async () => {
+    const {network, ana, ben} = await createPair();
+    const receipts = capturePackets(ana, PacketType.ACK);
+    const value = createTextPayload(ana, 'hello');
+
+    [1, 2, 3].forEach(() => sendRawPacket(ana, {dstId: ben.id, value}));
+    await network.advanceTime(1000);
+
+    expect(await readBodies(ben, ana)).toEqual(['hello']);
+    expect(receipts).toHaveLength(3);
+  });
+
+  test('a replay after the seen cache expired adds nothing', async () => {
+    const {network, ana, eve, cy} = await createTrio();
+    const packet = sendRawPacket(ana, {
+      dstId: cy.id,
+      value: createTextPayload(ana, 'hello'),
+    });
+    await network.advanceTime(SEEN_CACHE_LIFETIME_MS + MINUTE_MS);
+    const arrivals = capturePackets(cy, PacketType.MSG);
+
+    resendPacket(eve, packet);
+    await network.advanceTime(1000);
+
+    expect(arrivals).toHaveLength(1);
+    expect(await readBodies(cy, ana)).toEqual(['hello']);
+  });
+
+  test('a deleted message does not come back, even after a restart', async () => {
+    const {network, ana, ben} = await createPair();
+    const value = createTextPayload(ana, 'hello');
+    sendRawPacket(ana, {dstId: ben.id, value});
+    await network.advanceTime(1000);
+    const [{conversationId, id}] = await readAllMessages(ben, ana);
+    await ben.dispatch(deleteMessage(conversationId, id));
+    await ben.restart();
+    await deliverText(network, ana, ben, 'second');
+
+    sendRawPacket(ana, {dstId: ben.id, value});
+    await network.advanceTime(1000);
+
+    expect(await readBodies(ben, ana)).toEqual(['second']);
+  });
+
+  test("reusing another sender's message id suppresses nothing", async () => {
+    const {network, ana, eve, cy} = await createTrio();
+    const value = createTextPayload(ana, 'real');
+    sendRawPacket(eve, {value: createTextPayload(eve, 'fake', {id: value.id})});
+    await network.advanceTime(1000);
+
+    sendRawPacket(ana, {value});
+    await network.advanceTime(1000);
+
+    expect((await readBodies(cy)).sort()).toEqual(['fake', 'real']);
+  });
+});
+
+describe('impersonation', () => {
+  test('a group message belongs to its signer, whatever name it claims', async () => {
+    const {network, ana, eve, cy} = await createTrio();
+
+    sendRawPacket(eve, {
+      value: {...createTextPayload(ana, 'hi'), senderId: ana.id},
+    });
+    await network.advanceTime(1000);
+
+    expect((await readAllMessages(cy))[0].senderId).toBe(eve.id);
+  });
+
+  test('a reply cannot misquote a message that the receiver holds', async () => {
+    const {network, ana, eve, cy} = await createTrio();
+    const {id} = await deliverText(network, ana, null, 'go left');
+    const replyTo = {id, senderId: ana.id, kind: 'text', body: 'go right'};
+
+    sendRawPacket(eve, {value: createTextPayload(eve, 'ok', {replyTo})});
+    await network.advanceTime(1000);
+
+    expect((await readAllMessages(cy))[1].replyTo.body).toBe('go left');
+  });
+
+  test('a direct message is never sent under the group key', async () => {
+    const {network, ana, eve, cy} = await createTrio();
+    const readablePackets = capturePackets(eve, PacketType.MSG);
+    cy.fakes.keyValueStore.isFull = true;
+
+    await sendTextTo(ana, cy, 'secret');
+    await network.advanceTime(MINUTE_MS);
+    await moveOutOfRange(network, cy);
+    await network.waitUntil(() => eve.getState().connection.carriedCount === 1);
+
+    expect(readablePackets).toEqual([]);
+  });
+});
+
+describe('blocking', () => {
+  test("a blocked peer's messages are dropped without a receipt", async () => {
+    const {network, ana, ben} = await createPair();
+    await ben.dispatch(updatePeer(ana.id, {blocked: true}));
+
+    const message = await sendTextTo(ana, ben, 'hello');
+    await sendTextTo(ana, null, 'hello');
+    await network.advanceTime(MINUTE_MS);
+
+    expect([await readBodies(ben, ana), await readBodies(ben)]).toEqual([
+      [],
+      [],
+    ]);
+    expect(await getStatus(ana, message)).not.toBe('delivered');
+  });
+
+  test('sending to a blocked peer is refused', async () => {
+    const {ana, ben} = await createPair();
+    await ana.dispatch(updatePeer(ben.id, {blocked: true}));
+
+    await expect(sendTextTo(ana, ben, 'hello')).rejects.toMatchObject({
+      code: 'PEER_BLOCKED',
+    });
+  });
+});
+
+describe('faulty payloads', () => {
+  test.each([
+    ['oversized text', {content: {kind: 'text', body: 'x'.repeat(4001)}}],
+    ['a latitude out of range', {content: {kind: 'location', lat: 91, lon: 0}}],
+    ['an SOS entry', {content: {kind: 'sos'}}],
+    ['a path as id', {id: '../../keys'}],
+    ['an empty name', {sender: {name: ' ', color: 0}}],
+    ['a negative counter', {lamport: -1}],
+  ])('drops a message with %s', async (_, overrides) => {
+    const {network, ana, ben} = await createPair();
+
+    sendRawPacket(ana, {value: createTextPayload(ana, 'hello', overrides)});
+    await network.advanceTime(1000);
+
+    expect(await readBodies(ben)).toEqual([]);
+  });
+
+  test('a sender cannot set local fields', async () => {
+    const {network, ana, ben} = await createPair();
+    const content = {kind: 'text', body: 'hi', mediaPath: '/', isWaiting: true};
+
+    sendRawPacket(ana, {value: createTextPayload(ana, 'hi', {content})});
+    await network.advanceTime(1000);
+
+    expect(await readAllMessages(ben)).toMatchObject([
+      {mediaPath: null, isWaiting: false},
+    ]);
+  });
+
+  test('the largest counter does not stop a conversation', async () => {
+    const {network, ana, ben} = await createPair();
+    const lamport = Number.MAX_SAFE_INTEGER;
+    sendRawPacket(ana, {value: createTextPayload(ana, 'first', {lamport})});
+    await network.advanceTime(1000);
+
+    await deliverText(network, ben, null, 'second');
+    await deliverText(network, ana, null, 'third');
+
+    expect(await readBodies(ben)).toEqual(['first', 'second', 'third']);
+  });
+
+  test('arbitrary field values cause no error', async () => {
+    const {network, ana, ben} = await createPair();
+    const fieldNames = Object.keys(createTextPayload(ana, ''));
+    const samples = fc.sample(
+      fc.tuple(
+        fc.constantFrom(PacketType.MSG, PacketType.ACK, PacketType.READ),
+        fc.constantFrom(...fieldNames, 'replyTo', 'read', 'batchId'),
+        fc.oneof(fc.jsonValue({maxDepth: 2}), fc.maxSafeInteger()),
+      ),
+      {seed: 1, numRuns: 300},
+    );
+
+    for (const [type, name, fieldValue] of samples) {
+      const value = createTextPayload(ana, 'hello', {[name]: fieldValue});
+      sendRawPacket(ana, {type, dstId: ben.id, value});
+      await network.advanceTime(200);
+    }
+
+    expect([...ana.loggedErrors, ...ben.loggedErrors]).toEqual([]);
+  });
+});
+
+describe('storage limits', () => {
+  test('one sender runs out of quota, and others still get through', async () => {
+    const {network, ana, eve, cy} = await createTrio();
+    const body = '語'.repeat(4000);
+    for (let index = 0; index < 350; index += 1) {
+      sendRawPacket(eve, {
+        dstId: cy.id,
+        value: createTextPayload(eve, body),
+        isFlooded: false,
+      });
+      await network.advanceTime(250);
+    }
+
+    await deliverText(network, ana, cy, 'hello');
+
+    expect((await readBodies(cy, eve)).length).toBeLessThan(310);
+    expect(cy.loggedErrors.at(-1).error.code).toBe('QUOTA_EXCEEDED');
+  });
+
+  test('strangers can open only a limited number of chats', async () => {
+    const {network, ana, ben} = await createPair();
+    for (let index = 0; index < MAX_STRANGER_CONVERSATION_COUNT; index += 1) {
+      await getMessaging(ben).addLocalMessage({
+        conversationId: getDirectConversationId(`stranger${index}`),
+        kind: 'text',
+      });
+    }
+
+    await sendTextTo(ana, ben, 'hello');
+    await network.advanceTime(1000);
+
+    expect(await readBodies(ben, ana)).toEqual([]);
+  });
+});
