@@ -1,6 +1,9 @@
 import {createDataView} from '../utils/bytes';
 import {createTaskQueue} from '../utils/createTaskQueue';
-import {ACK_INTERVAL_CHUNKS, getWindowSize} from './downloadSources';
+import {
+  ACK_INTERVAL_CHUNKS,
+  createWindowEstimator,
+} from './createWindowEstimator';
 import {CHUNK_BYTES, getChunkCount, getPrefixBytes} from './transferFormat';
 
 /**
@@ -9,7 +12,7 @@ import {CHUNK_BYTES, getChunkCount, getPrefixBytes} from './transferFormat';
  * a loss; a new session id then makes the source go back.
  */
 export const createChunkReceiver = (
-  {services: {files, random}, mesh, channel},
+  {services: {clock, files, random}, mesh, channel},
   {mediaId, path, sizeBytes, storedBytes, onStored, onError},
 ) => {
   const chunkCount = getChunkCount(sizeBytes);
@@ -23,14 +26,19 @@ export const createChunkReceiver = (
   let endIndex = 0;
   let source = null;
   let sessionId = null;
+  let estimator = null;
   let isClosed = false;
 
   const startSession = () => {
     sessionId = createDataView(random.getBytes(4)).getUint32(0);
+    estimator = createWindowEstimator(clock);
+    endIndex = storedCount;
   };
 
   const sendRequest = isProbe => {
-    const windowSize = getWindowSize(mesh.getRoute(source.peerId)?.hops ?? 0);
+    const hops = mesh.getRoute(source.peerId)?.hops ?? 0;
+    const windowSize = estimator.getWindowSize(hops);
+    estimator.recordRequest(endIndex, storedCount);
     acknowledgedCount = storedCount;
     endIndex = Math.max(endIndex, storedCount + windowSize);
     channel.sendRequest(
@@ -45,6 +53,7 @@ export const createChunkReceiver = (
     }
     await files.writeBytes(path, data, chunkIndex * CHUNK_BYTES);
     storedCount = chunkIndex + 1;
+    estimator.recordChunk(chunkIndex);
     if (
       storedCount === chunkCount ||
       storedCount - acknowledgedCount >= ACK_INTERVAL_CHUNKS

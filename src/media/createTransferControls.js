@@ -5,17 +5,16 @@ import {getMediaId, parseMediaId, StopReason} from './transferFormat';
 /** Cancels, retries and expires transfers, for the user and for the other side. */
 export const createTransferControls = dependencies => {
   const {services, logger, identity, messaging, peers, channel} = dependencies;
-  const {storage, downloads, uploads, packetStore, findMessage} = dependencies;
+  const {storage, downloads, uploads, findMessage} = dependencies;
   const logError = logger.logErrorIn('transfers');
 
   const cancelUpload = async message => {
     const {conversationId, id} = message;
     const mediaId = getMediaId(message);
+    await messaging.cancelSending(conversationId, id);
     await messaging.updateMessage(conversationId, id, {
-      status: 'failed',
       mediaError: 'TRANSFER_CANCELLED',
     });
-    await packetStore.removePacket(identity.id, id);
     for (const peerId of await uploads.stopUploads(mediaId)) {
       channel.sendStop({reason: StopReason.CANCELLED, mediaId}, {peerId});
     }
@@ -48,7 +47,9 @@ export const createTransferControls = dependencies => {
     } else if (senderId === peerId) {
       await downloads.stopDownload(
         mediaId,
-        reason === StopReason.CANCELLED ? 'CANCELLED_BY_SENDER' : 'MEDIA_UNAVAILABLE',
+        reason === StopReason.CANCELLED
+          ? 'CANCELLED_BY_SENDER'
+          : 'MEDIA_UNAVAILABLE',
       );
     }
   };
@@ -87,10 +88,9 @@ export const createTransferControls = dependencies => {
 
   return {
     cancelTransfer: message =>
-      message.isOwn ? cancelUpload(message) : cancelDownload(message, 'TRANSFER_CANCELLED'),
-    retryTransfer: message =>
       message.isOwn
-        ? messaging.retryMessage(message.conversationId, message.id)
-        : downloads.addDownload(message, {isManual: true}),
+        ? cancelUpload(message)
+        : cancelDownload(message, 'TRANSFER_CANCELLED'),
+    retryTransfer: message => downloads.addDownload(message, {isManual: true}),
   };
 };

@@ -1,4 +1,4 @@
-import {ACK_INTERVAL_CHUNKS, MAX_WINDOW_CHUNKS} from './downloadSources';
+import {ACK_INTERVAL_CHUNKS, MAX_WINDOW_CHUNKS} from './createWindowEstimator';
 import {CHUNK_BYTES} from './transferFormat';
 
 const NO_DATA = new Uint8Array(0);
@@ -39,11 +39,14 @@ export const createUpload = (
     if (isClosed) {
       return;
     }
-    const chunks = Array.from({length: Math.max(1, chunkCount)}, (_, index) => ({
-      sessionId: batch.sessionId,
-      chunkIndex: batch.chunkIndex + index,
-      data: bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES),
-    }));
+    const chunks = Array.from(
+      {length: Math.max(1, chunkCount)},
+      (_, index) => ({
+        sessionId: batch.sessionId,
+        chunkIndex: batch.chunkIndex + index,
+        data: bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES),
+      }),
+    );
     await Promise.all(chunks.map(chunk => stream.sendChunk(chunk, isFlooded)));
   };
 

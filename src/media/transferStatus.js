@@ -1,5 +1,5 @@
-// Trying again on this phone cannot change these.
-const FINAL_ERROR_CODES = ['CANCELLED_BY_SENDER', 'CANCELLED_BY_RECIPIENT', 'IMAGE_UNREADABLE'];
+// Downloading again cannot change these.
+const FINAL_ERROR_CODES = ['CANCELLED_BY_SENDER', 'IMAGE_UNREADABLE'];
 
 const isDelivered = ({status, receivedCount}) =>
   receivedCount > 0 || status === 'delivered' || status === 'read';
@@ -11,13 +11,15 @@ const getErrorCode = (message, transfer) => {
 };
 
 /**
- * Returns what a bubble shows for the file of `message`.
+ * Returns what a bubble shows for the file of `message`. An own message is
+ * retried like any other that failed, so `canRetry` is for downloads only.
  * @param transfer Its `{progress, isActive}`, if it is on its way.
  */
 export const getTransferStatus = (message, transfer) => {
-  const isComplete = message.isOwn ? isDelivered(message) : Boolean(message.mediaPath);
+  const isComplete = message.isOwn
+    ? isDelivered(message)
+    : Boolean(message.mediaPath);
   const errorCode = isComplete ? null : getErrorCode(message, transfer);
-  // A failed message offers the chat's own retry.
   const isPending = !isComplete && !errorCode && message.status !== 'failed';
   return {
     isComplete,
@@ -25,6 +27,9 @@ export const getTransferStatus = (message, transfer) => {
     isActive: isPending && Boolean(transfer?.isActive),
     progress: isComplete ? 1 : transfer?.progress ?? 0,
     errorCode,
-    canRetry: errorCode !== null && !FINAL_ERROR_CODES.includes(errorCode),
+    canRetry:
+      !message.isOwn &&
+      errorCode !== null &&
+      !FINAL_ERROR_CODES.includes(errorCode),
   };
 };

@@ -1,5 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
 
+import {isTrustedPeer} from '../messaging/peerRules';
 import {selectPeerById} from './peersSlice';
 
 // A sender cannot tell when the last group member is done, so old entries go.
@@ -28,11 +29,11 @@ export const {transferChanged, transferEnded} = transfersSlice.actions;
 /** `{progress, isActive}` for a message whose file is on its way. */
 export const selectTransfer = (state, messageId) => state.transfers[messageId];
 
-/** True for a photo on a public channel from someone the user never wrote to. */
+/** True for a photo on a public channel from someone neither written to nor verified. */
 export const selectShouldBlurPhoto = (state, {isOwn, scope, senderId}) =>
   !isOwn &&
   scope === 'group' &&
   !state.connection.channel.passphrase &&
-  !selectPeerById(state, senderId)?.isContact;
+  !isTrustedPeer(selectPeerById(state, senderId) ?? {});
 
 export default transfersSlice.reducer;

@@ -11,7 +11,11 @@ const startReceiver = ({storedBytes = 0} = {}) => {
   const requests = [];
   const receiver = createChunkReceiver(
     {
-      services: {files, random: createSeededRandom(1)},
+      services: {
+        files,
+        clock: {getMonotonicMs: () => 0},
+        random: createSeededRandom(1),
+      },
       mesh: {getRoute: () => ({hops: 0})},
       channel: {sendRequest: request => requests.push(request)},
     },

@@ -1,6 +1,6 @@
 import {CHUNK_BYTES} from '../../src/media/transferFormat';
 import {goOffline, goOnline} from '../../src/redux/connectionThunks';
-import {deleteMessage} from '../../src/redux/conversationThunks';
+import {deleteMessage, retryMessage} from '../../src/redux/conversationThunks';
 import {cancelTransfer, retryTransfer} from '../../src/redux/mediaThunks';
 import {updatePeer} from '../../src/redux/peerThunks';
 import {DAY_MS} from '../../src/utils/time';
@@ -34,7 +34,16 @@ const startTransfer = async (names = ['A', 'B']) => {
     expect(await hasReceivedFile(recipient, message, FILE)).toBe(true);
   };
   await waitOn(recipient, isHalfDone);
-  return {network, phones, sender, recipient, message, waitOn, dispatchOn, expectDelivery};
+  return {
+    network,
+    phones,
+    sender,
+    recipient,
+    message,
+    waitOn,
+    dispatchOn,
+    expectDelivery,
+  };
 };
 
 const deleteCopy = ({conversationId, id}) => deleteMessage(conversationId, id);
@@ -85,18 +94,23 @@ test.each([
   await phones[index].restart();
   await expectDelivery();
 
-  expect(sender.fakes.nearby.device.sentByteCount).toBeLessThan(FILE.bytes.length * 1.45);
+  expect(sender.fakes.nearby.device.sentByteCount).toBeLessThan(
+    FILE.bytes.length * 1.45,
+  );
 });
 
-test.each([5000, 120000])('resumes after %i ms out of range', async absenceMs => {
-  const {network, recipient, expectDelivery} = await startTransfer();
+test.each([5000, 120000])(
+  'resumes after %i ms out of range',
+  async absenceMs => {
+    const {network, recipient, expectDelivery} = await startTransfer();
 
-  recipient.moveTo(OUT_OF_RANGE_M, 0);
-  await network.advanceTime(absenceMs);
-  recipient.moveTo(40, 0);
+    recipient.moveTo(OUT_OF_RANGE_M, 0);
+    await network.advanceTime(absenceMs);
+    recipient.moveTo(40, 0);
 
-  await expectDelivery();
-});
+    await expectDelivery();
+  },
+);
 
 test('shows an interrupted transfer as waiting, and resumes when online', async () => {
   const {recipient, waitOn, expectDelivery} = await startTransfer();
@@ -113,8 +127,11 @@ test('gets around a relay that blocks the sender', async () => {
   const {network, phones} = await createPremiumChain(['A', 'B', 'C']);
   const [sender, , recipient] = phones;
   const otherRelay = await network.addPhone({name: 'D', x: 40, y: 10});
-  const getLinkCount = () => otherRelay.runtime.context.mesh.getLinkPeerIds().length;
-  await network.waitUntil(() => getLinkCount() >= 2 && canReach(otherRelay, sender));
+  const getLinkCount = () =>
+    otherRelay.runtime.context.mesh.getLinkPeerIds().length;
+  await network.waitUntil(
+    () => getLinkCount() >= 2 && canReach(otherRelay, sender),
+  );
   await network.advanceTime(30000);
   const {nextHopId} = sender.runtime.context.mesh.getRoute(recipient.id);
   const relay = phones.find(({id}) => id === nextHopId);
@@ -137,11 +154,14 @@ describe('when the sender cancels', () => {
   });
 
   test('a retry delivers the same message', async () => {
-    const {sender, recipient, waitOn, dispatchOn, expectDelivery} = await startTransfer();
+    const {sender, recipient, waitOn, dispatchOn, expectDelivery} =
+      await startTransfer();
     await dispatchOn(sender, cancelTransfer);
     await waitOn(recipient);
 
-    await dispatchOn(sender, retryTransfer);
+    await dispatchOn(sender, ({conversationId, id}) =>
+      retryMessage(conversationId, id),
+    );
 
     await expectDelivery();
   });
@@ -170,7 +190,8 @@ describe('when the recipient cancels', () => {
   });
 
   test('a retry delivers the file', async () => {
-    const {sender, recipient, waitOn, dispatchOn, expectDelivery} = await startTransfer();
+    const {sender, recipient, waitOn, dispatchOn, expectDelivery} =
+      await startTransfer();
     await dispatchOn(recipient, cancelTransfer);
     await waitOn(sender);
 
@@ -214,7 +235,9 @@ test('a download whose sender stays away for a week frees its space', async () =
   recipient.fakes.clock.shiftWallClock(7 * DAY_MS);
   await network.advanceTime(DAY_MS / 12);
 
-  expect((await readStatus(recipient, message)).errorCode).toBe('MEDIA_UNAVAILABLE');
+  expect((await readStatus(recipient, message)).errorCode).toBe(
+    'MEDIA_UNAVAILABLE',
+  );
   expect(listMediaFiles(recipient)).toEqual([]);
 });
 
@@ -249,6 +272,8 @@ test('a nearly full phone downloads nothing until the user asks', async () => {
   const message = await sendFile(phones[0], phones[1], FILE);
   await network.advanceTime(10000);
 
-  expect((await readStatus(phones[1], message)).errorCode).toBe('DOWNLOAD_PAUSED');
+  expect((await readStatus(phones[1], message)).errorCode).toBe(
+    'DOWNLOAD_PAUSED',
+  );
   expect(listMediaFiles(phones[1])).toEqual([]);
 });

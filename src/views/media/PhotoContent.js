@@ -15,25 +15,35 @@ import {getTransferAction, useTransferText} from './useTransferText';
 
 const PLACEHOLDER_BLUR_RADIUS = 6;
 
+// The photo reaches into the bubble's padding, which leaves a thin border.
+const BLEED_DP = 8;
+
+const isFirstInBubble = ({isOwn, scope, replyTo}) =>
+  !replyTo && (isOwn || scope === 'direct');
+
 const PhotoContent = ({message, onLongPress}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {files} = useServices();
-  const {id, media, mediaPath} = message;
+  const {media, mediaPath} = message;
   const transfer = useTransfer(message);
   const statusText = useTransferText(media, transfer);
-  // The list reuses this component for other messages, so state holds ids.
-  const [revealedId, setRevealedId] = useState(null);
-  const [unreadableId, setUnreadableId] = useState(null);
-  const shouldBlur = useSelector(state => selectShouldBlurPhoto(state, message));
-  const isBlurred = shouldBlur && revealedId !== id;
+  const [isRevealed, setIsRevealed] = useState(false);
+  const [isUnreadable, setIsUnreadable] = useState(false);
+  const shouldBlur = useSelector(state =>
+    selectShouldBlurPhoto(state, message),
+  );
+  const isBlurred = shouldBlur && !isRevealed;
   const isShown = Boolean(mediaPath) && !isBlurred;
-  const thumbnailUri = useMemo(() => getThumbnailUri(media.thumbnail), [media.thumbnail]);
+  const thumbnailUri = useMemo(
+    () => getThumbnailUri(media.thumbnail),
+    [media.thumbnail],
+  );
   const photoUri = useMemo(
     () => (isShown ? files.getUri(mediaPath) : null),
     [files, isShown, mediaPath],
   );
-  const revealPhoto = () => setRevealedId(id);
+  const revealPhoto = () => setIsRevealed(true);
 
   const handlePress = () => {
     if (isShown) {
@@ -51,46 +61,59 @@ const PhotoContent = ({message, onLongPress}) => {
     }
     if (isBlurred) {
       const text = t('media.tapToView');
-      return {action: {icon: 'visibility', label: text, onPress: revealPhoto}, text};
+      return {
+        action: {icon: 'visibility', label: text, onPress: revealPhoto},
+        text,
+      };
     }
-    return unreadableId === id ? {text: t('errors.IMAGE_UNREADABLE')} : null;
+    return isUnreadable ? {text: t('errors.IMAGE_UNREADABLE')} : null;
   };
 
   const overlay = getOverlay();
+  const {width, height} = getPreviewSize(media);
   return (
-    <Frame $size={getPreviewSize(media)}>
-      <Surface
-        
-        label={t('messages.kinds.photo')}
-        onPress={handlePress}
-        onLongPress={onLongPress}
-      >
-        {thumbnailUri && (
-          <Picture source={{uri: thumbnailUri}} blurRadius={PLACEHOLDER_BLUR_RADIUS} />
-        )}
-        {photoUri && (
-          <Picture
-            testID="photo"
-            source={{uri: photoUri}}
-            resizeMethod="resize"
-            onError={() => setUnreadableId(id)}
+    <Slot $width={width} $isFirst={isFirstInBubble(message)}>
+      <Frame $height={height}>
+        <Surface
+          label={t('messages.kinds.photo')}
+          onPress={handlePress}
+          onLongPress={onLongPress}
+        >
+          {thumbnailUri && (
+            <Picture
+              source={{uri: thumbnailUri}}
+              blurRadius={PLACEHOLDER_BLUR_RADIUS}
+            />
+          )}
+          {photoUri && (
+            <Picture
+              testID="photo"
+              source={{uri: photoUri}}
+              resizeMethod="resize"
+              onError={() => setIsUnreadable(true)}
+            />
+          )}
+        </Surface>
+        {overlay && (
+          <PhotoOverlay
+            {...overlay}
+            progress={transfer.isPending ? transfer.progress : null}
           />
         )}
-      </Surface>
-      {overlay && (
-        <PhotoOverlay
-          {...overlay}
-          progress={transfer.isPending ? transfer.progress : null}
-        />
-      )}
-    </Frame>
+      </Frame>
+    </Slot>
   );
 };
 
-const Frame = styled.View`
-  width: ${({$size}) => $size.width}px;
-  min-height: ${({$size}) => $size.height}px;
+const Slot = styled.View`
+  width: ${({$width}) => $width - 2 * BLEED_DP}px;
   max-width: 100%;
+  margin-top: ${({$isFirst}) => ($isFirst ? -4 : 0)}px;
+`;
+
+const Frame = styled.View`
+  min-height: ${({$height}) => $height}px;
+  margin: 0 -${BLEED_DP}px 2px;
   overflow: hidden;
   border-radius: 14px;
   background-color: ${({theme}) => theme.colors.surfaceVariant};

@@ -1,4 +1,9 @@
-import {concatBytes, createDataView, decodeHex, encodeUtf8} from '../../../src/utils/bytes';
+import {
+  concatBytes,
+  createDataView,
+  decodeHex,
+  encodeUtf8,
+} from '../../../src/utils/bytes';
 import {encodeJpeg} from '../../fakes/jpegImages';
 
 export const GPS_TEXT = 'GPS-FIX-46.5586N';
@@ -18,20 +23,30 @@ const createExif = orientation =>
   );
 
 /** Returns a picked camera photo: stored left half red, right half blue. */
-export const createPhotoFile = ({width = 64, height = 48, orientation = 1} = {}) => {
+export const createPhotoFile = ({
+  width = 64,
+  height = 48,
+  orientation = 1,
+} = {}) => {
   const pixels = new Uint32Array(width * height).fill(BLUE);
   for (let row = 0; row < height; row += 1) {
     pixels.fill(RED, row * width, row * width + width / 2);
   }
   const data = new Uint8Array(pixels.buffer);
-  const bytes = encodeJpeg({width, height, data, exifBuffer: createExif(orientation)}, 70);
+  const bytes = encodeJpeg(
+    {width, height, data, exifBuffer: createExif(orientation)},
+    70,
+  );
   return {bytes, name: 'IMG_20270110_094100.jpg', mimeType: 'image/jpeg'};
 };
 
 /** Returns a small JPEG whose header declares another size. */
 export const createOversizedJpeg = sidePx => {
-  const bytes = encodeJpeg({width: 8, height: 8, data: new Uint8Array(256)}, 50);
-  const frameOffset = Buffer.from(bytes).indexOf(decodeHex('ffc0'));
+  const bytes = encodeJpeg(
+    {width: 8, height: 8, data: new Uint8Array(256)},
+    50,
+  );
+  const frameOffset = Buffer.from(bytes).indexOf('ffc0', 0, 'hex');
   createDataView(bytes).setUint16(frameOffset + 5, sidePx);
   createDataView(bytes).setUint16(frameOffset + 7, sidePx);
   return bytes;
