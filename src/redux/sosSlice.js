@@ -34,7 +34,8 @@ const sosSlice = createSlice({
       state.openSenderId = (unseenAlert ?? openAlert)?.senderId ?? null;
     },
     setOpenAlert: (state, {payload: senderId}) => {
-      state.openSenderId = senderId;
+      const unseenAlert = state.alerts.find(({isUnseen}) => isUnseen);
+      state.openSenderId = unseenAlert?.senderId ?? senderId;
     },
     ringingChanged: (state, {payload: isRinging}) => {
       state.isRinging = isRinging;

@@ -1,4 +1,4 @@
-import {getAgeMs} from '../sos/sosPayloads';
+import {getMessagePosition} from '../sos/sosPayloads';
 import {requestRoute, showNotice} from './appSlice';
 import {unlockApp} from './appThunks';
 import {fixCheck} from './checksThunks';
@@ -64,12 +64,12 @@ export const showAlert = senderId => dispatch => {
   dispatch(setOpenAlert(senderId));
 };
 
-/** Answers "I'm on my way". The answer waits if the phone cannot go online. */
-export const offerHelp =
-  senderId =>
+/** Says whether the user is coming. The answer waits until the phone is online. */
+export const answerSos =
+  (senderId, isOnWay) =>
   async (dispatch, getState, {sos}) => {
     sos.silenceAlarm();
-    sos.offerHelp(senderId);
+    sos.answerSos(senderId, isOnWay);
     await dispatch(goOnline());
   };
 
@@ -123,13 +123,12 @@ export const blockSosSender = senderId => async (dispatch, getState) => {
 
 /** Sends `fix` to a conversation with its accuracy and age. */
 export const shareLocation =
-  (conversationId, {measuredAtMs, ...position}) =>
+  (conversationId, fix) =>
   (dispatch, getState, {messaging, services}) =>
     messaging.sendMessage({
       conversationId,
       kind: 'location',
-      ...position,
-      fixAgeMs: getAgeMs(measuredAtMs, services.clock.getWallClockMs()),
+      ...getMessagePosition(fix, services.clock.getWallClockMs()),
     });
 
 export const openDialer =

@@ -91,9 +91,9 @@ export const startSos = async context => {
   startSosHistory(context, {sender, receiver});
 
   const sendSos = () => {
+    keepOnline(context);
     sender.startSos();
     store.dispatch(setSosStatusOpen(true));
-    keepOnline(context);
   };
 
   countdown.on('changed', seconds => store.dispatch(countdownChanged(seconds)));
@@ -108,7 +108,7 @@ export const startSos = async context => {
     cancelCountdown: countdown.cancelCountdown,
     sendSos,
     endSos: sender.endSos,
-    offerHelp: receiver.offerHelp,
+    answerSos: receiver.answerSos,
     dismissAlerts: receiver.dismissAlerts,
     silenceAlarm: alarm.silenceAlarm,
     testAlarm: alarm.testAlarm,

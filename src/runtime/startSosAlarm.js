@@ -1,3 +1,4 @@
+import {createRateLimiter} from '../mesh/createRateLimiter';
 import {ringingChanged, selectHasUnseenAlert} from '../redux/sosSlice';
 import {createAlarm} from '../sos/createAlarm';
 import {createTaskQueue} from '../utils/createTaskQueue';
@@ -6,11 +7,25 @@ import {watchState} from './watchState';
 
 const TEST_DURATION_MS = 4 * SECOND_MS;
 const REPLY_PATTERN_MS = [0, 200, 120, 200];
+const REPLY_NOTIFICATION_RATE = {burstCount: 5, countPerSecond: 1 / 60};
 const HOME_ROUTE = {name: 'Home'};
 // One notification of each kind, however many phones send an SOS.
 const ALARM_NOTIFICATION_ID = 'sos-alarm';
 const ENDED_NOTIFICATION_ID = 'sos-ended';
 const REPLY_NOTIFICATION_ID = 'sos-reply';
+const STALLED_NOTIFICATION_ID = 'sos-stalled';
+
+// The quick-settings tile can take the phone offline without showing Home.
+const selectIsStalled = ({sos, settings}) =>
+  sos.own !== null && !settings.online;
+
+// Of the automatic receipts, only the first is worth a notification.
+const getReplyKey = (receiver, previous, own) => {
+  if (receiver.isOnWay !== Boolean(previous?.isOnWay)) {
+    return receiver.isOnWay ? 'sos.own.isOnWay' : 'sos.own.cannotCome';
+  }
+  return !previous && own.receivers.length === 1 ? 'sos.own.hasReceived' : null;
+};
 
 const createNotifications = ({services: {notifier}, logger}) => {
   const runInOrder = createTaskQueue();
@@ -35,9 +50,15 @@ export const startSosAlarm = (context, {sender, receiver}) => {
   const alarm = createAlarm(context);
   const {showNotification, cancelNotification} = createNotifications(context);
 
+  const takeReplyToken = createRateLimiter(
+    services.clock,
+    REPLY_NOTIFICATION_RATE,
+  );
+
   const raiseAlarm = ({name}) => {
     const title = i18n.t('sos.alert.title', {name});
     const body = i18n.t('sos.alert.notification');
+    cancelNotification(ENDED_NOTIFICATION_ID);
     showNotification('sos', ALARM_NOTIFICATION_ID, title, body);
     alarm.startAlarm();
   };
@@ -48,13 +69,23 @@ export const startSosAlarm = (context, {sender, receiver}) => {
     showNotification('alert', ENDED_NOTIFICATION_ID, title, body);
   };
 
-  const reportReply = ({name, isOnWay}) => {
-    if (isOnWay || store.getState().sos.own.receivers.length === 1) {
-      const key = isOnWay ? 'sos.own.isOnWay' : 'sos.own.hasReceived';
-      const title = i18n.t(key, {name});
+  const reportReply = (receiver, previous) => {
+    const key = getReplyKey(receiver, previous, store.getState().sos.own);
+    if (key && takeReplyToken(receiver.id)) {
+      const title = i18n.t(key, {name: receiver.name});
       const body = i18n.t('sos.own.title');
       showNotification('alert', REPLY_NOTIFICATION_ID, title, body);
       alarm.vibrateOnce(REPLY_PATTERN_MS);
+    }
+  };
+
+  const reportStall = isStalled => {
+    if (isStalled) {
+      const title = i18n.t('sos.own.notSending');
+      const body = i18n.t('sos.own.offline');
+      showNotification('alert', STALLED_NOTIFICATION_ID, title, body);
+    } else {
+      cancelNotification(STALLED_NOTIFICATION_ID);
     }
   };
 
@@ -66,6 +97,7 @@ export const startSosAlarm = (context, {sender, receiver}) => {
   receiver.on('ended', reportEnd);
   sender.on('replied', reportReply);
 
+  watchState(store, selectIsStalled, reportStall);
   watchState(store, selectHasUnseenAlert, hasUnseenAlert => {
     if (!hasUnseenAlert) {
       alarm.stopAlarm();

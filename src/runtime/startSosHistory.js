@@ -1,38 +1,35 @@
+import {createRateLimiter} from '../mesh/createRateLimiter';
 import {selectGroupConversationId} from '../redux/conversationsSlice';
-import {getAgeMs} from '../sos/sosPayloads';
-import {HOUR_MS} from '../utils/time';
+import {getMessagePosition} from '../sos/sosPayloads';
 
 export const MAX_HISTORY_LINES_PER_HOUR = 30;
+const LINE_RATE = {
+  burstCount: MAX_HISTORY_LINES_PER_HOUR,
+  countPerSecond: MAX_HISTORY_LINES_PER_HOUR / 3600,
+};
 
 /** Leaves a line in the group chat for each SOS. The line itself is not sent. */
 export const startSosHistory = (
   {services: {clock}, store, messaging, identity, logger},
   {sender, receiver},
 ) => {
-  let recentTimesMs = [];
+  const takeLineToken = createRateLimiter(clock, LINE_RATE);
 
-  const getPositionFields = ({measuredAtMs, ...position}) => ({
-    ...position,
-    fixAgeMs: getAgeMs(measuredAtMs, clock.getWallClockMs()),
-  });
-
-  const addLine = async (senderId, fix) => {
-    const nowMs = clock.getMonotonicMs();
-    recentTimesMs = recentTimesMs.filter(timeMs => nowMs - timeMs < HOUR_MS);
-    if (recentTimesMs.length < MAX_HISTORY_LINES_PER_HOUR) {
-      recentTimesMs.push(nowMs);
+  const addLine = async (senderId, {sosId, fix}) => {
+    if (takeLineToken('all')) {
       await messaging.addLocalMessage({
         conversationId: selectGroupConversationId(store.getState()),
         senderId,
+        wireId: sosId,
         kind: 'sos',
-        ...(fix && getPositionFields(fix)),
+        ...(fix && getMessagePosition(fix, clock.getWallClockMs())),
       });
     }
   };
 
   const logFailure = logger.logErrorIn('sos');
-  sender.on('started', ({fix}) => addLine(identity.id, fix).catch(logFailure));
-  receiver.on('alarmed', ({senderId, fix}) =>
-    addLine(senderId, fix).catch(logFailure),
+  sender.on('started', own => addLine(identity.id, own).catch(logFailure));
+  receiver.on('alarmed', alert =>
+    addLine(alert.senderId, alert).catch(logFailure),
   );
 };

@@ -9,22 +9,22 @@ const createFix = ({ageMs, ...position}, sentAtMs) => ({
   measuredAtMs: sentAtMs - ageMs,
 });
 
+// `answerVersion` is 0 until the user answers, and rises with each answer.
+const NO_ANSWER = {isOnWay: false, answerVersion: 0};
+
 const getUserState = (previous, {sosId, isActive}) => {
   if (!isActive) {
     // "Is safe" is news only to someone who still has the SOS on screen.
     const isDismissed = previous?.isDismissed ?? true;
-    return {hasAlarmed: true, isUnseen: false, isDismissed, isOnWay: false};
+    return {...NO_ANSWER, hasAlarmed: true, isUnseen: false, isDismissed};
   }
   if (previous?.isActive && previous.sosId === sosId) {
-    const {hasAlarmed, isUnseen, isDismissed, isOnWay} = previous;
-    return {hasAlarmed, isUnseen, isDismissed, isOnWay};
+    const {isOnWay, answerVersion, hasAlarmed, isUnseen, isDismissed} =
+      previous;
+    return {isOnWay, answerVersion, hasAlarmed, isUnseen, isDismissed};
   }
-  return {
-    hasAlarmed: false,
-    isUnseen: previous?.isUnseen ?? false,
-    isDismissed: false,
-    isOnWay: false,
-  };
+  const isUnseen = previous?.isUnseen ?? false;
+  return {...NO_ANSWER, hasAlarmed: false, isUnseen, isDismissed: false};
 };
 
 /**

@@ -18,7 +18,13 @@ export const createPositionFeed = ({services: {location}, logger}) => {
       loadCachedFix().catch(logger.logErrorIn('location'));
       return location.watchPosition(
         fix => updateSnapshot({fix, isLive: true, errorCode: null}),
-        error => updateSnapshot({isLive: false, errorCode: error.code}),
+        ({code}) =>
+          updateSnapshot({
+            isLive: false,
+            errorCode: code,
+            // A position from before the user withdrew it must not be sent.
+            ...(code !== 'LOCATION_UNAVAILABLE' && {fix: null}),
+          }),
       );
     },
   );

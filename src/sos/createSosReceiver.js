@@ -9,6 +9,7 @@ import {
   raiseDueAlarm,
 } from './alertRules';
 import {createSosReplier} from './createSosReplier';
+import {getNextVersion} from './getNextVersion';
 import {SOS_PAYLOAD_SCHEMA, SOS_SUBTYPE} from './sosPayloads';
 
 /**
@@ -27,14 +28,9 @@ export const createSosReceiver = (
 
   const reportChange = () => events.emit('changed', [...alerts.values()]);
 
-  const deleteAlert = senderId => {
-    alerts.delete(senderId);
-    replier.forgetSender(senderId);
-  };
-
   const setAlert = alert => {
     if (!alerts.has(alert.senderId) && alerts.size >= MAX_ALERT_COUNT) {
-      deleteAlert(findAlertToEvict([...alerts.values()]).senderId);
+      alerts.delete(findAlertToEvict([...alerts.values()]).senderId);
     }
     alerts.set(alert.senderId, alert);
     reportChange();
@@ -62,11 +58,11 @@ export const createSosReceiver = (
       events.emit('located', current);
     }
     if (current?.isActive) {
-      replier.sendReply(current, {isUrgent: isNew});
+      replier.sendReceipt(current, isNew);
     }
   };
 
-  const handleSos = async ({packet, payload, publicKey, ageMs = 0}) => {
+  const handleSos = async ({packet, payload, publicKey, ageMs}) => {
     const sos = decodeJson(SOS_PAYLOAD_SCHEMA, payload);
     if (!sos || !packet.storage) {
       return;
@@ -95,10 +91,13 @@ export const createSosReceiver = (
 
   const markAllSeen = () => updateAlerts([...alerts.keys()], {isUnseen: false});
 
-  const offerHelp = senderId => {
-    if (alerts.get(senderId)?.isActive) {
-      updateAlerts([senderId], {isOnWay: true});
-      replier.sendReply(alerts.get(senderId), {isUrgent: true});
+  const answerSos = (senderId, isOnWay) => {
+    const alert = alerts.get(senderId);
+    if (alert?.isActive) {
+      const nowMs = services.clock.getWallClockMs();
+      const answerVersion = getNextVersion(alert.answerVersion, nowMs);
+      updateAlerts([senderId], {isOnWay, answerVersion});
+      replier.sendAnswer(alerts.get(senderId));
     }
   };
 
@@ -110,16 +109,16 @@ export const createSosReceiver = (
     });
 
   mesh.onPacket(PacketType.SOS, SOS_SUBTYPE, handleSos);
-  // An offer may have been made while this phone was offline.
+  // An answer may have been made while this phone was offline.
   mesh.on('started', () =>
     [...alerts.values()]
-      .filter(({isOnWay, isDismissed}) => isOnWay && !isDismissed)
-      .forEach(alert => replier.sendReply(alert, {isUrgent: true})),
+      .filter(alert => alert.answerVersion > 0 && !alert.isDismissed)
+      .forEach(replier.sendAnswer),
   );
   peers.on('blocked', peerId => {
-    deleteAlert(peerId);
+    alerts.delete(peerId);
     reportChange();
   });
 
-  return {markAllSeen, offerHelp, dismissAlerts, on: events.on.bind(events)};
+  return {markAllSeen, answerSos, dismissAlerts, on: events.on.bind(events)};
 };

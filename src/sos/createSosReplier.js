@@ -1,9 +1,9 @@
+import {createRateLimiter} from '../mesh/createRateLimiter';
 import {PacketType, Priority, StorageClass} from '../mesh/packetTypes';
 import {encodeJson} from '../utils/json';
-import {SECOND_MS} from '../utils/time';
 import {SOS_REPLY_SUBTYPE} from './sosPayloads';
 
-const MIN_REPLY_INTERVAL_MS = 30 * SECOND_MS;
+const REPEAT_RATE = {burstCount: 1, countPerSecond: 1 / 30};
 
 /**
  * Tells the sender of an SOS that it arrived, and whether help is on the way.
@@ -13,9 +13,12 @@ export const createSosReplier = (
   {services: {clock}, logger, mesh, packetStore},
   getSenderDetails,
 ) => {
-  const lastReplyTimesMs = new Map();
+  const takeRepeatToken = createRateLimiter(clock, REPEAT_RATE);
 
-  const transmitReply = async ({senderId, sosId, isOnWay}) => {
+  const transmitReply = async (
+    {senderId, sosId, isOnWay, answerVersion},
+    isFlooded,
+  ) => {
     const {name, color} = getSenderDetails();
     const packet = mesh.createPacket({
       type: PacketType.ACK,
@@ -25,27 +28,28 @@ export const createSosReplier = (
       storage: {
         storageClass: StorageClass.RECEIPT,
         slotId: sosId,
-        version: isOnWay ? 2 : 1,
+        version: answerVersion,
       },
     });
     await Promise.all([
-      mesh.sendPacket(packet, {priority: Priority.SOS, isFlooded: isOnWay}),
+      mesh.sendPacket(packet, {priority: Priority.SOS, isFlooded}),
       packetStore.addPacket(packet),
     ]);
   };
 
-  const sendReply = (alert, {isUrgent}) => {
-    const nowMs = clock.getMonotonicMs();
-    const lastReplyMs = lastReplyTimesMs.get(alert.senderId) ?? -Infinity;
-    const isDue = isUrgent || nowMs - lastReplyMs >= MIN_REPLY_INTERVAL_MS;
-    if (isDue && mesh.isOnline()) {
-      lastReplyTimesMs.set(alert.senderId, nowMs);
-      transmitReply(alert).catch(logger.logErrorIn('sos'));
+  const sendReply = (alert, isFlooded) => {
+    if (mesh.isOnline()) {
+      transmitReply(alert, isFlooded).catch(logger.logErrorIn('sos'));
     }
   };
 
   return {
-    sendReply,
-    forgetSender: senderId => lastReplyTimesMs.delete(senderId),
+    sendReceipt: (alert, isNew) => {
+      if (takeRepeatToken(alert.senderId) || isNew) {
+        sendReply(alert, false);
+      }
+    },
+    /** Floods the user's answer, which gets it around a dead link. */
+    sendAnswer: alert => sendReply(alert, true),
   };
 };

@@ -9,7 +9,8 @@ import {
 import {createUuid} from '../utils/createUuid';
 import {decodeJson, encodeJson} from '../utils/json';
 import {DAY_MS, MINUTE_MS} from '../utils/time';
-import {addReceiver, getNextVersion, isUrgentFix} from './senderRules';
+import {getNextVersion} from './getNextVersion';
+import {addReceiver, isUrgentFix} from './senderRules';
 import {
   createSosPayload,
   REPLY_PAYLOAD_SCHEMA,
@@ -23,7 +24,8 @@ const UPDATE_INTERVAL_MS = MINUTE_MS;
 const END_ANNOUNCEMENT_MS = DAY_MS;
 
 /**
- * This phone's SOS. Events: `started(own)`, `changed(own)` and `replied(receiver)`.
+ * This phone's SOS. Events: `started(own)`, `changed(own)` and
+ * `replied(receiver, previous)`.
  * @param getSenderDetails Returns `{name, color, batteryLevel}`.
  */
 export const createSosSender = (
@@ -135,15 +137,17 @@ export const createSosSender = (
 
   const handleReply = ({packet, payload}) => {
     const reply = decodeJson(REPLY_PAYLOAD_SCHEMA, payload);
-    if (!own?.isActive || reply?.sosId !== own.sosId) {
+    if (!own?.isActive || reply?.sosId !== own.sosId || !packet.storage) {
       return;
     }
     const {name, color, isOnWay} = reply;
-    const receiver = {id: packet.srcId, name, color, isOnWay};
+    const {version} = packet.storage;
+    const receiver = {id: packet.srcId, name, color, isOnWay, version};
+    const previous = own.receivers.find(({id}) => id === receiver.id);
     const receivers = addReceiver(own.receivers, receiver);
     if (receivers !== own.receivers) {
       updateOwn({receivers});
-      events.emit('replied', receiver);
+      events.emit('replied', receiver, previous);
     }
   };
 

@@ -60,3 +60,14 @@ export const createSosPayload = (own, {name, color, batteryLevel}, nowMs) => ({
   },
   batteryLevel: own.isActive ? batteryLevel : null,
 });
+
+/** Returns the fields of a chat message that holds `fix`. */
+export const getMessagePosition = (
+  {lat, lon, accuracyM, measuredAtMs},
+  nowMs,
+) => ({
+  lat,
+  lon,
+  accuracyM,
+  fixAgeMs: getAgeMs(measuredAtMs, nowMs),
+});

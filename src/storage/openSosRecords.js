@@ -24,7 +24,12 @@ const OWN_SCHEMA = v.object({
   ...SOS_ENTRIES,
   endedAtMs: v.nullable(v.number()),
   receivers: v.array(
-    v.object({...PROFILE_SCHEMA.entries, id: v.string(), isOnWay: v.boolean()}),
+    v.object({
+      ...PROFILE_SCHEMA.entries,
+      id: v.string(),
+      isOnWay: v.boolean(),
+      version: v.number(),
+    }),
   ),
 });
 
@@ -38,6 +43,7 @@ const ALERT_SCHEMA = v.object({
   isUnseen: v.boolean(),
   isDismissed: v.boolean(),
   isOnWay: v.boolean(),
+  answerVersion: v.number(),
   alarmTimesMs: v.array(v.number()),
 });
 

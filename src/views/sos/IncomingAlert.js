@@ -1,19 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
-import styled from 'styled-components/native';
 
-import {closeAlert, offerHelp, silenceAlarm} from '../../redux/sosThunks';
+import {answerSos, closeAlert, silenceAlarm} from '../../redux/sosThunks';
 import {MINUTE_MS} from '../../utils/time';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useErrorText} from '../hooks/useErrorText';
 import {useRunThunk} from '../hooks/useRunThunk';
 import AppText from '../kit/AppText';
-import Icon from '../kit/Icon';
 import Notice from '../kit/Notice';
 import PillButton from '../kit/PillButton';
 import AlertActions from './AlertActions';
 import AlertSwitcher from './AlertSwitcher';
+import AnswerControl from './AnswerControl';
 import CompassDial from './CompassDial';
 import DirectionFinder from './DirectionFinder';
 import EmergencyFrame from './EmergencyFrame';
@@ -49,21 +48,10 @@ const IncomingAlert = ({alert}) => {
       footer={
         <>
           <AlertActions senderId={senderId} name={name} />
-          {isOnWay ? (
-            <Answer aria-live="polite">
-              <Icon name="check-circle" tone="onPrimary" />
-              <AnswerText variant="label" tone="onPrimary">
-                {t('sos.alert.helpOffered')}
-              </AnswerText>
-            </Answer>
-          ) : (
-            <PillButton
-              label={t('sos.alert.offerHelp')}
-              icon="directions-run"
-              variant="inverse"
-              onPress={() => runThunk(offerHelp(senderId))}
-            />
-          )}
+          <AnswerControl
+            isOnWay={isOnWay}
+            onAnswer={answer => runThunk(answerSos(senderId, answer))}
+          />
           <PillButton
             label={t(isRinging ? 'sos.alert.silence' : 'common.close')}
             variant="inverseOutline"
@@ -99,17 +87,5 @@ const IncomingAlert = ({alert}) => {
     </EmergencyFrame>
   );
 };
-
-const Answer = styled.View`
-  flex-direction: row;
-  align-items: center;
-  justify-content: center;
-  gap: 8px;
-  min-height: 52px;
-`;
-
-const AnswerText = styled(AppText)`
-  flex-shrink: 1;
-`;
 
 export default IncomingAlert;

@@ -1,0 +1,62 @@
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
+
+import AppText from '../kit/AppText';
+import Icon from '../kit/Icon';
+import PillButton from '../kit/PillButton';
+
+/** "I'm on my way", and a way back, so nobody waits for help that is not coming. */
+const AnswerControl = ({isOnWay, onAnswer}) => {
+  const {t} = useTranslation();
+  if (!isOnWay) {
+    return (
+      <PillButton
+        label={t('sos.alert.offerHelp')}
+        icon="directions-run"
+        variant="inverse"
+        onPress={() => onAnswer(true)}
+      />
+    );
+  }
+  return (
+    <Row>
+      <Icon name="check-circle" size={20} tone="onPrimary" />
+      <Status
+        aria-live="polite"
+        variant="secondary"
+        maxScale={1.3}
+        tone="onPrimary"
+        isBold
+      >
+        {t('sos.alert.helpOffered')}
+      </Status>
+      <WithdrawButton
+        label={t('sos.alert.withdrawHelp')}
+        variant="inverse"
+        isCompact
+        onPress={() => onAnswer(false)}
+      />
+    </Row>
+  );
+};
+
+const Row = styled.View`
+  flex-direction: row;
+  align-items: center;
+  gap: 6px;
+  min-height: 52px;
+  padding: 6px;
+  padding-start: 14px;
+  border-radius: 28px;
+  background-color: ${({theme}) => theme.colors.headerControl};
+`;
+
+const Status = styled(AppText)`
+  flex: 1;
+`;
+
+const WithdrawButton = styled(PillButton)`
+  max-width: 50%;
+`;
+
+export default AnswerControl;
