@@ -1,6 +1,6 @@
 import {createNanoEvents} from 'nanoevents';
 
-import {deriveChannelKeys, getChannelId} from '../crypto/channelKeys';
+import {deriveChannelKeys} from '../crypto/channelKeys';
 import {createKeyring} from '../crypto/createKeyring';
 import {AppError} from '../utils/AppError';
 import {decodeHex} from '../utils/bytes';
@@ -34,7 +34,6 @@ export const createMesh = context => {
   let directory = EMPTY_DIRECTORY;
   let profile = null;
   let takeSequenceNumber = null;
-  let channelId = null;
   let packetCrypto = null;
   let presence = null;
 
@@ -122,7 +121,6 @@ export const createMesh = context => {
   }) => {
     profile = ownProfile;
     takeSequenceNumber ??= await loadSequenceCounter(context);
-    channelId = getChannelId(crypto, channelNumber, passHash);
     const {groupKey} = deriveChannelKeys(crypto, channelNumber, passHash);
     packetCrypto = createPacketCrypto({
       services,
@@ -145,7 +143,6 @@ export const createMesh = context => {
   const closeChannel = () => {
     presence.stop();
     presence = null;
-    channelId = null;
     packetCrypto = null;
     setTopology(emptyTopology);
   };
@@ -194,7 +191,6 @@ export const createMesh = context => {
     },
     isBlocked: peerId => directory.isBlocked(peerId),
     holdDiscovery: transport.holdDiscovery,
-    getChannelId: () => channelId,
     getRoute,
     getReachablePeers: () => [...topology.reachablePeers.values()],
     getLinkPeerIds: transport.getPeerIds,

@@ -1,9 +1,12 @@
 import {createTaskQueue} from '../utils/createTaskQueue';
 import {waitForDelay} from '../utils/time';
-import {hasRadioOn} from './transport/startErrors';
 
 // Nearby can refuse to start for a moment after a radio was switched.
 const RESTART_DELAYS_MS = [1000, 3000];
+
+const areRadioStatesEqual = (first, second) =>
+  first?.isBluetoothOn === second.isBluetoothOn &&
+  first?.isWifiOn === second.isWifiOn;
 
 /**
  * Starts and stops the mesh, one request at a time, and restarts the transport
@@ -20,7 +23,7 @@ export const createMeshLifecycle = ({
 }) => {
   const runInOrder = createTaskQueue();
   let activeOptions = null;
-  let radioChangeCount = 0;
+  let radioState = null;
 
   const startTransport = ({channelNumber, passHash, isPowerSaving}) =>
     transport.start(channelNumber, passHash, {isPowerSaving});
@@ -36,6 +39,7 @@ export const createMeshLifecycle = ({
 
   const startMesh = async options => {
     await stopMesh();
+    radioState = await nearby.getRadioState().catch(() => null);
     await openChannel(options);
     try {
       await startTransport(options);
@@ -52,44 +56,41 @@ export const createMeshLifecycle = ({
     events.emit('failed', {code});
   };
 
-  const restartTransport = async (isCurrent, [delayMs, ...laterDelaysMs]) => {
-    const shouldRetry = await runInOrder(async () => {
-      if (!isCurrent()) {
+  /** Resolves false if Nearby refused and `canRetry` is set. */
+  const restartTransport = async canRetry => {
+    try {
+      await transport.stop();
+      await startTransport(activeOptions);
+    } catch ({code}) {
+      if (code === 'START_FAILED' && canRetry) {
         return false;
       }
-      try {
-        await transport.stop();
-        await startTransport(activeOptions);
-        return false;
-      } catch ({code}) {
-        if (code === 'START_FAILED' && delayMs) {
-          return true;
-        }
-        await failMesh(code);
-        return false;
-      }
-    });
-    if (shouldRetry) {
-      await waitForDelay(clock, delayMs);
-      await restartTransport(isCurrent, laterDelaysMs);
+      await failMesh(code);
     }
+    return true;
   };
 
-  const handleRadioChange = async radioState => {
-    const changeNumber = ++radioChangeCount;
+  const handleRadioChange = async nextState => {
+    if (areRadioStatesEqual(radioState, nextState)) {
+      return;
+    }
+    radioState = nextState;
     const options = await runInOrder(() => activeOptions);
-    const isCurrent = () =>
-      options !== null &&
-      options === activeOptions &&
-      changeNumber === radioChangeCount;
-    await restartTransport(
-      isCurrent,
-      hasRadioOn(radioState) ? RESTART_DELAYS_MS : [],
-    );
+    const isObsolete = () =>
+      options === null || options !== activeOptions || radioState !== nextState;
+    const attemptRestart = canRetry =>
+      runInOrder(() => isObsolete() || restartTransport(canRetry));
+    for (const delayMs of RESTART_DELAYS_MS) {
+      if (await attemptRestart(true)) {
+        return;
+      }
+      await waitForDelay(clock, delayMs);
+    }
+    await attemptRestart(false);
   };
 
-  nearby.on('radioStateChanged', radioState =>
-    handleRadioChange(radioState).catch(error =>
+  nearby.on('radioStateChanged', nextState =>
+    handleRadioChange(nextState).catch(error =>
       logger.logError('mesh.restartTransport', error),
     ),
   );

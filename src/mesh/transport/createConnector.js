@@ -12,6 +12,8 @@ import {
 
 const PLAN_DELAY_MS = 300;
 const MAX_REQUEST_COUNT = 2;
+// Anyone can replay an advertisement, connect, and then stall the handshake.
+const MAX_HANDSHAKE_COUNT = 2;
 const REQUEST_TIMEOUT_MS = 30000;
 const STABLE_LINK_MS = 10000;
 // After a link opens, its presence records show who is already reachable.
@@ -144,20 +146,24 @@ export const createConnector = ({
     schedulePlan(slotReleaser.updateCandidates(isFull ? candidates : []));
   };
 
+  const canAcceptConnection = (isIncoming, token) => {
+    const linkCount = links.listLinks().length;
+    if (!isIncoming) {
+      return linkCount < MAX_LINK_COUNT;
+    }
+    const handshakeCount = linkCount - links.listOpenLinks().length;
+    const isSlotReserved = slotReleaser.isSlotReserved();
+    return (
+      handshakeCount < MAX_HANDSHAKE_COUNT &&
+      shouldAcceptLink(assessToken(token), {linkCount, isSlotReserved})
+    );
+  };
+
   /** Answers `connectionInitiated`. `token` is null for a foreign advertiser. */
   const answerConnection = (connection, token) => {
     links.removeLink(connection.endpointId);
     endRequest(token);
-    const linkCount = links.listLinks().length;
-    const isAccepted =
-      token !== null &&
-      (connection.isIncoming
-        ? shouldAcceptLink(assessToken(token), {
-            linkCount,
-            isSlotReserved: slotReleaser.isSlotReserved(),
-          })
-        : linkCount < MAX_LINK_COUNT);
-    if (isAccepted) {
+    if (token !== null && canAcceptConnection(connection.isIncoming, token)) {
       links.acceptConnection(connection, token);
     } else {
       links.rejectConnection(connection.endpointId);

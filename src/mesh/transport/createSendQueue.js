@@ -19,7 +19,7 @@ export const createSendQueue = ({clock, nearby}) => {
   const links = new Map();
   const writes = new Set();
   const radioRate = createRateEstimator();
-  let lastWrittenAtMs = 0;
+
   let lastVoiceAtMs = -Infinity;
   let servedAirtimeMs = 0;
   let releaseWakeLock = null;
@@ -56,20 +56,26 @@ export const createSendQueue = ({clock, nearby}) => {
       );
   };
 
-  const recordWriteTime = ({link, bytes, startedAtMs}) => {
+  const recordWriteTime = frame => {
+    const {link, bytes, startedAtMs} = frame;
     const nowMs = clock.getMonotonicMs();
-    const durationMs = nowMs - Math.max(startedAtMs, lastWrittenAtMs);
-    lastWrittenAtMs = nowMs;
+    const durationMs = nowMs - startedAtMs;
     link.airtimeMs += durationMs;
     link.rate.addSample(bytes.length, durationMs);
     radioRate.addSample(bytes.length, durationMs);
+    // Later writes were waiting behind this one in Nearby's FIFO.
+    const frames = [...writes];
+    frames.slice(frames.indexOf(frame) + 1).forEach(laterFrame => {
+      laterFrame.startedAtMs = nowMs;
+    });
   };
 
   const finishWrite = (frame, isWritten) => {
-    if (writes.delete(frame)) {
+    if (writes.has(frame)) {
       if (isWritten) {
         recordWriteTime(frame);
       }
+      writes.delete(frame);
       frame.resolve(isWritten);
       writeFrames();
     }

@@ -6,7 +6,7 @@ import {decodePacket, encodePacket} from '../packetCodec';
 import {BROADCAST_ID, FrameType, Priority} from '../packetTypes';
 import {createNearbySession} from './createNearbySession';
 import {createSendQueue} from './createSendQueue';
-import {createStartError, hasRadioOn} from './startErrors';
+import {createStartError} from './startErrors';
 
 /**
  * Authenticated links to the phones in radio range, over Nearby Connections.
@@ -51,7 +51,8 @@ export const createTransport = ({
   /** Rejects with an AppError whose code says what the user can fix. */
   const start = async (channel, passHash, {isPowerSaving = false} = {}) => {
     try {
-      if (!hasRadioOn(await services.nearby.getRadioState())) {
+      const {isBluetoothOn, isWifiOn} = await services.nearby.getRadioState();
+      if (!isBluetoothOn && !isWifiOn) {
         throw new AppError(
           'RADIOS_OFF',
           'isBluetoothOn and isWifiOn are false',

@@ -6,9 +6,6 @@ const ERROR_CODES_BY_STATUS = [
   [/LOCATION_MUST_BE_ON/, 'LOCATION_OFF'],
 ];
 
-export const hasRadioOn = ({isBluetoothOn, isWifiOn}) =>
-  isBluetoothOn || isWifiOn;
-
 /** Returns the error that the user sees for a failure to start Nearby. */
 export const createStartError = cause => {
   if (cause instanceof AppError) {

@@ -1,0 +1,243 @@
+import fc from 'fast-check';
+
+import {createIdentity} from '../../src/crypto/identity';
+import {BROADCAST_ID, FrameType, PacketType} from '../../src/mesh/packetTypes';
+import {
+  createPresenceTable,
+  MAX_RECORD_COUNT,
+} from '../../src/mesh/presence/createPresenceTable';
+import {buildGraph, findPaths} from '../../src/mesh/presence/graph';
+import {
+  decodePresence,
+  encodePresence,
+  encodeRecordEntry,
+} from '../../src/mesh/presence/presenceCodec';
+import {DAY_MS} from '../../src/utils/time';
+import {firstIdentity, thirdIdentity} from '../crypto/testIdentities';
+import {nodeCrypto} from '../fakes/nodeCrypto';
+import {createMeshChain, FAR_AWAY_M} from './support/createMeshNetwork';
+import {createTestPacketCrypto} from './support/createTestPacketCrypto';
+
+const PRESENCE = {
+  sequenceNumber: 2 ** 46,
+  token: 'ab'.repeat(8),
+  name: 'Rin 🏔',
+  color: 11,
+  neighborIds: [],
+};
+
+const createRecordEntry = (identity, fields) =>
+  encodeRecordEntry(
+    createTestPacketCrypto(identity).createPacket({
+      type: PacketType.PRESENCE,
+      dstId: BROADCAST_ID,
+      payload: encodePresence({...PRESENCE, ...fields}),
+    }),
+  );
+
+const getNames = node => node.mesh.getReachablePeers().map(({name}) => name);
+
+test('lists each phone with its hops and its path', async () => {
+  const {
+    nodes: [first, second, third, fourth],
+  } = await createMeshChain(4);
+
+  expect(first.mesh.getReachablePeers()).toMatchObject([
+    {name: 'P1', hops: 0, nextHopId: second.id, parentId: null},
+    {name: 'P2', hops: 1, nextHopId: second.id, parentId: second.id},
+    {
+      name: 'P3',
+      hops: 2,
+      nextHopId: second.id,
+      parentId: third.id,
+      publicKey: fourth.identity.publicKey,
+    },
+  ]);
+});
+
+test('does not list a phone behind more than 6 relays', async () => {
+  const {nodes} = await createMeshChain(9);
+
+  expect(getNames(nodes[0])).toEqual([
+    'P1',
+    'P2',
+    'P3',
+    'P4',
+    'P5',
+    'P6',
+    'P7',
+  ]);
+});
+
+test('spreads a changed name', async () => {
+  const {nodes, advanceTime} = await createMeshChain(3);
+
+  nodes[2].mesh.setProfile({name: 'Noor', color: 1});
+  await advanceTime(1000);
+
+  expect(getNames(nodes[0])).toEqual(['P1', 'Noor']);
+});
+
+test('emits no peersChanged while nothing changes', async () => {
+  const {nodes, advanceTime} = await createMeshChain(3);
+  const handleChange = jest.fn();
+  nodes[0].mesh.on('peersChanged', handleChange);
+
+  await advanceTime(120000);
+
+  expect(handleChange).not.toHaveBeenCalled();
+});
+
+test('repairs a record lost in an outage that closed no link', async () => {
+  const {nodes, advanceTime} = await createMeshChain(3);
+  nodes[0].moveTo(FAR_AWAY_M, 0);
+  nodes[2].mesh.setProfile({name: 'Noor', color: 1});
+  await advanceTime(5000);
+
+  nodes[0].moveTo(0, 0);
+  await advanceTime(10000);
+
+  expect(getNames(nodes[0])).toEqual(['P1', 'Noor']);
+});
+
+test.each([
+  ['its clock set back', fakes => fakes.clock.shiftWallClock(-DAY_MS)],
+  ['its stored sequence number lost', fakes => fakes.keyValueStore.clear()],
+])(
+  'accepts the records of a phone that restarted with %s',
+  async (_, changePhone) => {
+    const {nodes, advanceTime} = await createMeshChain(3);
+    await changePhone(nodes[2].fakes);
+    await nodes[2].restart();
+
+    nodes[2].mesh.setProfile({name: 'Noor', color: 1});
+    await advanceTime(20000);
+
+    expect(getNames(nodes[0])).toEqual(['P1', 'Noor']);
+  },
+);
+
+describe('a faulty neighbor', () => {
+  const injectRecord = async createEntry => {
+    const {nodes, advanceTime} = await createMeshChain(3);
+    nodes[0].mesh.sendFrame(
+      nodes[1].id,
+      FrameType.PRESENCE_RECORDS,
+      createEntry(nodes),
+    );
+    await advanceTime(1000);
+    return nodes;
+  };
+
+  test('cannot rename another phone', async () => {
+    const nodes = await injectRecord(([faulty, , victim]) =>
+      createRecordEntry({
+        ...victim.identity,
+        signBytes: faulty.identity.signBytes,
+      }),
+    );
+
+    expect(getNames(nodes[1]).sort()).toEqual(['P0', 'P2']);
+  });
+
+  test('cannot replay an older record', async () => {
+    const nodes = await injectRecord(([, , victim]) =>
+      createRecordEntry(victim.identity, {sequenceNumber: 1}),
+    );
+
+    expect(getNames(nodes[1]).sort()).toEqual(['P0', 'P2']);
+  });
+
+  test('cannot claim a link that the other end does not report', async () => {
+    const nodes = await injectRecord(([, , victim]) =>
+      createRecordEntry(thirdIdentity, {neighborIds: [victim.id]}),
+    );
+
+    expect(nodes[1].mesh.getRoute(thirdIdentity.id)).toBeNull();
+  });
+
+  test('gets a limited answer to repeated summaries', async () => {
+    const {
+      nodes: [faulty, receiver],
+      advanceTime,
+    } = await createMeshChain(3);
+    const handleRecords = jest.fn();
+    faulty.mesh.onFrame(FrameType.PRESENCE_RECORDS, handleRecords);
+
+    for (let index = 0; index < 50; index += 1) {
+      faulty.mesh.sendFrame(
+        receiver.id,
+        FrameType.PRESENCE_SUMMARY,
+        new Uint8Array(0),
+      );
+      await advanceTime(100);
+    }
+
+    expect(handleRecords.mock.calls.length).toBeLessThanOrEqual(3);
+  });
+});
+
+test('keeps the records of joined phones when the table overflows', () => {
+  const table = createPresenceTable({
+    clock: {getMonotonicMs: () => 0},
+    ownId: firstIdentity.id,
+    packetCrypto: createTestPacketCrypto(firstIdentity),
+  });
+  const identities = Array.from({length: MAX_RECORD_COUNT + 1}, (_, index) =>
+    createIdentity(nodeCrypto, String(index + 1).padStart(64, '0')),
+  );
+  identities.forEach(identity =>
+    table.receiveRecord(createRecordEntry(identity).subarray(2)),
+  );
+
+  table.trimRecords(new Map([[identities[0].id, {linkCount: 1}]]));
+
+  expect(identities.filter(({id}) => !table.records.has(id))).toEqual([
+    identities[1],
+  ]);
+});
+
+test('finds a path only over links that both ends report', () => {
+  const records = new Map(
+    Object.entries({b: ['c', 'd'], c: ['b'], d: []}).map(
+      ([id, neighborIds]) => [id, {neighborIds}],
+    ),
+  );
+
+  expect([...findPaths(buildGraph(records, 'a', ['b']), 'a').keys()]).toEqual([
+    'a',
+    'b',
+    'c',
+  ]);
+});
+
+describe('the presence payload', () => {
+  test('decodes to what was encoded', () => {
+    const presence = {
+      ...PRESENCE,
+      neighborIds: [firstIdentity.id, thirdIdentity.id],
+    };
+
+    expect(decodePresence(encodePresence(presence))).toEqual(presence);
+  });
+
+  test.each([
+    ['an empty name', {name: ' '}],
+    ['a name of 25 characters', {name: 'a'.repeat(25)}],
+    ['an unknown color', {color: 12}],
+    ['five neighbors', {neighborIds: Array(5).fill(firstIdentity.id)}],
+  ])('is refused with %s', (_, fields) => {
+    expect(decodePresence(encodePresence({...PRESENCE, ...fields}))).toBeNull();
+  });
+
+  test('yields no control character from arbitrary name bytes', () => {
+    const start = encodePresence({...PRESENCE, name: ''});
+    fc.assert(
+      fc.property(fc.uint8Array({maxLength: 40}), nameBytes => {
+        const presence = decodePresence(Uint8Array.of(...start, ...nameBytes));
+        return presence === null || !/\p{Cc}/u.test(presence.name);
+      }),
+      {seed: 1, numRuns: 1000},
+    );
+  });
+});
