@@ -3,6 +3,7 @@ import {createRoot} from 'react-dom/client';
 import {StyleSheet, View} from 'react-native';
 import App from '../../../App';
 import {requestRoute} from '../../../src/redux/appSlice';
+import {SisterAppsContext} from '../../../src/views/settings/useSisterApps';
 import {createSceneNetwork} from './createSceneNetwork';
 
 const LONG_PRESS_MS = 650;
@@ -44,6 +45,7 @@ export const createStage = variant => {
   const getRuntime = () => network.phones[0].runtime;
   let shownRuntime = null;
   let mountCount = 0;
+  let sisterApps = null;
   document.documentElement.dir = variant.direction;
 
   const mountApp = async () => {
@@ -52,10 +54,15 @@ export const createStage = variant => {
     }
     shownRuntime = getRuntime();
     mountCount += 1;
+    const app = <App runtime={shownRuntime} />;
     flushSync(() =>
       root.render(
         <View key={mountCount} dir={variant.direction} style={styles.screen}>
-          <App runtime={shownRuntime} />
+          {sisterApps ? (
+            <SisterAppsContext value={sisterApps}>{app}</SisterAppsContext>
+          ) : (
+            app
+          )}
         </View>,
       ),
     );
@@ -80,6 +87,9 @@ export const createStage = variant => {
   return {
     ...network,
     showApp,
+    setSisterApps: apps => {
+      sisterApps = apps;
+    },
     t: (...args) => getRuntime().context.i18n.t(...args),
     openRoute: (name, params) =>
       performStep(() =>

@@ -12,7 +12,8 @@ import {layOutMesh} from './layOutMesh';
 const HEIGHT = 200;
 const MAX_WIDTH = 420;
 const OWN_RADIUS = 20;
-const MIN_AVATAR_RADIUS = 10;
+const MIN_AVATAR_RADIUS = 12;
+const MAX_DOT_RADIUS = 5;
 const RING_FILL_OPACITY = 0.13;
 
 const hasAvatar = node => node.radius >= MIN_AVATAR_RADIUS;
@@ -58,7 +59,7 @@ const MeshDiagram = ({peers}) => {
       key={peer.id}
       cx={x}
       cy={y}
-      r={radius * 0.85}
+      r={Math.min(radius, MAX_DOT_RADIUS)}
       fill={nameColors[peer.color]}
     />
   );

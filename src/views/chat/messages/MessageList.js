@@ -23,6 +23,12 @@ const CONTENT_STYLE = {paddingBottom: 4};
 
 const LATEST_MESSAGE_COUNT = 2;
 
+// The offset leaves the end of the previous message in view, as context.
+const getInitialScrollProps = index =>
+  index === -1
+    ? {}
+    : {initialScrollIndex: index, initialScrollIndexParams: {viewOffset: -72}};
+
 const isAmongLatest = (messages, messageId) =>
   messages.slice(-LATEST_MESSAGE_COUNT).some(({id}) => id === messageId);
 
@@ -79,7 +85,7 @@ const MessageList = ({
         renderItem={renderRow}
         keyExtractor={row => row.message.id}
         getItemType={row => row.message.kind}
-        initialScrollIndex={initialIndex === -1 ? undefined : initialIndex}
+        {...getInitialScrollProps(initialIndex)}
         maintainVisibleContentPosition={{
           startRenderingFromBottom: true,
           autoscrollToBottomThreshold: hasNewer

@@ -26,6 +26,8 @@ const MessageRow = ({
   const {t} = useTranslation();
   const {isOwn, senderId} = message;
   const senderName = usePeerLabel(senderId);
+  // Media draws its own retry control.
+  const canRetry = message.status === 'failed' && !message.media;
   const showsSender = message.scope === 'group' && !isOwn;
   return (
     <>
@@ -60,7 +62,7 @@ const MessageRow = ({
           handlers={handlers}
         />
       </Row>
-      {isOwn && message.status === 'failed' && (
+      {canRetry && (
         <RetryRow>
           <PillButton
             label={t('common.retry')}

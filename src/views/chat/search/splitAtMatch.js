@@ -27,12 +27,15 @@ const shortenStart = text => {
 
 /**
  * Returns one line of `text` as `{before, match, after}`, around the first
- * match of `query`. Folding changes lengths, so the bounds are found by
- * bisection in the original text.
+ * match of `query`, or else of its first word. Folding changes lengths, so the
+ * bounds are found by bisection in the original text.
  */
 export const splitAtMatch = (text, query) => {
   const line = text.replace(/\s+/g, ' ');
-  const foldedQuery = foldText(query.trim());
+  const phrase = foldText(query.trim());
+  const foldedQuery = foldText(line).includes(phrase)
+    ? phrase
+    : phrase.split(' ')[0];
   const containsQuery = (start, end) =>
     foldText(line.slice(start, end)).includes(foldedQuery);
   if (!containsQuery(0, line.length)) {
