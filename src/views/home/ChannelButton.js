@@ -19,19 +19,21 @@ const ChannelButton = ({isCompact, onPress}) => {
       onPress={onPress}
     >
       <Labels>
-        <AppText
-          variant={isCompact ? 'label' : 'title'}
-          size={isCompact ? 17 : 23}
-          tone="onHeader"
-          maxScale={1.1}
-          numberOfLines={1}
-          isBold
-        >
-          {title}
-        </AppText>
-        {passphrase ? (
-          <Icon name="lock" size={16} tone="onHeader" />
-        ) : (
+        <TitleRow>
+          <AppText
+            variant={isCompact ? 'label' : 'title'}
+            size={isCompact ? 17 : 23}
+            tone="onHeader"
+            maxScale={1.1}
+            numberOfLines={1}
+            isBold
+          >
+            {title}
+          </AppText>
+          {passphrase && <LockIcon name="lock" size={16} tone="onHeader" />}
+          {!isCompact && <Icon name="expand-more" tone="onHeader" />}
+        </TitleRow>
+        {!passphrase && (
           <PublicTag>
             <AppText
               variant="caption"
@@ -45,7 +47,6 @@ const ChannelButton = ({isCompact, onPress}) => {
           </PublicTag>
         )}
       </Labels>
-      {!isCompact && <Icon name="expand-more" tone="onHeader" />}
     </Target>
   );
 };
@@ -65,7 +66,16 @@ const Labels = styled.View`
   flex-direction: row;
   flex-wrap: wrap;
   align-items: center;
-  column-gap: 6px;
+  column-gap: 4px;
+`;
+
+const TitleRow = styled.View`
+  flex-direction: row;
+  align-items: center;
+`;
+
+const LockIcon = styled(Icon)`
+  margin-start: 6px;
 `;
 
 const PublicTag = styled.View`

@@ -8,7 +8,7 @@ import CheckBadge from './CheckBadge';
 import SosButton from './SosButton';
 import StatusControls from './StatusControls';
 
-const HomeBar = ({isCompact}) => {
+const HomeBar = ({isCompact, hasBadge}) => {
   const {top} = useSafeAreaInsets();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -20,7 +20,7 @@ const HomeBar = ({isCompact}) => {
             isCompact={isCompact}
             onPress={() => setIsSheetVisible(true)}
           />
-          <CheckBadge />
+          {hasBadge && <CheckBadge />}
           {isCompact && <StatusControls isCompact />}
         </TitleRow>
         {!isCompact && <StatusControls />}

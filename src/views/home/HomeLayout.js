@@ -12,7 +12,10 @@ const HomeLayout = ({tabName, children}) => {
   const isShortWindow = useIsShortWindow();
   return (
     <>
-      <HomeBar isCompact={isKeyboardVisible || isShortWindow} />
+      <HomeBar
+        isCompact={isKeyboardVisible || isShortWindow}
+        hasBadge={!isKeyboardVisible}
+      />
       <SosBanner />
       {tabName !== 'Walkie' && <TalkingStrip />}
       {!isKeyboardVisible && <ConnectionHint />}

@@ -7,7 +7,7 @@ import TalkingStrip from '../walkie/TalkingStrip';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
-const MAX_TEXT_SCALE = 1.3;
+const MAX_TEXT_SCALE = 1.15;
 
 /** `children` replace the title block, for a search field or a richer title. */
 const AppBar = ({

@@ -1,13 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
 import styled from 'styled-components/native';
 
 import {useBottomInset} from '../hooks/useBottomInset';
-import {useScrollOverflow} from '../hooks/useScrollOverflow';
 import AppText from './AppText';
-import Divider from './Divider';
 import IconButton from './IconButton';
 import ModalFrame from './ModalFrame';
+import ScrollPane from './ScrollPane';
 
 /**
  * The content scrolls and has side margins. Pass `isPadded={false}` for rows,
@@ -25,8 +23,8 @@ const BottomSheet = ({
 }) => {
   const {t} = useTranslation();
   const bottomInset = useBottomInset();
-  const {canScroll, scrollProps} = useScrollOverflow();
   const content = <Content $isPadded={isPadded}>{children}</Content>;
+  const footerArea = footer ? <Footer>{footer}</Footer> : null;
 
   return (
     <ModalFrame isVisible={isVisible} placement="bottom" onClose={onClose}>
@@ -42,14 +40,13 @@ const BottomSheet = ({
           />
         </TitleRow>
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" {...scrollProps}>
-            {content}
-          </ScrollView>
+          <ScrollPane footer={footerArea}>{content}</ScrollPane>
         ) : (
-          content
+          <>
+            {content}
+            {footerArea}
+          </>
         )}
-        {footer && canScroll ? <Divider /> : null}
-        {footer ? <Footer>{footer}</Footer> : null}
       </Sheet>
     </ModalFrame>
   );

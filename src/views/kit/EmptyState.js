@@ -1,5 +1,6 @@
 import styled, {useTheme} from 'styled-components/native';
 
+import {useIsShortWindow} from '../hooks/useIsShortWindow';
 import AppText from './AppText';
 import Halo from './Halo';
 import Icon from './Icon';
@@ -17,14 +18,16 @@ const EmptyState = ({
   children,
 }) => {
   const {colors} = useTheme();
+  const isShortWindow = useIsShortWindow();
   return (
     <ScrollBody>
       <Column>
-        {illustration ?? (
-          <Halo size={HALO_SIZE_DP} color={colors[tone]} hasDisc>
-            <Icon name={icon} size={40} tone={tone} />
-          </Halo>
-        )}
+        {!isShortWindow &&
+          (illustration ?? (
+            <Halo size={HALO_SIZE_DP} color={colors[tone]} hasDisc>
+              <Icon name={icon} size={40} tone={tone} />
+            </Halo>
+          ))}
         {title ? (
           <Title role="heading" variant="heading" size={21} isCentered>
             {title}

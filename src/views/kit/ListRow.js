@@ -50,6 +50,7 @@ const ListRow = ({
       <TextColumn>
         <AppText
           variant="label"
+          android_hyphenationFrequency={fitsIcon ? 'none' : 'normal'}
           tone={isPressable && tone === 'danger' ? 'danger' : 'text'}
         >
           {title}
@@ -63,7 +64,7 @@ const ListRow = ({
       </TextColumn>
       {isPremium && <PremiumMarker />}
       {extras && fitsValue ? extras : null}
-      {trailing === undefined && onPress ? (
+      {trailing === undefined && onPress && fitsIcon ? (
         <Icon name="chevron-right" />
       ) : (
         trailing

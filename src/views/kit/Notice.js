@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 
+import {useRowDensity} from '../hooks/useRowDensity';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -25,10 +26,11 @@ const Notice = ({
   children,
 }) => {
   const {t} = useTranslation();
+  const {fitsIcon} = useRowDensity();
   const {tone, icon: defaultIcon} = VARIANTS[variant];
   return (
     <Box aria-live="polite" $tone={tone} style={style}>
-      <Icon name={icon ?? defaultIcon} tone={tone} />
+      {fitsIcon && <Icon name={icon ?? defaultIcon} tone={tone} />}
       <TextColumn>
         {title ? (
           <AppText variant="label" tone={tone}>

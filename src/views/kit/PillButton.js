@@ -61,6 +61,7 @@ const Pill = styled(Touchable)`
   gap: 8px;
   min-height: ${({$isCompact}) => ($isCompact ? 40 : 52)}px;
   min-width: 64px;
+  max-width: 100%;
   padding: ${({$isCompact}) => ($isCompact ? '6px 16px' : '8px 20px')};
   border-radius: 28px;
   opacity: ${({$isDimmed}) => ($isDimmed ? 0.45 : 1)};

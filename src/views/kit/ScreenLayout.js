@@ -1,9 +1,7 @@
 import styled from 'styled-components/native';
 
 import {useBottomInset} from '../hooks/useBottomInset';
-import {useScrollOverflow} from '../hooks/useScrollOverflow';
 import AppBar from './AppBar';
-import Divider from './Divider';
 import ScrollBody from './ScrollBody';
 
 /**
@@ -20,20 +18,23 @@ const ScreenLayout = ({
   ...appBarProps
 }) => {
   const bottomInset = useBottomInset();
-  const {canScroll, scrollProps} = useScrollOverflow();
   const bodyInset = footer ? 0 : bottomInset;
+  const footerArea = footer ? (
+    <Footer $bottomInset={bottomInset}>{footer}</Footer>
+  ) : null;
   return (
     <Screen $tone={tone}>
       <AppBar {...appBarProps}>{titleContent}</AppBar>
       {isScrollable ? (
-        <ScrollBody bottomInset={bodyInset} {...scrollProps}>
+        <ScrollBody bottomInset={bodyInset} footer={footerArea}>
           {children}
         </ScrollBody>
       ) : (
-        <Body $bottomInset={bodyInset}>{children}</Body>
+        <>
+          <Body $bottomInset={bodyInset}>{children}</Body>
+          {footerArea}
+        </>
       )}
-      {footer && isScrollable && canScroll ? <Divider /> : null}
-      {footer ? <Footer $bottomInset={bottomInset}>{footer}</Footer> : null}
     </Screen>
   );
 };

@@ -1,21 +1,21 @@
-import {ScrollView} from 'react-native';
+import styled from 'styled-components/native';
+
+import ScrollPane from './ScrollPane';
 
 /** A scrolling column with the screen margin, centered on wide screens. */
-const ScrollBody = ({bottomInset = 0, ...scrollViewProps}) => (
-  <ScrollView
-    keyboardShouldPersistTaps="handled"
-    contentContainerStyle={[CONTENT_STYLE, {paddingBottom: 16 + bottomInset}]}
-    {...scrollViewProps}
-  />
+const ScrollBody = ({bottomInset = 0, footer, children}) => (
+  <ScrollPane footer={footer}>
+    <Column $bottomInset={bottomInset}>{children}</Column>
+  </ScrollPane>
 );
 
-const CONTENT_STYLE = {
-  flexGrow: 1,
-  alignSelf: 'center',
-  width: '100%',
-  maxWidth: 640,
-  padding: 16,
-  gap: 12,
-};
+const Column = styled.View`
+  flex-grow: 1;
+  align-self: center;
+  width: 100%;
+  max-width: 640px;
+  gap: 12px;
+  padding: 16px 16px ${({$bottomInset}) => $bottomInset + 16}px;
+`;
 
 export default ScrollBody;

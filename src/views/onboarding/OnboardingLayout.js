@@ -1,33 +1,35 @@
-import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
 import {useBottomInset} from '../hooks/useBottomInset';
+import {useIsShortWindow} from '../hooks/useIsShortWindow';
 import {useKeyboardVisible} from '../hooks/useKeyboardVisible';
-import {useScrollOverflow} from '../hooks/useScrollOverflow';
 import AppText from '../kit/AppText';
-import Divider from '../kit/Divider';
 import Logo from '../kit/Logo';
+import ScrollPane from '../kit/ScrollPane';
 
 /** A colored introduction over a sheet. The keyboard takes the former's room. */
 const OnboardingLayout = ({hasLogo, title, message, footer, children}) => {
   const {top} = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  const {canScroll, scrollProps} = useScrollOverflow();
   const isKeyboardVisible = useKeyboardVisible();
+  const isShortWindow = useIsShortWindow();
+  const showsLogo = hasLogo && !isKeyboardVisible && !isShortWindow;
 
   return (
     <Screen $topInset={top}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={GROWING_STYLE}
-        {...scrollProps}
+      <ScrollPane
+        footer={
+          <Surface>
+            <Footer $bottomInset={bottomInset}>{footer}</Footer>
+          </Surface>
+        }
       >
         <Intro>
-          {hasLogo && !isKeyboardVisible && <Logo size={52} tone="onHeader" />}
+          {showsLogo && <Logo size={52} tone="onHeader" />}
           <AppText
             role="heading"
-            variant={hasLogo && !isKeyboardVisible ? 'headline' : 'title'}
+            variant={showsLogo ? 'headline' : 'title'}
             tone="onHeader"
           >
             {title}
@@ -37,16 +39,10 @@ const OnboardingLayout = ({hasLogo, title, message, footer, children}) => {
         <Sheet>
           <Body>{children}</Body>
         </Sheet>
-      </ScrollView>
-      <Surface>
-        {canScroll && <Divider />}
-        <Footer $bottomInset={bottomInset}>{footer}</Footer>
-      </Surface>
+      </ScrollPane>
     </Screen>
   );
 };
-
-const GROWING_STYLE = {flexGrow: 1};
 
 const Screen = styled.View`
   flex: 1;

@@ -71,7 +71,7 @@ test('offers power saving at 20% battery', async () => {
     app.fakes.system.updateDeviceState({batteryLevel: 0.2}),
   );
 
-  await app.pressControl('Turn on power saving');
+  await app.pressControl('Turn on');
 
   expect(app.phone.getState().settings.powerSave).toBe(true);
   expect(app.queryByText(/Battery is low/)).toBeNull();
