@@ -14,11 +14,7 @@ import {
   getLocalMessageId,
   isMediaMessage,
 } from './message';
-import {
-  sanitizeLamport,
-  getOrderKeyPosition,
-  getReceivedPosition,
-} from './messageOrder';
+import {sanitizeLamport} from './messageOrder';
 import {getDisplayTime} from './messageTime';
 import {MESSAGE_PAYLOAD_SCHEMA, Subtype} from './payloads';
 import {isTrustedPeer} from './peerRules';
@@ -77,40 +73,23 @@ export const createInbox = dependencies => {
   const resolveQuote = async (editor, replyTo) => {
     const id = getLocalMessageId(ownId, replyTo.senderId, replyTo.id);
     const quoted = await editor.readMessage(id);
-    return {
-      replyTo: createQuote(quoted ?? {...replyTo, id, wireId: replyTo.id}),
-      quotedPosition: quoted ? getOrderKeyPosition(quoted.orderKey) : 0,
-    };
+    return createQuote(quoted ?? {...replyTo, id, wireId: replyTo.id});
   };
 
   const createReceivedMessage = async (editor, delivery, fields) => {
-    const {packet, isFromStore} = delivery;
-    const {id: conversationId, lamport: conversationLamport} =
-      editor.conversation;
-    const ageMs = fields.ageMs + Math.round(delivery.ageMs ?? 0);
+    const ageMs = fields.ageMs + Math.round(delivery.ageMs);
     const receivedAt = clock.getWallClockMs();
-    const lamport = sanitizeLamport(fields.lamport, conversationLamport);
-    const {replyTo, quotedPosition} = fields.replyTo
-      ? await resolveQuote(editor, fields.replyTo)
-      : {};
     return createMessage({
       ...fields.content,
       ownId,
-      conversationId,
-      senderId: packet.srcId,
+      conversationId: editor.conversation.id,
+      senderId: delivery.packet.srcId,
       wireId: fields.id,
-      channel: packet.channel,
-      lamport,
-      position: getReceivedPosition({
-        lamport,
-        ageMs,
-        isFromStore,
-        conversationLamport,
-        quotedPosition,
-      }),
+      channel: delivery.packet.channel,
+      lamport: sanitizeLamport(fields.lamport, editor.conversation.lamport),
       createdAt: getDisplayTime({sentAt: fields.sentAt, ageMs, receivedAt}),
       receivedAt,
-      replyTo,
+      replyTo: fields.replyTo && (await resolveQuote(editor, fields.replyTo)),
     });
   };
 

@@ -9,6 +9,7 @@ import {createOutbox} from './createOutbox';
 import {createReceiptSender} from './createReceiptSender';
 import {createTyping} from './createTyping';
 import {listenForReceipts} from './listenForReceipts';
+import {shareGroupCounter} from './shareGroupCounter';
 
 const recordSharedLocation = (peers, message) => {
   const {kind, senderId, lat, lon, accuracyM, createdAt, fixAgeMs} = message;
@@ -78,6 +79,7 @@ export const createMessaging = async (context, session) => {
       forgetSharedLocation(peers, message),
     );
     listenForReceipts(dependencies);
+    shareGroupCounter(dependencies);
     outbox.startOutbox(waitingMessages);
     deleteExport().catch(logger.logErrorIn('export'));
   };

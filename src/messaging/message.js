@@ -12,7 +12,7 @@ export const getLocalMessageId = (ownId, senderId, wireId) =>
   senderId === ownId ? wireId : `${senderId}-${wireId}`;
 
 /** Returns a complete message. `fields` holds its identity, order and content. */
-export const createMessage = ({ownId, position, ...fields}) => {
+export const createMessage = ({ownId, ...fields}) => {
   const {conversationId, senderId, wireId, lamport} = fields;
   const id = getLocalMessageId(ownId, senderId, wireId);
   const peerId = getConversationPeerId(conversationId);
@@ -39,7 +39,7 @@ export const createMessage = ({ownId, position, ...fields}) => {
     scope: peerId ? 'direct' : 'group',
     peerId,
     isOwn: senderId === ownId,
-    orderKey: createOrderKey({position: position ?? lamport, lamport, id}),
+    orderKey: createOrderKey(lamport, id),
   };
 };
 

@@ -8,7 +8,7 @@ import {MEDIA_KINDS} from './message';
 import {MAX_EXCERPT_CODE_UNITS, TEXT_SCHEMA} from './textRules';
 
 /** The `subtype` of the MSG, ACK, READ and TYPING packets of messaging. */
-export const Subtype = {CONTENT: 0, CONFIRMATION: 1, WITHDRAWAL: 2};
+export const Subtype = {CONTENT: 0, CONFIRMATION: 1, WITHDRAWAL: 2, COUNTER: 3};
 
 export const MAX_RECEIPT_BATCH_SIZE = 100;
 const MAX_AGE_MS = 365 * DAY_MS;
@@ -22,6 +22,7 @@ const WIRE_IDS_SCHEMA = v.optional(
   [],
 );
 const INTEGER_SCHEMA = v.pipe(v.number(), v.safeInteger());
+const LAMPORT_SCHEMA = v.pipe(INTEGER_SCHEMA, v.minValue(0));
 const OPTIONAL_MEASURE_SCHEMA = v.nullish(
   createRangeSchema(0, Number.MAX_SAFE_INTEGER),
 );
@@ -41,7 +42,7 @@ export const CONTENT_SCHEMA = v.variant('kind', [
 
 export const MESSAGE_PAYLOAD_SCHEMA = v.object({
   id: WIRE_ID_SCHEMA,
-  lamport: v.pipe(INTEGER_SCHEMA, v.minValue(0)),
+  lamport: LAMPORT_SCHEMA,
   sentAt: INTEGER_SCHEMA,
   ageMs: v.pipe(createRangeSchema(0, MAX_AGE_MS), v.integer()),
   sender: PROFILE_SCHEMA,
@@ -65,6 +66,8 @@ export const RECEIPT_PAYLOAD_SCHEMA = v.object({
 });
 
 export const CONFIRMATION_PAYLOAD_SCHEMA = v.object({batchId: INTEGER_SCHEMA});
+
+export const COUNTER_PAYLOAD_SCHEMA = v.object({lamport: LAMPORT_SCHEMA});
 
 const getContent = ({kind, body, lat, lon, accuracyM, fixAgeMs, media}) => {
   if (kind === 'text') {

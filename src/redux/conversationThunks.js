@@ -9,7 +9,7 @@ import {
   selectConversation,
   selectGroupConversationId,
   selectOpenPage,
-  unreadMarkerCleared,
+  unreadMarkerMoved,
   visibilityChanged,
 } from './conversationsSlice';
 import {requirePremium} from './premiumThunks';
@@ -89,7 +89,7 @@ export const sendText =
       conversationId,
     );
     if (firstUnreadId) {
-      dispatch(unreadMarkerCleared(conversationId));
+      dispatch(unreadMarkerMoved({id: conversationId, messageId: null}));
     }
     if (hasNewer) {
       await dispatch(loadLatestMessages(conversationId));

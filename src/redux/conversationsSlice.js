@@ -89,8 +89,8 @@ const conversationsSlice = createSlice({
           ? addNewerMessages(page, range)
           : page,
       ),
-    unreadMarkerCleared: (state, {payload: id}) =>
-      updatePage(state, id, page => ({...page, firstUnreadId: null})),
+    unreadMarkerMoved: (state, {payload: {id, messageId}}) =>
+      updatePage(state, id, page => ({...page, firstUnreadId: messageId})),
     visibilityChanged: (state, {payload: {id, isVisible}}) =>
       setMembership(state.visibleIds, id, isVisible),
     typingChanged: (state, {payload: {peerId, isTyping}}) =>
@@ -108,7 +108,7 @@ export const {
   pageLoaded,
   summariesLoaded,
   typingChanged,
-  unreadMarkerCleared,
+  unreadMarkerMoved,
   visibilityChanged,
   waitingMessagesChanged,
 } = conversationsSlice.actions;

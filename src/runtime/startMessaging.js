@@ -12,6 +12,7 @@ import {
 import {loadLatestMessages} from '../redux/conversationThunks';
 import {loadPhrases} from '../redux/phraseThunks';
 import {DAY_MS, HOUR_MS, startInterval} from '../utils/time';
+import {startLateMessageNotices} from './startLateMessageNotices';
 import {startMessageNotifications} from './startMessageNotifications';
 import {watchState} from './watchState';
 
@@ -85,6 +86,7 @@ export const startMessaging = async context => {
   await messaging.startMessaging();
   await store.dispatch(loadPhrases());
   startMessageNotifications(context, messaging);
+  startLateMessageNotices(context, messaging);
   startReadTracking(context, messaging);
   startAutoDelete(context, messaging);
   return messaging;

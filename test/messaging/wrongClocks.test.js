@@ -1,5 +1,11 @@
+import {openConversation} from '../../src/redux/conversationThunks';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../src/utils/time';
+import {canReach} from '../support/createTestNetwork';
 import {
+  addLocalTexts,
+  createNumberedBodies,
+  getConversationId,
+  showConversation,
   createPair,
   createSeparatedPair,
   deliverText,
@@ -57,6 +63,8 @@ test("a newcomer's first message from 1970 is not buried under the history", asy
   await network.advanceTime(16 * MINUTE_MS);
   const cy = await network.addPhone({name: 'Cy', x: 80});
   setClockTo1970(cy);
+  await network.waitUntil(() => canReach(cy, ben));
+  await network.advanceTime(1000);
 
   await deliverText(network, cy, null, 'help');
 
@@ -73,4 +81,21 @@ test('a late message is inserted where it was written', async () => {
   await waitForStatus(network, ben, message, 'delivered');
 
   expect(await readBodies(ana, ben)).toEqual(['first', 'second']);
+});
+
+test('a late message that sorts out of sight is pointed out', async () => {
+  const {network, ana, ben} = await createSeparatedPair();
+  const message = await sendTextTo(ben, null, 'help');
+  await network.advanceTime(MINUTE_MS);
+  await addLocalTexts(ana, null, createNumberedBodies(20));
+  await ana.dispatch(openConversation(getConversationId(ana)));
+  showConversation(ana);
+
+  ben.moveTo(40, 0);
+  await waitForStatus(network, ben, message, 'delivered');
+
+  expect(ana.getState().app.notice).toMatchObject({
+    key: 'messages.late',
+    values: {name: 'Ben', text: 'help'},
+  });
 });
