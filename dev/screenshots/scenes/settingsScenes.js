@@ -1,5 +1,6 @@
 import {updateSettings} from '../../../src/redux/settingsThunks';
 import {AppError} from '../../../src/utils/AppError';
+import {SAMPLE_SISTER_APPS} from '../../sampleSisterApps';
 
 const openSettings = async (stage, phoneOptions) => {
   const phone = await stage.addPhone(phoneOptions);
@@ -79,6 +80,10 @@ export default {
     phone.dispatch(updateSettings({premium: true})),
   ),
   'sister-apps-empty': showScreen('SisterApps'),
+  'sister-apps': stage => {
+    stage.setSisterApps(SAMPLE_SISTER_APPS);
+    return showScreen('SisterApps')(stage);
+  },
   'privacy-policy': showScreen('PrivacyPolicy'),
   licenses: showScreen('Licenses'),
   'license-text': async stage => {

@@ -3,8 +3,8 @@ import styled from 'styled-components/native';
 import ScrollPane from './ScrollPane';
 
 /** A scrolling column with the screen margin, centered on wide screens. */
-const ScrollBody = ({bottomInset = 0, footer, children}) => (
-  <ScrollPane footer={footer}>
+const ScrollBody = ({bottomInset = 0, children, ...paneProps}) => (
+  <ScrollPane {...paneProps}>
     <Column $bottomInset={bottomInset}>{children}</Column>
   </ScrollPane>
 );

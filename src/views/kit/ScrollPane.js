@@ -8,7 +8,7 @@ import Divider from './Divider';
  * Scrolling content over a fixed `footer`, divided from it while there is more
  * to scroll. In a short window the footer scrolls too, to leave room.
  */
-const ScrollPane = ({footer, children}) => {
+const ScrollPane = ({footer, children, ...scrollViewProps}) => {
   const isShortWindow = useIsShortWindow();
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
@@ -23,6 +23,7 @@ const ScrollPane = ({footer, children}) => {
           setViewportHeight(nativeEvent.layout.height)
         }
         onContentSizeChange={(width, height) => setContentHeight(height)}
+        {...scrollViewProps}
       >
         {children}
         {isShortWindow ? footer : null}

@@ -5,8 +5,8 @@ import {useTransitionValue} from '../hooks/useTransitionValue';
 
 const THUMB_TRAVEL_DP = 18;
 const VARIANTS = {
-  surface: {on: 'primary', off: 'outline'},
-  header: {on: 'online', off: 'onPrimaryMuted'},
+  surface: {on: 'accent', off: 'outline', thumb: 'surface'},
+  header: {on: 'online', off: 'onPrimaryMuted', thumb: 'onHeader'},
 };
 
 /** The drawing of a switch, for a control that handles the press itself. */
@@ -17,7 +17,7 @@ const SwitchTrack = ({isOn, variant = 'surface'}) => {
   return (
     <Track $tone={VARIANTS[variant][isOn ? 'on' : 'off']}>
       <Animated.View style={{transform: [{translateX}]}}>
-        <Thumb />
+        <Thumb $tone={VARIANTS[variant].thumb} />
       </Animated.View>
     </Track>
   );
@@ -35,7 +35,7 @@ const Thumb = styled.View`
   width: 20px;
   height: 20px;
   border-radius: 10px;
-  background-color: ${({theme}) => theme.colors.onPrimary};
+  background-color: ${({theme, $tone}) => theme.colors[$tone]};
 `;
 
 export default SwitchTrack;

@@ -24,8 +24,8 @@ const PreferencesProvider = ({children}) => {
   const scheme = useSelector(state => state.settings.dark);
   const textScale = useSelector(state => state.settings.textScale);
   const isDark = (scheme === 'system' ? systemScheme : scheme) === 'dark';
-  const isRightToLeft = i18n.dir() === 'rtl';
   const {language} = i18n;
+  const isRightToLeft = i18n.dir(language) === 'rtl';
 
   const theme = useMemo(
     () => createTheme({paletteIndex, isDark, textScale, isRightToLeft}),
