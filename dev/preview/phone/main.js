@@ -3,6 +3,8 @@ import '../fonts.css';
 import {createRoot} from 'react-dom/client';
 
 import App from '../../../App';
+import {SisterAppsContext} from '../../../src/views/settings/useSisterApps';
+import {SAMPLE_SISTER_APPS} from '../../sampleSisterApps';
 import {createQrCamera} from './createQrCamera';
 
 // Each phone has a window of its own, since modals and Dimensions use it. The
@@ -13,5 +15,9 @@ const root = createRoot(document.getElementById('root'));
 
 phone.fakes.views.QrCamera = createQrCamera(phone, phones);
 document.dir = phone.fakes.system.isRightToLeft ? 'rtl' : 'ltr';
-root.render(<App runtime={phone.runtime} />);
+root.render(
+  <SisterAppsContext value={SAMPLE_SISTER_APPS}>
+    <App runtime={phone.runtime} />
+  </SisterAppsContext>,
+);
 window.addEventListener('pagehide', () => root.unmount());
