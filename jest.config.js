@@ -10,6 +10,7 @@ const REACT_NATIVE_PACKAGES = [
   '@shopify',
   '@reduxjs',
   'immer',
+  'nitro-core',
   'react-redux',
 ];
 

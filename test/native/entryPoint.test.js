@@ -1,0 +1,71 @@
+import {readProjectFile} from '../../dev/androidCheck/projectFiles';
+import {installAndroid} from './support/installAndroid';
+
+// With an empty Jest cache, the first test compiles the whole app.
+jest.setTimeout(240000);
+
+/** Evaluates index.js, and returns the runtime that it gives to App. */
+const launchApp = async android => {
+  const {AppRegistry} = require('react-native');
+  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+  require('../../index');
+  const [appName, getRoot] = registerComponent.mock.lastCall;
+  const rootElement = getRoot()();
+  const {runtime} = rootElement.props;
+  await runtime.started;
+  await android.flushPromises();
+  return {appName, rootElement, ...runtime};
+};
+
+const launchOnlineApp = async android => {
+  const app = await launchApp(android);
+  const {saveProfile} = require('../../src/redux/profileThunks');
+  const {updateSettings} = require('../../src/redux/settingsThunks');
+  await app.store.dispatch(saveProfile({name: 'Rin', color: 0}));
+  await app.store.dispatch(updateSettings({isOnboarded: true}));
+  android.native.EarshotLaunch.takeAction.mockReturnValueOnce('goOnline');
+  android.emitEvent('EarshotLaunch.actionPending');
+  await android.advanceTime(5000);
+  return app;
+};
+
+test("registers the component that MainActivity's name selects", async () => {
+  const {appName} = await launchApp(installAndroid());
+
+  expect(
+    readProjectFile('android/app/src/main/java/app/earshot/MainActivity.kt'),
+  ).toContain(`getMainComponentName(): String = "${appName}"`);
+});
+
+test('shows onboarding on the first launch', async () => {
+  const {rootElement} = await launchApp(installAndroid());
+  const {renderAsync} = require('@testing-library/react-native/pure');
+
+  const {getByLabelText, unmountAsync} = await renderAsync(rootElement);
+
+  expect(getByLabelText('Your name')).toBeTruthy();
+  await unmountAsync();
+});
+
+test('advertises under a foreground service after a tile press', async () => {
+  const android = installAndroid();
+
+  await launchOnlineApp(android);
+
+  const {EarshotNearby, NotifeeApiModule} = android.native;
+  const [notification] = NotifeeApiModule.displayNotification.mock.lastCall;
+  expect(EarshotNearby.startAdvertising).toHaveBeenCalled();
+  expect(notification.android.asForegroundService).toBe(true);
+});
+
+test('logs no error while it goes online and sends an SOS', async () => {
+  const android = installAndroid();
+  const {store, context} = await launchOnlineApp(android);
+  const {startSosCountdown} = require('../../src/redux/sosThunks');
+
+  await store.dispatch(startSosCountdown());
+  await android.advanceTime(10000);
+
+  expect(android.native.RNFusedLocation.startObserving).toHaveBeenCalled();
+  expect(await context.logger.readEntries()).toEqual([]);
+});
