@@ -69,10 +69,12 @@ export const createChunkReceiver = (
     chunkIndex * CHUNK_BYTES + data.length ===
       getPrefixBytes(sizeBytes, chunkIndex + 1);
 
-  /** Returns true if the chunk belongs to the current session. */
+  const isCurrentSession = (packet, peerId) =>
+    !isClosed && packet.sessionId === sessionId && peerId === source.peerId;
+
   const handleChunk = (chunk, peerId) => {
-    if (isClosed || chunk.sessionId !== sessionId || peerId !== source.peerId) {
-      return false;
+    if (!isCurrentSession(chunk, peerId)) {
+      return;
     }
     if (isExpectedChunk(chunk)) {
       expectedIndex += 1;
@@ -86,10 +88,10 @@ export const createChunkReceiver = (
       startSession();
       sendRequest(false);
     }
-    return true;
   };
 
   return {
+    isCurrentSession,
     handleChunk,
     getStoredCount: () => storedCount,
     isComplete: () => storedCount === chunkCount,

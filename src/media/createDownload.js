@@ -52,9 +52,10 @@ export const createDownload = async (
     selector,
     getStoredCount: receiver.getStoredCount,
     isComplete: receiver.isComplete,
-    handleChunk: (chunk, peerId) => {
-      if (receiver.handleChunk(chunk, peerId)) {
-        selector.recordAnswer();
+    handleChunk: receiver.handleChunk,
+    handleKeepalive: (keepalive, peerId) => {
+      if (receiver.isCurrentSession(keepalive, peerId)) {
+        selector.recordKeepalive();
       }
     },
     close: async () => {

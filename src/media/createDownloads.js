@@ -162,6 +162,10 @@ export const createDownloads = dependencies => {
       ),
     handleChunk: (chunk, peerId) =>
       downloads.forEach(download => download.handleChunk(chunk, peerId)),
+    handleKeepalive: (keepalive, {peerId}) =>
+      downloads.forEach(download =>
+        download.handleKeepalive(keepalive, peerId),
+      ),
     handleTopologyChange: () => {
       downloads.forEach(({selector}) => selector.handleTopologyChange());
       startReadyDownloads();

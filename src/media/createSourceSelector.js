@@ -1,7 +1,7 @@
 import {MINUTE_MS, SECOND_MS} from '../utils/time';
 
 const PROBE_TIMEOUTS_MS = [2 * SECOND_MS, 2 * SECOND_MS, 4 * SECOND_MS];
-const MAX_UPSTREAM_WAIT_MS = MINUTE_MS;
+const MAX_UPSTREAM_WAIT_MS = 90 * SECOND_MS;
 const MAX_FLOOD_DURATION_MS = MINUTE_MS;
 const MIN_BACKOFF_MS = 2 * SECOND_MS;
 const MAX_BACKOFF_MS = 5 * MINUTE_MS;
@@ -11,7 +11,12 @@ const MAX_BACKOFF_MS = 5 * MINUTE_MS;
  * until one delivers. After a round that fails, it backs off until the delay
  * passes or the sources change; `onChange` then reports that it can start.
  */
-export const createSourceSelector = ({clock, listSources, probeSource, onChange}) => {
+export const createSourceSelector = ({
+  clock,
+  listSources,
+  probeSource,
+  onChange,
+}) => {
   let status = 'ready';
   let roundKey = null;
   let untriedSources = [];
@@ -89,8 +94,8 @@ export const createSourceSelector = ({clock, listSources, probeSource, onChange}
     }
   };
 
-  /** An upstream neighbor that answers is still waiting for the next chunk. */
-  const recordAnswer = () => {
+  /** The source is waiting for its own source, or for live voice to end. */
+  const recordKeepalive = () => {
     if (
       source?.isUpstream &&
       clock.getMonotonicMs() - lastProgressMs < MAX_UPSTREAM_WAIT_MS
@@ -115,7 +120,7 @@ export const createSourceSelector = ({clock, listSources, probeSource, onChange}
   return {
     startRound,
     recordProgress,
-    recordAnswer,
+    recordKeepalive,
     handleTopologyChange,
     isActive: () => status === 'active',
     canStart: () => status === 'ready' && listSources().length > 0,

@@ -1,16 +1,18 @@
 import {PacketType, Priority} from '../mesh/packetTypes';
 import {
   decodeChunk,
+  decodeKeepalive,
   decodeRequest,
   decodeStop,
   encodeChunk,
+  encodeKeepalive,
   encodeRequest,
   encodeStop,
   TransferSubtype,
 } from './transferFormat';
 
-/** Carries the three transfer packets, each sealed for one other phone. */
-export const createTransferChannel = ({mesh, streams, logger}) => {
+/** Carries the transfer packets, each sealed for one other phone. */
+export const createTransferChannel = ({mesh, streams}) => {
   const sendControl = (subtype, payload, {peerId, isFlooded = false}) => {
     // A peer with a route is in the presence graph, so its key is known.
     if (mesh.getRoute(peerId)) {
@@ -27,11 +29,9 @@ export const createTransferChannel = ({mesh, streams, logger}) => {
   const listenToControl = (subtype, decodePayload, handleControl) =>
     mesh.onPacket(PacketType.ACK, subtype, ({packet, payload, isFlooded}) => {
       const control = decodePayload(payload);
-      if (control) {
-        handleControl(control, {peerId: packet.srcId, isFlooded}).catch(
-          logger.logErrorIn('transfers'),
-        );
-      }
+      return (
+        control && handleControl(control, {peerId: packet.srcId, isFlooded})
+      );
     });
 
   const openChunkStream = peerId => {
@@ -53,6 +53,18 @@ export const createTransferChannel = ({mesh, streams, logger}) => {
       sendControl(TransferSubtype.REQUEST, encodeRequest(request), target),
     sendStop: (stop, target) =>
       sendControl(TransferSubtype.STOP, encodeStop(stop), target),
+    sendKeepalive: (keepalive, target) =>
+      sendControl(
+        TransferSubtype.KEEPALIVE,
+        encodeKeepalive(keepalive),
+        target,
+      ),
+    onKeepalive: handleKeepalive =>
+      listenToControl(
+        TransferSubtype.KEEPALIVE,
+        decodeKeepalive,
+        handleKeepalive,
+      ),
     onRequest: handleRequest =>
       listenToControl(TransferSubtype.REQUEST, decodeRequest, handleRequest),
     onStop: handleStop =>

@@ -49,19 +49,27 @@ export const createTransfers = async context => {
   const sender = createMediaSender(dependencies);
   const downloads = createDownloads(dependencies);
   const uploads = createUploads({...dependencies, downloads});
-  const controls = createTransferControls({...dependencies, downloads, uploads});
+  const controls = createTransferControls({
+    ...dependencies,
+    downloads,
+    uploads,
+  });
 
   // A sender that retries a cancelled message sends its envelope again.
   const handleEnvelope = async message => {
     if (message.mediaPath) {
       await messaging.confirmMediaReceived(message);
-    } else if (!message.mediaError || message.mediaError === 'CANCELLED_BY_SENDER') {
+    } else if (
+      !message.mediaError ||
+      message.mediaError === 'CANCELLED_BY_SENDER'
+    ) {
       await downloads.addDownload(message, {isManual: false});
     }
   };
 
   channel.onRequest(uploads.handleRequest);
   channel.onChunk(downloads.handleChunk);
+  channel.onKeepalive(downloads.handleKeepalive);
   events.on('chunksStored', uploads.sendStoredChunks);
   events.on('fileRemoved', mediaId =>
     uploads.stopUploads(mediaId).catch(logger.logErrorIn('transfers')),

@@ -80,6 +80,10 @@ export const createUpload = (
       sessionId = request.sessionId;
       isProbed ||= request.isProbe;
       isFlooded = origin.isFlooded;
+      // Chunks pause behind live voice. This shows that the path still works.
+      if (request.isProbe) {
+        channel.sendKeepalive({sessionId}, origin);
+      }
       sendChunks();
     },
     close: () => {

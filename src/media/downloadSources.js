@@ -1,7 +1,7 @@
 /**
  * Returns the phones to ask for a file, best first. A group file comes from
- * the neighbor toward its sender, so it crosses each link once. That neighbor
- * `isUpstream`: it may still be receiving the file, and is worth waiting for.
+ * the neighbor toward its sender, so it crosses each link once. A source that
+ * `isUpstream` has the file or will get it, so it is worth waiting for.
  * @param route The route to the sender, or null.
  */
 export const listSources = ({
@@ -10,7 +10,7 @@ export const listSources = ({
   route,
   neighborIds,
 }) => {
-  const sender = {peerId: senderId};
+  const sender = {peerId: senderId, isUpstream: true};
   if (!canUseNeighbors) {
     return route ? [sender, {...sender, isFlooded: true}] : [];
   }

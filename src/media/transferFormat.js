@@ -1,3 +1,4 @@
+import {encodeUint} from '../mesh/binaryFields';
 import {
   concatBytes,
   createDataView,
@@ -7,10 +8,16 @@ import {
 
 export const CHUNK_BYTES = 2400;
 
-/** A chunk is a MSG stream packet. A request and a stop are ACK packets. */
-export const TransferSubtype = {CHUNK: 16, REQUEST: 16, STOP: 17};
+/** A chunk is a MSG stream packet. The others are ACK packets. */
+export const TransferSubtype = {
+  CHUNK: 16,
+  REQUEST: 16,
+  STOP: 17,
+  KEEPALIVE: 18,
+};
 export const StopReason = {CANCELLED: 0, MISSING: 1};
 
+const SESSION_ID_BYTES = 4;
 const MEDIA_ID_BYTES = 32;
 const REQUEST_HEADER_BYTES = 8;
 const CHUNK_HEADER_BYTES = 6;
@@ -31,12 +38,11 @@ export const parseMediaId = mediaId => {
   return {senderId, wireId: uuidParts.join('-')};
 };
 
-const createHeader = (byteCount, {sessionId, chunkIndex}) => {
-  const header = new Uint8Array(byteCount);
-  createDataView(header).setUint32(0, sessionId);
-  createDataView(header).setUint16(4, chunkIndex);
-  return header;
-};
+const encodeHeader = ({sessionId, chunkIndex}) =>
+  concatBytes(
+    encodeUint(sessionId, SESSION_ID_BYTES),
+    encodeUint(chunkIndex, 2),
+  );
 
 const readHeader = bytes => ({
   sessionId: createDataView(bytes).getUint32(0),
@@ -44,11 +50,12 @@ const readHeader = bytes => ({
 });
 
 /** Acknowledges the chunks before `chunkIndex`, and allows `windowSize` more. */
-export const encodeRequest = request => {
-  const header = createHeader(REQUEST_HEADER_BYTES, request);
-  header.set([request.windowSize, Number(request.isProbe)], 6);
-  return concatBytes(header, decodeHex(request.mediaId));
-};
+export const encodeRequest = request =>
+  concatBytes(
+    encodeHeader(request),
+    Uint8Array.of(request.windowSize, Number(request.isProbe)),
+    decodeHex(request.mediaId),
+  );
 
 export const decodeRequest = bytes =>
   bytes.length === REQUEST_HEADER_BYTES + MEDIA_ID_BYTES
@@ -62,7 +69,7 @@ export const decodeRequest = bytes =>
 
 /** A chunk with empty `data` answers a probe with the next index to be sent. */
 export const encodeChunk = chunk =>
-  concatBytes(createHeader(CHUNK_HEADER_BYTES, chunk), chunk.data);
+  concatBytes(encodeHeader(chunk), chunk.data);
 
 export const decodeChunk = bytes =>
   bytes.length >= CHUNK_HEADER_BYTES
@@ -75,4 +82,12 @@ export const encodeStop = ({reason, mediaId}) =>
 export const decodeStop = bytes =>
   bytes.length === 1 + MEDIA_ID_BYTES
     ? {reason: bytes[0], mediaId: encodeHex(bytes.subarray(1))}
+    : null;
+
+export const encodeKeepalive = ({sessionId}) =>
+  encodeUint(sessionId, SESSION_ID_BYTES);
+
+export const decodeKeepalive = bytes =>
+  bytes.length === SESSION_ID_BYTES
+    ? {sessionId: createDataView(bytes).getUint32(0)}
     : null;

@@ -2,9 +2,11 @@ import fc from 'fast-check';
 
 import {
   decodeChunk,
+  decodeKeepalive,
   decodeRequest,
   decodeStop,
   encodeChunk,
+  encodeKeepalive,
   encodeRequest,
   encodeStop,
   getMediaId,
@@ -23,15 +25,32 @@ const FORMATS = [
     name: 'request',
     encodePayload: encodeRequest,
     decodePayload: decodeRequest,
-    value: {sessionId: 0xa1b2c3d4, chunkIndex: 260, windowSize: 20, isProbe: true, mediaId},
+    value: {
+      sessionId: 0xa1b2c3d4,
+      chunkIndex: 260,
+      windowSize: 20,
+      isProbe: true,
+      mediaId,
+    },
     hex: `a1b2c3d401041401${mediaId}`,
   },
   {
     name: 'chunk',
     encodePayload: encodeChunk,
     decodePayload: decodeChunk,
-    value: {sessionId: 0xa1b2c3d4, chunkIndex: 260, data: Uint8Array.of(0x68, 0x69)},
+    value: {
+      sessionId: 0xa1b2c3d4,
+      chunkIndex: 260,
+      data: Uint8Array.of(0x68, 0x69),
+    },
     hex: 'a1b2c3d401046869',
+  },
+  {
+    name: 'keepalive',
+    encodePayload: encodeKeepalive,
+    decodePayload: decodeKeepalive,
+    value: {sessionId: 0xa1b2c3d4},
+    hex: 'a1b2c3d4',
   },
   {
     name: 'stop',
@@ -46,22 +65,27 @@ test('a media id gives back its sender and message', () => {
   expect(parseMediaId(mediaId)).toEqual(MESSAGE);
 });
 
-describe.each(FORMATS)('a $name', ({encodePayload, decodePayload, value, hex}) => {
-  test('encodes to its test vector', () => {
-    expect(encodePayload(value)).toEqual(decodeHex(hex));
-  });
+describe.each(FORMATS)(
+  'a $name',
+  ({encodePayload, decodePayload, value, hex}) => {
+    test('encodes to its test vector', () => {
+      expect(encodePayload(value)).toEqual(decodeHex(hex));
+    });
 
-  test('decodes from its test vector', () => {
-    expect(decodePayload(decodeHex(hex))).toEqual(value);
-  });
+    test('decodes from its test vector', () => {
+      expect(decodePayload(decodeHex(hex))).toEqual(value);
+    });
 
-  test('decodes from any bytes to null, or to a value of that length', () => {
-    fc.assert(
-      fc.property(fc.uint8Array({maxLength: 48, size: 'max'}), bytes => {
-        const decoded = decodePayload(bytes);
-        return decoded === null || encodePayload(decoded).length === bytes.length;
-      }),
-      {seed: 1, numRuns: 1000},
-    );
-  });
-});
+    test('decodes from any bytes to null, or to a value of that length', () => {
+      fc.assert(
+        fc.property(fc.uint8Array({maxLength: 48, size: 'max'}), bytes => {
+          const decoded = decodePayload(bytes);
+          return (
+            decoded === null || encodePayload(decoded).length === bytes.length
+          );
+        }),
+        {seed: 1, numRuns: 1000},
+      );
+    });
+  },
+);
