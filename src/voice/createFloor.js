@@ -97,13 +97,26 @@ export const createFloor = (parts, {isEngaged, onChange}) => {
   const getRequestsFor = isGroup =>
     requests.listValues().filter(claim => isGroupClaim(claim) === isGroup);
 
+  const recordHolder = transmission =>
+    getRequestsFor(true)
+      .filter(request => isClaimAhead(transmission, request))
+      .forEach(request => countTurnAhead(request, transmission));
+
+  // Counting starts once the request has spread, so that the listeners have
+  // demoted a speaker before this phone talks over it.
+  const recordBlocker = (ownClaim, transmission) => {
+    if (clock.getMonotonicMs() - ownClaim.requestedAtMs >= TURN_TIMEOUT_MS) {
+      countTurnAhead(ownClaim, transmission);
+    }
+  };
+
+  const sendRequest = ownClaim => {
+    ownClaim.requestedAtMs ??= clock.getMonotonicMs();
+    sendSignal(FloorSignal.REQUEST, ownClaim);
+  };
+
   const recordStart = transmission => {
     counter = advanceCounter(counter, transmission.counter);
-    if (isGroupClaim(transmission)) {
-      getRequestsFor(true)
-        .filter(request => isClaimAhead(transmission, request))
-        .forEach(request => countTurnAhead(request, transmission));
-    }
   };
 
   const recordEnd = (transmission, {isYielded}) => {
@@ -124,13 +137,14 @@ export const createFloor = (parts, {isEngaged, onChange}) => {
 
   return {
     createClaim,
-    sendRequest: claim => sendSignal(FloorSignal.REQUEST, claim),
+    sendRequest,
     cancelRequest: claim => sendSignal(FloorSignal.CANCEL, claim),
     recordStart,
     recordEnd,
     refuseCaller,
     inviteCaller,
-    countTurnAhead,
+    recordHolder,
+    recordBlocker,
     demoteSpeaker,
     isDemoted: speakerId => demotedPeers.get(speakerId) === true,
     isBusy: peerId => busyPeers.get(peerId) === true,

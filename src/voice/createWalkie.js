@@ -75,13 +75,16 @@ export const createWalkie = (parts, {canPlay, onUpdate}) => {
       ? null
       : choose(getContenders()) ?? choose(receiver.getTransmissions());
     livePlayer.selectTransmission(attended, isAudible);
+    if (attended && isGroupClaim(attended)) {
+      floor.recordHolder(attended);
+    }
   };
 
   const findBlockerId = claim => {
     const heard = attended ?? livePlayer.getPlayingTransmission();
     const isRecipientBusy = floor.isBusy(claim.recipientId);
     if (heard && !isRecipientBusy) {
-      floor.countTurnAhead(claim, heard);
+      floor.recordBlocker(claim, heard);
     }
     if (heard && !isDemoted(heard)) {
       return heard.speakerId;

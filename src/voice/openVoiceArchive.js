@@ -28,6 +28,7 @@ export const openVoiceArchive = async ({services, database}, onChange) => {
   // Also removes a file whose entry was never written, as after a crash.
   const deleteUnlistedFiles = async () => {
     const listedPaths = new Set(recordings.map(({path}) => path));
+    await files.createDirectory(directory);
     for (const name of await files.listDirectory(directory)) {
       if (!listedPaths.has(`${directory}/${name}`)) {
         await files.deletePath(`${directory}/${name}`);
@@ -82,6 +83,7 @@ export const openVoiceArchive = async ({services, database}, onChange) => {
     const isExpired = ({startedAt}) => startedAt < cutoffMs;
     await deleteRecordings(isExpired);
     await deleteHistory(isExpired);
+    await runInOrder(deleteUnlistedFiles);
   };
 
   return {addTransmission, deleteRecordings, deleteHistory, deleteOlderThan};

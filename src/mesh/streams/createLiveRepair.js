@@ -34,10 +34,14 @@ export const createLiveRepair = ({clock, mesh, onStall, onUnconfirmed}) => {
   });
   const confirmTimer = createDeadlineTimer(clock, onUnconfirmed);
 
-  const releaseResources = () => {
-    recentPackets = [];
+  const resumeDiscovery = () => {
     releaseDiscovery?.();
     releaseDiscovery = null;
+  };
+
+  const releaseResources = () => {
+    recentPackets = [];
+    resumeDiscovery();
   };
   const idleTimer = createDeadlineTimer(clock, releaseResources);
 
@@ -46,6 +50,9 @@ export const createLiveRepair = ({clock, mesh, onStall, onUnconfirmed}) => {
     resumeCount = 0;
     isEnded ||= isLast;
     releaseDiscovery ??= mesh.holdDiscovery();
+    if (isEnded) {
+      resumeDiscovery();
+    }
     idleTimer.setDeadline(lastPacketAtMs + IDLE_TIMEOUT_MS);
     if (shouldDetectStall && !isEnded) {
       stallTimer.setDeadline(lastPacketAtMs + STALL_TIMEOUT_MS);
