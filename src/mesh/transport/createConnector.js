@@ -53,8 +53,8 @@ export const createConnector = ({
     }
   };
 
-  const assessToken = token =>
-    assessEndpoint(getTopology(), getDistantPairs(), token);
+  const hasReservedSlot = () =>
+    slotReleaser.isSlotReserved() && links.listLinks().length < MAX_LINK_COUNT;
 
   const endRequest = token => {
     requests.get(token)?.release();
@@ -88,6 +88,8 @@ export const createConnector = ({
 
   const listCandidates = nowMs => {
     const linkedTokens = links.listLinks().map(link => link.token);
+    const isWaitingForQuiet = nowMs < getQuietAtMs() && !hasReservedSlot();
+    const distantPairs = isWaitingForQuiet ? [] : getDistantPairs();
     const candidates = [];
     for (const endpoint of endpoints.listEndpoints()) {
       if (
@@ -96,7 +98,7 @@ export const createConnector = ({
       ) {
         const candidate = {
           endpoint,
-          ...assessToken(endpoint.token),
+          ...assessEndpoint(getTopology(), distantPairs, endpoint.token),
         };
         if (candidate.distance < Infinity) {
           endpoint.joinedAtMs = nowMs;
@@ -114,7 +116,7 @@ export const createConnector = ({
       : requests.size === 0 && !isHeld()) &&
     shouldRequestLink(candidate, {
       linkCount: links.listLinks().length + requests.size,
-      isSlotReserved: slotReleaser.isSlotReserved(),
+      isSlotReserved: hasReservedSlot(),
     });
 
   const planLinks = () => {
@@ -152,10 +154,13 @@ export const createConnector = ({
       return linkCount < MAX_LINK_COUNT;
     }
     const handshakeCount = linkCount - links.listOpenLinks().length;
-    const isSlotReserved = slotReleaser.isSlotReserved();
+    const isSlotReserved = hasReservedSlot();
     return (
       handshakeCount < MAX_HANDSHAKE_COUNT &&
-      shouldAcceptLink(assessToken(token), {linkCount, isSlotReserved})
+      shouldAcceptLink(
+        assessEndpoint(getTopology(), getDistantPairs(), token),
+        {linkCount, isSlotReserved},
+      )
     );
   };
 

@@ -1,15 +1,15 @@
 import {findDistantPairs} from './distantPairs';
 
-const QUIET_MS = 1500;
+const QUIET_MS = 1000;
 
 /**
- * Finds the distant pairs once per topology, and reports none until it has
- * stopped changing: another phone may be repairing them already.
+ * Finds the distant pairs once per topology. Until `getQuietAtMs()` the
+ * topology counts as changing: another phone may be repairing them already.
  */
 export const createDistantPairCache = (clock, getTopology) => {
   let cached = {topology: null};
 
-  const getQuietAtMs = () => {
+  const getEntry = () => {
     const topology = getTopology();
     if (topology !== cached.topology) {
       cached = {
@@ -18,16 +18,14 @@ export const createDistantPairCache = (clock, getTopology) => {
         pairs: null,
       };
     }
-    return cached.quietAtMs;
+    return cached;
   };
 
   const getDistantPairs = () => {
-    if (clock.getMonotonicMs() < getQuietAtMs()) {
-      return [];
-    }
-    cached.pairs ??= findDistantPairs(cached.topology);
-    return cached.pairs;
+    const entry = getEntry();
+    entry.pairs ??= findDistantPairs(entry.topology);
+    return entry.pairs;
   };
 
-  return {getDistantPairs, getQuietAtMs};
+  return {getDistantPairs, getQuietAtMs: () => getEntry().quietAtMs};
 };

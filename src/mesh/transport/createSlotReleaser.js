@@ -1,11 +1,9 @@
 import {createLruCache} from '../../utils/createLruCache';
 import {createRateLimiter} from '../createRateLimiter';
-import {MAX_LINK_COUNT} from '../packetTypes';
-import {MAX_ENDPOINT_COUNT} from './createEndpointTable';
-import {isNeeded, selectLinkToClose} from './linkPolicy';
 
-const MIN_WAIT_MS = 3000;
-const MAX_WAIT_MS = 12000;
+import {MAX_ENDPOINT_COUNT} from './createEndpointTable';
+import {getReleaseWaitRange, isNeeded, selectLinkToClose} from './linkPolicy';
+
 // Long enough for a full phone on the other side to scan, wait and release too.
 const RESERVATION_MS = 40000;
 const RELEASE_RATE_LIMIT = {burstCount: 2, countPerSecond: 1 / 60};
@@ -53,11 +51,27 @@ export const createSlotReleaser = ({
     }
   };
 
-  // The random wait lets one phone go first, and the others see its link. A
-  // candidate that is full too costs two links, so it waits for cheaper ones.
-  const drawWaitMs = ({linkCount}) =>
-    (linkCount < MAX_LINK_COUNT ? MIN_WAIT_MS : MAX_WAIT_MS) +
-    random.getFloat() * (MAX_WAIT_MS - MIN_WAIT_MS);
+  const drawFirstWait = (candidates, nowMs) => {
+    const mesh = {
+      distantPairCount: getDistantPairs().length,
+      phoneCount: getTopology().paths.size,
+    };
+    const [
+      {
+        token,
+        range: [minMs, maxMs],
+      },
+    ] = candidates
+      .map(candidate => ({
+        token: candidate.endpoint.token,
+        range: getReleaseWaitRange(candidate, mesh),
+      }))
+      .sort((first, second) => first.range[0] - second.range[0]);
+    return {
+      token,
+      dueAtMs: nowMs + minMs + random.getFloat() * (maxMs - minMs),
+    };
+  };
 
   /**
    * Takes the candidates of a full phone, best first, or none if it has room.
@@ -70,13 +84,7 @@ export const createSlotReleaser = ({
       ({endpoint}) => endpoint.token === waiting?.token,
     );
     if (!awaited) {
-      const best =
-        deserving.find(({linkCount}) => linkCount < MAX_LINK_COUNT) ??
-        deserving[0];
-      waiting = best && {
-        token: best.endpoint.token,
-        dueAtMs: nowMs + drawWaitMs(best),
-      };
+      waiting = deserving.length > 0 ? drawFirstWait(deserving, nowMs) : null;
     } else if (nowMs >= waiting.dueAtMs) {
       waiting = null;
       releaseSlot(awaited, nowMs);

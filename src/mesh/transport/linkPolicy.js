@@ -6,6 +6,10 @@ import {countGainedPairs, countPairsAfterSwap} from './distantPairs';
 const PREFERRED_LINK_COUNT = MAX_LINK_COUNT - 1;
 const MIN_LAST_SLOT_DISTANCE = 4;
 const SILENT_HEARTBEAT_COUNT = 2;
+const UNJOINED_WAIT_RANGE_MS = [3000, 12000];
+const SWAP_STEP_MS = 1200;
+// In a larger mesh more phones compete, so the step grows.
+const SWAP_STEP_PHONE_COUNT = 30;
 
 /**
  * Places the advertiser of `token` in the mesh: its `distance` in links, its
@@ -69,6 +73,25 @@ export const compareCandidates = (first, second) =>
   compareDescending(first.gainedPairCount, second.gainedPairCount) ||
   compareDescending(first.distance, second.distance) ||
   first.endpoint.failureCount - second.endpoint.failureCount;
+
+/**
+ * Returns `[minMs, maxMs]`, from which a full phone draws its wait before it
+ * makes room for `candidate`. One phone goes first and the others see its link,
+ * so the swap that joins most pairs for the fewest links waits least.
+ */
+export const getReleaseWaitRange = (
+  candidate,
+  {distantPairCount, phoneCount},
+) => {
+  if (candidate.peerId === null) {
+    return UNJOINED_WAIT_RANGE_MS;
+  }
+  const missedShare = 1 - candidate.gainedPairCount / distantPairCount;
+  const stepCount =
+    1 + 3 * missedShare + (candidate.linkCount >= MAX_LINK_COUNT ? 1 : 0);
+  const stepMs = SWAP_STEP_MS * Math.max(1, phoneCount / SWAP_STEP_PHONE_COUNT);
+  return [stepCount * stepMs, (stepCount + 1) * stepMs];
+};
 
 const findLowest = (items, getCost, maxCost) =>
   items
