@@ -5,7 +5,7 @@ const TEXT_PROMOTION_MS = 300;
 const PIPELINE_MS = 30;
 const MIN_PIPELINE_BYTES = 200;
 const MAX_PIPELINE_BYTES = 32 * 1024;
-const MAX_WRITE_MS_DURING_VOICE = 120;
+const MAX_WRITE_MS_DURING_VOICE = 20;
 
 /** Text that has waited goes before voice, which can fill a slow link. */
 const getEffectivePriority = ({priority, queuedAtMs}, nowMs) =>
@@ -32,7 +32,7 @@ export const getPipelineBytes = bytesPerSecond =>
     Math.max(MIN_PIPELINE_BYTES, (bytesPerSecond * PIPELINE_MS) / SECOND_MS),
   );
 
-/** Returns true for a bulk frame whose write would be heard as a gap in voice. */
+/** Returns true for a bulk frame whose write would delay voice at each relay. */
 export const wouldInterruptVoice = ({priority, bytes}, bytesPerSecond) =>
   priority === Priority.BULK &&
   (bytes.length / bytesPerSecond) * SECOND_MS > MAX_WRITE_MS_DURING_VOICE;
