@@ -2,8 +2,9 @@ import {parseArgs} from 'node:util';
 import {VARIANTS} from './variants';
 
 /**
- * Reads `[filter...] [--variants=light,dark|all]`. Without the option, a
- * filtered run renders `light` and an unfiltered run renders every variant.
+ * Reads `[filter...] [--variants=light,dark|all]`. A filter is a regular
+ * expression for scene ids. Without the option, a filtered run renders `light`
+ * and an unfiltered run renders every variant.
  */
 export const parseOptions = args => {
   const {values, positionals: filters} = parseArgs({

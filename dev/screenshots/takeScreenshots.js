@@ -12,10 +12,12 @@ const SHEET_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'sheets');
 
 const selectSceneIds = (sceneIds, filters) => {
   const selectedIds = sceneIds.filter(
-    id => filters.length === 0 || filters.some(filter => id.includes(filter)),
+    id =>
+      filters.length === 0 ||
+      filters.some(filter => new RegExp(filter).test(id)),
   );
   if (selectedIds.length === 0) {
-    throw new RangeError(`No scene id contains any of filters=${filters}`);
+    throw new RangeError(`No scene id matches any of filters=${filters}`);
   }
   return selectedIds;
 };

@@ -32,7 +32,9 @@ const ConversationView = ({
   const page = useSelector(state => selectOpenPage(state, conversationId));
   const isFocused = useIsFocused();
   const isCovered = useIsCovered();
-  const isVisible = isFocused && !isCovered && page.status === 'ready';
+  const isForeground = useSelector(state => state.app.isForeground);
+  const isVisible =
+    isForeground && isFocused && !isCovered && page.status === 'ready';
   const [replyTo, setReplyTo] = useState(null);
 
   useEffect(() => {

@@ -9,6 +9,7 @@ import {
 } from '../../redux/conversationsSlice';
 import {selectReachableCount} from '../../redux/peersSlice';
 import ChannelEmptyState from '../home/ChannelEmptyState';
+import {useIsShortWindow} from '../hooks/useIsShortWindow';
 import {useKeyboardVisible} from '../hooks/useKeyboardVisible';
 import AppText from '../kit/AppText';
 import EmptyState from '../kit/EmptyState';
@@ -30,12 +31,13 @@ const GroupTab = () => {
   );
   const isAlone = useSelector(state => selectReachableCount(state) === 0);
   const isKeyboardVisible = useKeyboardVisible();
+  const isShortWindow = useIsShortWindow();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const audienceText = t(isPrivate ? 'chat.groupPrivate' : 'chat.groupPublic');
 
   return (
     <Screen>
-      {hasMessages && !isKeyboardVisible && (
+      {hasMessages && !isKeyboardVisible && !isShortWindow && (
         <AudienceBar>
           <Icon name={isPrivate ? 'lock' : 'public'} size={16} />
           <AudienceText variant="caption" tone="secondaryText" maxScale={1.2}>
@@ -92,6 +94,7 @@ const AudienceBar = styled.View`
 
 const AudienceText = styled(AppText)`
   flex: 1;
+  padding: 6px 0;
 `;
 
 export default GroupTab;

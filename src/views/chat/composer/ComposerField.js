@@ -2,6 +2,7 @@ import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 
+import {useRowDensity} from '../../hooks/useRowDensity';
 import AppTextInput from '../../kit/AppTextInput';
 import IconButton from '../../kit/IconButton';
 import ReplyQuote from '../messages/ReplyQuote';
@@ -18,6 +19,8 @@ const ComposerField = ({
   onCancelReply,
 }) => {
   const {t} = useTranslation();
+  const {fitsValue: fitsCameraButton} = useRowDensity();
+  const hasCameraButton = text === '' && fitsCameraButton;
   const inputRef = useRef(null);
   useEffect(() => {
     if (replyTo) {
@@ -44,15 +47,18 @@ const ComposerField = ({
           label={t('composer.attach')}
           onPress={onAttach}
         />
-        <Input
-          ref={inputRef}
-          aria-label={label}
-          placeholder={label}
-          multiline
-          value={text}
-          onChangeText={onChangeText}
-        />
-        {text === '' && (
+        <InputFrame $hasEndButton={hasCameraButton}>
+          <Input
+            ref={inputRef}
+            aria-label={label}
+            placeholder={label}
+            multiline
+            hitSlop={12}
+            value={text}
+            onChangeText={onChangeText}
+          />
+        </InputFrame>
+        {hasCameraButton && (
           <IconButton
             icon="photo-camera"
             label={t('composer.camera')}
@@ -87,12 +93,16 @@ const InputRow = styled.View`
   align-items: flex-end;
 `;
 
-const Input = styled(AppTextInput)`
+const InputFrame = styled.View`
   flex: 1;
   align-self: center;
-  max-height: 140px;
-  margin-end: ${({value}) => (value ? 14 : 0)}px;
-  padding: 12px 0;
+  padding-top: 10px;
+  padding-bottom: 10px;
+  padding-end: ${({$hasEndButton}) => ($hasEndButton ? 0 : 14)}px;
+`;
+
+const Input = styled(AppTextInput)`
+  max-height: 120px;
 `;
 
 export default ComposerField;

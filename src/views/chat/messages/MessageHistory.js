@@ -1,5 +1,5 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useMemo, useRef, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 
 import {retryMessage} from '../../../redux/conversationThunks';
@@ -9,18 +9,7 @@ import MessageList from './MessageList';
 import MessageMenu from './MessageMenu';
 import ReceiversSheet from './ReceiversSheet';
 import {useMessageScroll} from './useMessageScroll';
-
-/** Calls `onChange(value)` when `value` becomes a new truthy value. */
-const useNewValue = (value, onChange) => {
-  const lastValue = useRef(value);
-  const handleChange = useEffectEvent(onChange);
-  useEffect(() => {
-    if (value && value !== lastValue.current) {
-      lastValue.current = value;
-      handleChange(value);
-    }
-  }, [value]);
-};
+import {useNewValue} from './useNewValue';
 
 /** A loaded page of messages with its menus. It follows `params.messageId`. */
 const MessageHistory = ({conversationId, page, isVisible, intro, onReply}) => {
@@ -44,7 +33,6 @@ const MessageHistory = ({conversationId, page, isVisible, intro, onReply}) => {
     id && page.messages.find(message => message.id === id);
 
   useNewValue(lastMessage?.isOwn && lastMessage.id, jumpToLatest);
-  useNewValue(isVisible && page.firstUnreadId, remountAt);
   useEffect(() => {
     if (requestedId) {
       jumpToMessage(requestedId);
@@ -72,9 +60,11 @@ const MessageHistory = ({conversationId, page, isVisible, intro, onReply}) => {
         page={page}
         initialMessageId={anchor.messageId}
         highlightedId={highlightedId}
+        isVisible={isVisible}
         intro={intro}
         handlers={handlers}
         onJumpToLatest={jumpToLatest}
+        onJumpToUnread={id => !requestedId && remountAt(id)}
       />
       <MessageMenu
         message={findMessage(menuMessageId)}

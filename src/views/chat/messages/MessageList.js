@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled, {useTheme} from 'styled-components/native';
 
@@ -15,6 +15,7 @@ import {useRunThunk} from '../../hooks/useRunThunk';
 import IconButton from '../../kit/IconButton';
 import {buildMessageRows} from './buildMessageRows';
 import MessageRow from './MessageRow';
+import {useNewValue} from './useNewValue';
 
 // Distances from an end of the list, in list heights.
 const AUTOSCROLL_THRESHOLD = 0.25;
@@ -42,9 +43,11 @@ const MessageList = ({
   page,
   initialMessageId,
   highlightedId,
+  isVisible,
   intro,
   handlers,
   onJumpToLatest,
+  onJumpToUnread,
 }) => {
   const {t} = useTranslation();
   const {shadows} = useTheme();
@@ -61,9 +64,24 @@ const MessageList = ({
   );
   const [lastVisibleId, setLastVisibleId] = useState(null);
   const isScrolledUp =
-    Boolean(lastVisibleId) && !isAmongLatest(messages, lastVisibleId);
+    hasNewer ||
+    (Boolean(lastVisibleId) && !isAmongLatest(messages, lastVisibleId));
   // "Today" becomes "Yesterday" while the chat is open.
   useNow(MINUTE_MS);
+
+  // On return, a reader who left at the end resumes at the first unread
+  // message. One who was reading older messages stays there.
+  const wasScrolledUp = useRef(false);
+  useNewValue(isVisible && firstUnreadId, messageId => {
+    if (!wasScrolledUp.current) {
+      onJumpToUnread(messageId);
+    }
+  });
+  useEffect(() => {
+    if (isVisible) {
+      wasScrolledUp.current = isScrolledUp;
+    }
+  }, [isScrolledUp, isVisible]);
 
   const renderRow = ({item: {isFirstOfDay, ...row}, index}) => (
     <>
@@ -103,7 +121,7 @@ const MessageList = ({
         contentContainerStyle={CONTENT_STYLE}
         keyboardShouldPersistTaps="handled"
       />
-      {(isScrolledUp || hasNewer) && (
+      {isScrolledUp && (
         <JumpButton
           icon="keyboard-double-arrow-down"
           variant="outlined"

@@ -14,6 +14,7 @@ const ReplyQuote = ({message, isOnPrimary, style}) => {
   const tone = isOnPrimary ? 'onPrimary' : 'accent';
   return (
     <Quote $tone={tone} $isOnPrimary={isOnPrimary} style={style}>
+      {isOnPrimary && <Shade />}
       <AppText variant="caption" size={13} tone={tone} isBold numberOfLines={1}>
         {isOwn ? t('common.you') : senderName}
       </AppText>
@@ -37,7 +38,18 @@ const Quote = styled.View`
   border-start-width: 3px;
   border-color: ${({theme, $tone}) => theme.colors[$tone]};
   background-color: ${({theme, $isOnPrimary}) =>
-    $isOnPrimary ? theme.colors.headerControl : theme.colors.background};
+    $isOnPrimary ? 'transparent' : theme.colors.background};
+`;
+
+// Darker than the bubble in every theme, which keeps white text readable.
+const Shade = styled.View`
+  position: absolute;
+  top: 0;
+  bottom: 0;
+  start: 0;
+  end: 0;
+  opacity: 0.35;
+  background-color: ${({theme}) => theme.colors.scrim};
 `;
 
 export default ReplyQuote;
