@@ -13,6 +13,7 @@ import App from '../../App';
 import {requestRoute} from '../../src/redux/appSlice';
 
 const POLL_INTERVAL_MS = 100;
+const MAX_STACK_FRAME_COUNT = 10;
 const UI_TIMER_STEP_MS = 100;
 // The scheduler flushes promises with `setImmediate`, so that stays real.
 const REAL_TIMER_APIS = [
@@ -116,6 +117,8 @@ export const renderPhones = async ({network, phones = network.phones}) => {
   };
 
   jest.useFakeTimers({doNotFake: REAL_TIMER_APIS});
+  // React's development build captures a stack trace for every element.
+  Error.stackTraceLimit = MAX_STACK_FRAME_COUNT;
   // Without motion, a transition ends within the step that started it.
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
   Dimensions.set({window: WINDOW, screen: WINDOW});

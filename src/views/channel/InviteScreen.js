@@ -5,11 +5,10 @@ import {encodeInvite} from '../../mesh/channel';
 import {showNotice} from '../../redux/appSlice';
 import {goOnline} from '../../redux/connectionThunks';
 import {selectReachableCount} from '../../redux/peersSlice';
-import {useErrorText} from '../hooks/useErrorText';
+import ConnectionHint from '../home/ConnectionHint';
 import {useRunThunk} from '../hooks/useRunThunk';
 import {useServices} from '../hooks/useServices';
 import AppText from '../kit/AppText';
-import FieldMessage from '../kit/FieldMessage';
 import IconButton from '../kit/IconButton';
 import Panel from '../kit/Panel';
 import PillButton from '../kit/PillButton';
@@ -22,8 +21,7 @@ const InviteScreen = ({navigation}) => {
   const {t} = useTranslation();
   const {sharing} = useServices();
   const runThunk = useRunThunk();
-  const getErrorText = useErrorText();
-  const {channel, status, errorCode} = useSelector(state => state.connection);
+  const {channel, status} = useSelector(state => state.connection);
   const peerCount = useSelector(selectReachableCount);
   const isOnline = status === 'online';
 
@@ -53,7 +51,6 @@ const InviteScreen = ({navigation}) => {
       }
       footer={
         <>
-          <FieldMessage error={getErrorText(errorCode)} isCentered />
           <PillButton
             label={t(isOnline ? 'common.done' : 'common.goOnline')}
             isLoading={status === 'starting'}
@@ -70,6 +67,7 @@ const InviteScreen = ({navigation}) => {
         </>
       }
     >
+      <ConnectionHint />
       <Panel isPadded>
         <QrCodeView value={encodeInvite(channel)} size={192} />
         <ChannelSummary channel={channel} />

@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
+import {requestPermission} from '../../redux/checksThunks';
 import {useRunThunk} from '../hooks/useRunThunk';
 import {useServices} from '../hooks/useServices';
 import EmptyState from '../kit/EmptyState';
@@ -29,19 +30,24 @@ const PermissionRationaleScreen = ({navigation, route}) => {
     }
   }, [isGranted, isFocused, navigation]);
 
+  const openSettings = () => runThunk(() => system.openSettings(settingsPage));
+
+  const askAgain = async () => {
+    if ((await runThunk(requestPermission(permission))) === 'blocked') {
+      await openSettings();
+    }
+  };
+
   return (
     <ScreenLayout
       title={t(`permissions.${permission}.title`)}
       footer={
         <>
+          <PillButton label={t('permissions.allow')} onPress={askAgain} />
           <PillButton
             label={t('common.openSettings')}
-            onPress={() => runThunk(() => system.openSettings(settingsPage))}
-          />
-          <PillButton
-            label={t('common.notNow')}
             variant="text"
-            onPress={() => navigation.goBack()}
+            onPress={openSettings}
           />
         </>
       }

@@ -1,43 +1,32 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {requestRoute} from '../../redux/appSlice';
-import {fixCheck} from '../../redux/checksThunks';
-import {goOffline, goOnline} from '../../redux/connectionThunks';
-import {useErrorText} from '../hooks/useErrorText';
+import {goOffline} from '../../redux/connectionThunks';
 import {useRunThunk} from '../hooks/useRunThunk';
+import Notice from '../kit/Notice';
 import PillButton from '../kit/PillButton';
-import HomeNotice from './HomeNotice';
-
-const openConnectionCheck = () => requestRoute({name: 'ConnectionCheck'});
-
-const FIX_ACTIONS = {
-  RADIOS_OFF: openConnectionCheck,
-  NO_PLAY_SERVICES: openConnectionCheck,
-  LOCATION_OFF: () => fixCheck('location'),
-  NEARBY_DENIED: () =>
-    requestRoute({name: 'PermissionRationale', params: {permission: 'nearby'}}),
-};
+import {getConnectionProblem} from './getConnectionProblem';
 
 /** Says why the phone is offline against the user's will, and how to fix it. */
-const ConnectionHint = () => {
+const ConnectionHint = ({isBanner}) => {
   const {t} = useTranslation();
   const runThunk = useRunThunk();
-  const getErrorText = useErrorText();
   const errorCode = useSelector(state => state.connection.errorCode);
   const isInterrupted = useSelector(state => state.connection.isInterrupted);
-  if (!errorCode) {
+  const checks = useSelector(state => state.checks);
+  const problem = getConnectionProblem(errorCode, checks);
+  if (!problem) {
     return null;
   }
 
-  const createFixAction = FIX_ACTIONS[errorCode];
   const stayOffline = () => runThunk(goOffline());
   return (
-    <HomeNotice
+    <Notice
       variant="danger"
-      message={getErrorText(errorCode)}
-      actionLabel={t(createFixAction ? 'common.fix' : 'common.retry')}
-      onAction={() => runThunk((createFixAction ?? goOnline)())}
+      isBanner={isBanner}
+      message={t(problem.messageKey)}
+      actionLabel={t(problem.fixKey)}
+      onAction={() => runThunk(problem.fixAction)}
       onDismiss={isInterrupted ? undefined : stayOffline}
     >
       {isInterrupted && (
@@ -48,7 +37,7 @@ const ConnectionHint = () => {
           onPress={stayOffline}
         />
       )}
-    </HomeNotice>
+    </Notice>
   );
 };
 

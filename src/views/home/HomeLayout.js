@@ -18,7 +18,7 @@ const HomeLayout = ({tabName, children}) => {
       />
       <SosBanner />
       {tabName !== 'Walkie' && <TalkingStrip />}
-      {!isKeyboardVisible && <ConnectionHint />}
+      {!isKeyboardVisible && <ConnectionHint isBanner />}
       <PowerSavingOffer isHidden={isKeyboardVisible} />
       {children}
     </>

@@ -5,7 +5,7 @@ import {useSelector} from 'react-redux';
 import {selectShouldOfferPowerSaving} from '../../redux/checksSlice';
 import {updateSettings} from '../../redux/settingsThunks';
 import {useRunThunk} from '../hooks/useRunThunk';
-import HomeNotice from './HomeNotice';
+import Notice from '../kit/Notice';
 
 /** Offers power saving on a low battery. Declining holds until the next time. */
 const PowerSavingOffer = ({isHidden}) => {
@@ -21,7 +21,8 @@ const PowerSavingOffer = ({isHidden}) => {
     return null;
   }
   return (
-    <HomeNotice
+    <Notice
+      isBanner
       icon="battery-alert"
       title={t('home.lowBattery')}
       message={t('settings.powerSavingHint')}

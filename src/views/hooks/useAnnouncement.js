@@ -12,5 +12,3 @@ export const useAnnouncement = text => {
     }
   }, [text, isCovered]);
 };
-
-export default useAnnouncement;

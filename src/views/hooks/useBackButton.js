@@ -18,5 +18,3 @@ export const useBackButton = (isActive, onBack) => {
     return () => subscription.remove();
   }, [isActive]);
 };
-
-export default useBackButton;

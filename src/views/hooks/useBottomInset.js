@@ -7,5 +7,3 @@ export const useBottomInset = () => {
   const {bottom} = useSafeAreaInsets();
   return useKeyboardVisible() ? 0 : bottom;
 };
-
-export default useBottomInset;

@@ -15,5 +15,3 @@ export const useErrorText = () => {
     [t, i18n],
   );
 };
-
-export default useErrorText;

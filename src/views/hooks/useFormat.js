@@ -4,5 +4,3 @@ export const FormatContext = createContext(null);
 
 /** Returns the active language's formatters; see `createFormatters`. */
 export const useFormat = () => useContext(FormatContext);
-
-export default useFormat;

@@ -4,5 +4,3 @@ export const IsCoveredContext = createContext(false);
 
 /** Returns true while a `ScreenCover` hides the calling component. */
 export const useIsCovered = () => useContext(IsCoveredContext);
-
-export default useIsCovered;

@@ -10,5 +10,3 @@ const subscribeToKeyboard = onChange => {
 
 export const useKeyboardVisible = () =>
   useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
-
-export default useKeyboardVisible;

@@ -21,5 +21,3 @@ export const useNow = intervalMs => {
 
   return clock.getWallClockMs();
 };
-
-export default useNow;

@@ -17,5 +17,3 @@ export const usePremiumGate = () => {
     [dispatch, isPremium],
   );
 };
-
-export default usePremiumGate;

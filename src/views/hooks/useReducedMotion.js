@@ -19,5 +19,3 @@ export const useSystemReducedMotion = () => {
 };
 
 export const useReducedMotion = () => useContext(ReducedMotionContext);
-
-export default useReducedMotion;

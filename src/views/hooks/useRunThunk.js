@@ -33,5 +33,3 @@ export const useRunThunk = () => {
     [dispatch, i18n, logger],
   );
 };
-
-export default useRunThunk;

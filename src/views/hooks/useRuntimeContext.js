@@ -4,5 +4,3 @@ export const RuntimeContext = createContext(null);
 
 /** Returns the runtime's `context`, for values too fast-changing for Redux. */
 export const useRuntimeContext = () => useContext(RuntimeContext);
-
-export default useRuntimeContext;

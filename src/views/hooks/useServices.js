@@ -1,5 +1,3 @@
 import {useRuntimeContext} from './useRuntimeContext';
 
 export const useServices = () => useRuntimeContext().services;
-
-export default useServices;

@@ -27,5 +27,3 @@ export const useTransitionValue = (targetValue, initialValue = targetValue) => {
 
   return value;
 };
-
-export default useTransitionValue;

@@ -3,6 +3,7 @@ import {useContext, useEffect, useState} from 'react';
 import {KeyboardAvoidingView, useWindowDimensions} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSelector} from 'react-redux';
 import styled, {useTheme} from 'styled-components/native';
 
 import {useIsCovered} from '../hooks/useIsCovered';
@@ -14,8 +15,17 @@ const PLACEMENTS = {
   center: {justify: 'center', enter: 'fadeIn', exit: 'fadeOut'},
 };
 
-const useCloseOnBlur = (isVisible, onClose) => {
+// A notification or a shortcut can navigate while a modal is open.
+const useCloseOnNavigation = (isVisible, onClose) => {
   const navigation = useContext(NavigationContext);
+  const hasPendingRoute = useSelector(state => state.app.pendingRoute !== null);
+
+  useEffect(() => {
+    if (isVisible && hasPendingRoute) {
+      onClose();
+    }
+  }, [isVisible, hasPendingRoute, onClose]);
+
   useEffect(() => {
     if (isVisible && navigation) {
       return navigation.addListener('blur', () => onClose());
@@ -36,7 +46,7 @@ const ModalFrame = ({isVisible, placement, onClose, children}) => {
   // The exit animation shows the last content, whose data may be gone by then.
   const [lastChildren, setLastChildren] = useState(null);
   const canAnimateExit = !isCovered && !isMotionReduced;
-  useCloseOnBlur(isVisible, onClose);
+  useCloseOnNavigation(isVisible, onClose);
 
   if (isVisible && lastChildren !== children) {
     setLastChildren(children);

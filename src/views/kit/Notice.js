@@ -13,7 +13,10 @@ const VARIANTS = {
   success: {tone: 'success', icon: 'check-circle'},
 };
 
-/** An inline message. `children` are further actions beside the first. */
+/**
+ * An inline message; with `isBanner`, one that spans the screen. `children`
+ * are further actions beside the first.
+ */
 const Notice = ({
   variant = 'info',
   icon,
@@ -22,6 +25,7 @@ const Notice = ({
   actionLabel,
   onAction,
   onDismiss,
+  isBanner,
   style,
   children,
 }) => {
@@ -29,7 +33,7 @@ const Notice = ({
   const {fitsIcon} = useRowDensity();
   const {tone, icon: defaultIcon} = VARIANTS[variant];
   return (
-    <Box aria-live="polite" $tone={tone} style={style}>
+    <Box aria-live="polite" $tone={tone} $isBanner={isBanner} style={style}>
       {fitsIcon && <Icon name={icon ?? defaultIcon} tone={tone} />}
       <TextColumn>
         {title ? (
@@ -69,7 +73,7 @@ const Box = styled.View`
   align-items: flex-start;
   gap: 12px;
   padding: 14px 16px;
-  border-radius: 16px;
+  border-radius: ${({$isBanner}) => ($isBanner ? 0 : 16)}px;
   background-color: ${({theme, $tone}) => theme.colors[`${$tone}Container`]};
 `;
 

@@ -102,3 +102,13 @@ test('the rationale for a refused permission closes once it is granted', async (
 
   expect(app.getByText('Channel 5')).toBeOnTheScreen();
 });
+
+test('the rationale opens the settings when Android no longer asks', async () => {
+  const app = await renderPhone();
+  app.fakes.permissions.statuses.microphone = 'blocked';
+  await app.dispatch(ensurePermission('microphone'));
+
+  await app.pressControl('Allow');
+
+  expect(app.fakes.system.openedTargets).toEqual(['settings:app']);
+});

@@ -43,6 +43,25 @@ test('"Stay offline" keeps an interrupted phone from resuming', async () => {
   expect(app.queryByText(RADIOS_HINT)).toBeNull();
 });
 
+test('the hint leaves once a radio is on again', async () => {
+  const app = await renderPhone();
+  await app.runInAct(() => app.fakes.nearby.setRadioState(RADIOS_OFF));
+  await app.pressControl('Online');
+
+  await app.runInAct(() => app.fakes.nearby.setRadioState({isWifiOn: true}));
+
+  expect(app.queryByText(RADIOS_HINT)).toBeNull();
+});
+
+test('names Location when that is the permission which Nearby misses', async () => {
+  const app = await renderPhone({permissionStatus: 'denied'});
+  app.fakes.nearby.startErrorCode = 'MISSING_PERMISSION';
+
+  await app.pressControl('Online');
+
+  expect(app.getByText(/^Allow Location/)).toBeOnTheScreen();
+});
+
 test('labels a channel without a passphrase Public', async () => {
   const app = await renderPhone();
 
