@@ -1,15 +1,17 @@
 import {AppError} from '../../src/utils/AppError';
+import {
+  getConversationId,
+  readAllMessages,
+} from '../../test/support/readConversations';
 import {introducePeer} from './introducePeer';
-import {getConversationId, readMessages} from './readMessages';
 
 /** Returns the virtual time at which `phone` stored `message`. */
-export const getReceiptTimeMs = (simulation, phone, message) =>
+const getReceiptTimeMs = (simulation, phone, message) =>
   simulation.getNowMs() -
   (phone.fakes.clock.getWallClockMs() - message.receivedAt);
 
 const findCopies = async (receiver, {phone, recipient}, message) => {
-  const conversationId = getConversationId(receiver, recipient && phone);
-  const messages = await readMessages(receiver, conversationId);
+  const messages = await readAllMessages(receiver, recipient && phone);
   return messages.filter(
     ({senderId, wireId}) => senderId === phone.id && wireId === message.id,
   );

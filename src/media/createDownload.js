@@ -16,14 +16,18 @@ export const createDownload = async (
   const mediaId = getMediaId(message);
   const path = getMediaPath(services.files, mediaId);
 
-  const getSources = () =>
-    listSources({
-      senderId: message.senderId,
-      canUseNeighbors:
-        !isSenderOnly && message.conversationId === getGroupConversationId(),
-      route: mesh.getRoute(message.senderId),
-      neighborIds: mesh.getLinkPeerIds(),
-    });
+  // A group's file waits while this phone is on another channel.
+  const getSources = () => {
+    const isGroup = message.scope === 'group';
+    return isGroup && message.conversationId !== getGroupConversationId()
+      ? []
+      : listSources({
+          senderId: message.senderId,
+          canUseNeighbors: isGroup && !isSenderOnly,
+          route: mesh.getRoute(message.senderId),
+          neighborIds: mesh.getLinkPeerIds(),
+        });
+  };
 
   const selector = createSourceSelector({
     clock: services.clock,

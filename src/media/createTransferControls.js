@@ -5,16 +5,17 @@ import {getMediaId, parseMediaId, StopReason} from './transferFormat';
 /** Cancels, retries and expires transfers, for the user and for the other side. */
 export const createTransferControls = dependencies => {
   const {services, logger, identity, messaging, peers, channel} = dependencies;
-  const {storage, downloads, uploads, findMessage} = dependencies;
+  const {storage, downloads, uploads, packetStore, findMessage} = dependencies;
   const logError = logger.logErrorIn('transfers');
 
   const cancelUpload = async message => {
     const {conversationId, id} = message;
     const mediaId = getMediaId(message);
-    await messaging.cancelSending(conversationId, id);
     await messaging.updateMessage(conversationId, id, {
+      status: 'failed',
       mediaError: 'TRANSFER_CANCELLED',
     });
+    await packetStore.removePacket(identity.id, id);
     for (const peerId of await uploads.stopUploads(mediaId)) {
       channel.sendStop({reason: StopReason.CANCELLED, mediaId}, {peerId});
     }

@@ -12,7 +12,7 @@ const IDLE_TIMEOUT_MS = 10 * SECOND_MS;
  * is receiving. It stores nothing: every request says where to continue.
  */
 export const createUploads = dependencies => {
-  const {services, logger, identity, messaging, channel} = dependencies;
+  const {services, logger, identity, mesh, messaging, channel} = dependencies;
   const {downloads, findMessage, reportProgress} = dependencies;
   const sessions = new Set();
   const runInOrder = createTaskQueue();
@@ -66,16 +66,21 @@ export const createUploads = dependencies => {
     if (message?.mediaError === 'TRANSFER_CANCELLED') {
       return StopReason.CANCELLED;
     }
-    const sizeBytes = message && (await services.files.getSize(message.mediaPath));
+    const sizeBytes =
+      message && (await services.files.getSize(message.mediaPath));
     return sizeBytes ? null : StopReason.MISSING;
   };
+
+  const canPassOn = (message, mediaId) =>
+    message?.scope === 'group' &&
+    !mesh.isBlocked(message.senderId) &&
+    Boolean(message.mediaPath || downloads.getDownload(mediaId));
 
   // Only the sender refuses aloud. A neighbor may yet get the message.
   const admitRequest = async (mediaId, origin) => {
     const message = await findMessage(mediaId, origin.peerId);
     if (parseMediaId(mediaId).senderId !== identity.id) {
-      const hasFile = message?.mediaPath || downloads.getDownload(mediaId);
-      return message?.scope === 'group' && hasFile ? message : null;
+      return canPassOn(message, mediaId) ? message : null;
     }
     const reason = await getStopReason(message);
     if (reason !== null) {

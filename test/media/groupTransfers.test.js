@@ -1,6 +1,7 @@
-import {goOffline} from '../../src/redux/connectionThunks';
+import {changeChannel, goOffline} from '../../src/redux/connectionThunks';
 import {deleteMessage} from '../../src/redux/conversationThunks';
-import {cancelTransfer} from '../../src/redux/mediaThunks';
+import {cancelTransfer, retryTransfer} from '../../src/redux/mediaThunks';
+import {updatePeer} from '../../src/redux/peerThunks';
 import {OUT_OF_RANGE_M} from '../support/createTestNetwork';
 import {
   createDataFile,
@@ -17,7 +18,9 @@ import {
 const FILE = createDataFile(120000);
 
 const createGroup = async (names = ['A', 'B', 'C']) => {
-  const {network, phones} = await createPremiumChain(names, {passphrase: 'owl'});
+  const {network, phones} = await createPremiumChain(names, {
+    passphrase: 'owl',
+  });
   return {
     network,
     phones,
@@ -32,10 +35,14 @@ test('every member gets the file, and it crosses each link once', async () => {
   const initialBytes = getSentBytes();
 
   const message = await sendFile(phones[0], null, FILE);
-  await network.waitUntil(async () => (await readCopy(phones[0], message)).receivedCount === 3);
+  await network.waitUntil(
+    async () => (await readCopy(phones[0], message)).receivedCount === 3,
+  );
 
   expect(await hasReceivedFile(phones[3], message, FILE)).toBe(true);
-  expect(getSentBytes() - initialBytes).toBeLessThan(3 * FILE.bytes.length * 1.15);
+  expect(getSentBytes() - initialBytes).toBeLessThan(
+    3 * FILE.bytes.length * 1.15,
+  );
 });
 
 test('a member who returns gets the file from a neighbor after its sender left', async () => {
@@ -55,18 +62,24 @@ test('a member who returns gets the file from a neighbor after its sender left',
 
 test.each([
   ['cancels', cancelTransfer],
-  ['deletes the message', ({conversationId, id}) => deleteMessage(conversationId, id)],
-])('a member still gets the file when its neighbor %s', async (_, createThunk) => {
-  const {phones, waitOn} = await createGroup();
-  const [sender, neighbor, member] = phones;
-  const message = await sendFile(sender, null, FILE);
-  await waitOn(neighbor, message, isHalfDone);
+  [
+    'deletes the message',
+    ({conversationId, id}) => deleteMessage(conversationId, id),
+  ],
+])(
+  'a member still gets the file when its neighbor %s',
+  async (_, createThunk) => {
+    const {phones, waitOn} = await createGroup();
+    const [sender, neighbor, member] = phones;
+    const message = await sendFile(sender, null, FILE);
+    await waitOn(neighbor, message, isHalfDone);
 
-  await neighbor.dispatch(createThunk(await readCopy(neighbor, message)));
-  await waitOn(member, message);
+    await neighbor.dispatch(createThunk(await readCopy(neighbor, message)));
+    await waitOn(member, message);
 
-  expect(await hasReceivedFile(member, message, FILE)).toBe(true);
-});
+    expect(await hasReceivedFile(member, message, FILE)).toBe(true);
+  },
+);
 
 test('a file that a neighbor altered is fetched again from its sender', async () => {
   const {network, phones, waitOn} = await createGroup();
@@ -91,7 +104,9 @@ test("the sender's cancellation reaches members beyond its neighbors", async () 
 
   await phones[0].dispatch(cancelTransfer(message));
 
-  expect((await waitOn(phones[2], message)).errorCode).toBe('CANCELLED_BY_SENDER');
+  expect((await waitOn(phones[2], message)).errorCode).toBe(
+    'CANCELLED_BY_SENDER',
+  );
 });
 
 test('files sent from both ends at once all arrive', async () => {
@@ -107,4 +122,37 @@ test('files sent from both ends at once all arrive', async () => {
     await waitOn(farEnd, message);
     expect(await hasReceivedFile(farEnd, message, file)).toBe(true);
   }
+});
+
+test('a phone does not pass on the files of someone it blocked', async () => {
+  const {network, phones, waitOn} = await createGroup(['A', 'B', 'C']);
+  const [sender, neighbor, member] = phones;
+  member.fakes.files.freeBytes = 100e6;
+  const message = await sendFile(sender, null, FILE);
+  await waitOn(neighbor, message);
+  await neighbor.dispatch(updatePeer(sender.id, {blocked: true}));
+
+  await member.dispatch(retryTransfer(await readCopy(member, message)));
+  await network.advanceTime(30000);
+
+  expect(listMediaFiles(member)).toEqual([]);
+});
+
+test('a download waits while its phone is on another channel', async () => {
+  const {network, phones, waitOn} = await createGroup(['A', 'B']);
+  const message = await sendFile(phones[0], null, FILE);
+  await waitOn(phones[1], message, isHalfDone);
+  const moveAllTo = number =>
+    Promise.all(
+      phones.map(phone =>
+        phone.dispatch(changeChannel({number, passphrase: 'owl'})),
+      ),
+    );
+
+  await moveAllTo(6);
+  await network.advanceTime(30000);
+  await moveAllTo(5);
+  await waitOn(phones[1], message);
+
+  expect(await hasReceivedFile(phones[1], message, FILE)).toBe(true);
 });

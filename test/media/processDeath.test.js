@@ -1,9 +1,8 @@
-import {readMessages} from '../../dev/simulator/readMessages';
 import {areBytesEqual} from '../../src/utils/bytes';
+import {readAllMessages} from '../support/readConversations';
 import {
   createDataFile,
   createPremiumChain,
-  getChatId,
   listMediaFiles,
   sendFile,
 } from './support/transferHelpers';
@@ -39,7 +38,7 @@ const killAfterWrite = (network, phone, writeNumber) => {
 };
 
 const describeChat = async (phone, other) => {
-  const messages = await readMessages(phone, getChatId(phone, other));
+  const messages = await readAllMessages(phone, other);
   const paths = messages.map(({mediaPath}) => mediaPath);
   const readFile = path =>
     phone.fakes.files.contents.get(path) ?? new Uint8Array();

@@ -1,12 +1,23 @@
 import {MAX_FILE_BYTES} from '../../src/media/mediaLimits';
 import {getThumbnailUri} from '../../src/media/preparePhoto';
-import {pickFile, pickPhoto, pickVideo, takePhoto} from '../../src/redux/mediaThunks';
+import {
+  pickFile,
+  pickPhoto,
+  pickVideo,
+  takePhoto,
+} from '../../src/redux/mediaThunks';
 import {encodeUtf8} from '../../src/utils/bytes';
 import {decodeJpeg} from '../fakes/jpegImages';
 import {createTestNetwork} from '../support/createTestNetwork';
+import {getConversationId} from '../support/readConversations';
 import {createLocationBox, createMp4, LOCATION_TEXT} from './support/mp4Files';
-import {containsText, createOversizedJpeg, createPhotoFile, GPS_TEXT} from './support/photoFiles';
-import {createDataFile, getChatId, listMediaFiles} from './support/transferHelpers';
+import {
+  containsText,
+  createOversizedJpeg,
+  createPhotoFile,
+  GPS_TEXT,
+} from './support/photoFiles';
+import {createDataFile, listMediaFiles} from './support/transferHelpers';
 
 const VIDEO_BYTES = createMp4({movieBoxes: [createLocationBox('udta')]});
 
@@ -16,8 +27,13 @@ const createSender = async (premium = true) => {
   await network.advanceTime(0);
   const sendPicked = async (createThunk, file) => {
     phone.fakes.pickers.nextFile = file;
-    const message = await phone.dispatch(createThunk(getChatId(phone)));
-    return message && {...message, bytes: phone.fakes.files.contents.get(message.mediaPath)};
+    const message = await phone.dispatch(createThunk(getConversationId(phone)));
+    return (
+      message && {
+        ...message,
+        bytes: phone.fakes.files.contents.get(message.mediaPath),
+      }
+    );
   };
   return {phone, sendPicked};
 };
@@ -26,18 +42,27 @@ test.each([
   [false, 3000, 1280],
   [true, 3000, 2560],
   [true, 600, 600],
-])('with premium=%s, a photo %i px wide is sent at %i px', async (premium, width, expected) => {
-  const {sendPicked} = await createSender(premium);
+])(
+  'with premium=%s, a photo %i px wide is sent at %i px',
+  async (premium, width, expected) => {
+    const {sendPicked} = await createSender(premium);
 
-  const {bytes} = await sendPicked(pickPhoto, createPhotoFile({width, height: 30}));
+    const {bytes} = await sendPicked(
+      pickPhoto,
+      createPhotoFile({width, height: 30}),
+    );
 
-  expect(decodeJpeg(bytes).width).toBe(expected);
-});
+    expect(decodeJpeg(bytes).width).toBe(expected);
+  },
+);
 
 test('a photo is turned upright before its metadata is dropped', async () => {
   const {sendPicked} = await createSender();
 
-  const {bytes} = await sendPicked(takePhoto, createPhotoFile({orientation: 6}));
+  const {bytes} = await sendPicked(
+    takePhoto,
+    createPhotoFile({orientation: 6}),
+  );
 
   const {width, height, data, exifBuffer} = decodeJpeg(bytes);
   expect({width, height, exifBuffer}).toEqual({width: 48, height: 64});
@@ -74,18 +99,28 @@ test('a photo attached as a file loses its location too', async () => {
 test.each([
   ['video', pickVideo, 'video/mp4'],
   ['file of unknown type', pickFile, 'application/octet-stream'],
-])('a video attached as a %s loses its location', async (_, createThunk, mimeType) => {
-  const {sendPicked} = await createSender();
+])(
+  'a video attached as a %s loses its location',
+  async (_, createThunk, mimeType) => {
+    const {sendPicked} = await createSender();
 
-  const {bytes} = await sendPicked(createThunk, {bytes: VIDEO_BYTES, name: 'a.mp4', mimeType});
+    const {bytes} = await sendPicked(createThunk, {
+      bytes: VIDEO_BYTES,
+      name: 'a.mp4',
+      mimeType,
+    });
 
-  expect(containsText(bytes, LOCATION_TEXT)).toBe(false);
-});
+    expect(containsText(bytes, LOCATION_TEXT)).toBe(false);
+  },
+);
 
 test('a file name with path separators stays a name', async () => {
   const {sendPicked} = await createSender();
 
-  const {media, mediaPath} = await sendPicked(pickFile, createDataFile(9, '../../a.pdf'));
+  const {media, mediaPath} = await sendPicked(
+    pickFile,
+    createDataFile(9, '../../a.pdf'),
+  );
 
   expect(media.name).toBe('_.._a.pdf');
   expect(mediaPath).toMatch(/^\/documents\/media\/[0-9a-f]{64}$/);
@@ -95,7 +130,9 @@ test('a file of exactly 20 MB is accepted', async () => {
   const {sendPicked} = await createSender();
   const file = {...createDataFile(0), bytes: new Uint8Array(MAX_FILE_BYTES)};
 
-  expect((await sendPicked(pickFile, file)).media.sizeBytes).toBe(MAX_FILE_BYTES);
+  expect((await sendPicked(pickFile, file)).media.sizeBytes).toBe(
+    MAX_FILE_BYTES,
+  );
 });
 
 test('a cancelled picker sends nothing', async () => {
@@ -109,14 +146,23 @@ test.each([
   ['FILE_EMPTY', pickFile, {bytes: new Uint8Array(0)}],
   ['IMAGE_UNREADABLE', pickPhoto, {bytes: encodeUtf8('not an image')}],
   ['IMAGE_TOO_LARGE', pickPhoto, {bytes: createOversizedJpeg(60000)}],
-  ['VIDEO_UNSUPPORTED', pickVideo, {bytes: encodeUtf8('webm'), mimeType: 'video/webm'}],
-])('refuses with %s, and leaves no file behind', async (code, createThunk, file) => {
-  const {phone, sendPicked} = await createSender();
+  [
+    'VIDEO_UNSUPPORTED',
+    pickVideo,
+    {bytes: encodeUtf8('webm'), mimeType: 'video/webm'},
+  ],
+])(
+  'refuses with %s, and leaves no file behind',
+  async (code, createThunk, file) => {
+    const {phone, sendPicked} = await createSender();
 
-  await expect(sendPicked(createThunk, {name: 'a', ...file})).rejects.toMatchObject({code});
+    await expect(
+      sendPicked(createThunk, {name: 'a', ...file}),
+    ).rejects.toMatchObject({code});
 
-  expect(listMediaFiles(phone)).toEqual([]);
-});
+    expect(listMediaFiles(phone)).toEqual([]);
+  },
+);
 
 test('a full disk refuses the send, and leaves no file behind', async () => {
   const {phone, sendPicked} = await createSender();
@@ -143,5 +189,7 @@ test('a denied camera opens the rationale screen', async () => {
 
   await sendPicked(takePhoto, createPhotoFile());
 
-  expect(phone.getState().app.pendingRoute.params).toEqual({permission: 'camera'});
+  expect(phone.getState().app.pendingRoute.params).toEqual({
+    permission: 'camera',
+  });
 });

@@ -5,11 +5,11 @@ import {getMediaId, StopReason} from '../../src/media/transferFormat';
 import {sendMediaFile} from '../../src/redux/mediaThunks';
 import {sendText} from '../../src/redux/conversationThunks';
 import {selectShouldBlurPhoto} from '../../src/redux/transfersSlice';
+import {getConversationId} from '../support/readConversations';
 import {createOversizedJpeg} from './support/photoFiles';
 import {
   createDataFile,
   createPremiumChain,
-  getChatId,
   isHalfDone,
   isSettled,
   listMediaFiles,
@@ -97,7 +97,7 @@ test('a received photo that declares huge dimensions is deleted undecoded', asyn
 
   const message = await sender.dispatch(
     sendMediaFile({
-      conversationId: getChatId(sender, recipient),
+      conversationId: getConversationId(sender, recipient),
       kind: 'photo',
       path,
       media: {name: 'a.jpg', mimeType: 'image/jpeg', width: 8, height: 8},
@@ -116,7 +116,7 @@ describe('a group photo', () => {
     });
     const [writer, reader] = getWriter(phones);
     await writer.dispatch(
-      sendText({conversationId: getChatId(writer, reader), text: 'hi'}),
+      sendText({conversationId: getConversationId(writer, reader), text: 'hi'}),
     );
     await network.advanceTime(1000);
     const photo = {isOwn: false, scope: 'group', senderId: phones[0].id};

@@ -1,36 +1,37 @@
 import {getDirectConversationId} from '../../../src/messaging/conversationIds';
 import {getLocalMessageId} from '../../../src/messaging/message';
 import {getTransferStatus} from '../../../src/media/transferStatus';
-import {selectGroupConversationId} from '../../../src/redux/conversationsSlice';
 import {sendPickedFile, sendPickedPhoto} from '../../../src/redux/mediaThunks';
 import {selectTransfer} from '../../../src/redux/transfersSlice';
 import {areBytesEqual} from '../../../src/utils/bytes';
 import {createChain} from '../../support/createTestNetwork';
+import {getConversationId} from '../../support/readConversations';
 
 /** Returns a file whose every chunk differs from the others. */
 export const createDataFile = (sizeBytes, name = 'trail-map.pdf') => {
-  const words = new Uint32Array(Math.ceil(sizeBytes / 4)).map((_, index) => index);
+  const words = new Uint32Array(Math.ceil(sizeBytes / 4)).map(
+    (_, index) => index,
+  );
   const bytes = new Uint8Array(words.buffer, 0, sizeBytes);
   return {bytes, name, mimeType: 'application/pdf'};
 };
 
 /** Returns a chain of Premium phones on one channel. */
-export const createPremiumChain = (names, {passphrase, ...networkOptions} = {}) =>
+export const createPremiumChain = (
+  names,
+  {passphrase, ...networkOptions} = {},
+) =>
   createChain(
     names.map(name => ({name, passphrase, premium: true})),
     networkOptions,
   );
 
-/** Returns the id of `phone`'s chat with `other`, or of its group without. */
-export const getChatId = (phone, other) =>
-  other
-    ? getDirectConversationId(other.id)
-    : selectGroupConversationId(phone.getState());
-
 const pickAndSend = async (createThunk, {sender, recipient, file}) => {
   sender.fakes.pickers.nextFile = file;
   const picked = await sender.fakes.pickers.pickFile();
-  return sender.dispatch(createThunk(getChatId(sender, recipient), picked));
+  return sender.dispatch(
+    createThunk(getConversationId(sender, recipient), picked),
+  );
 };
 
 /** Sends to the group when `recipient` is null. */
@@ -51,7 +52,9 @@ export const readCopy = (phone, {scope, conversationId, senderId, wireId}) =>
 
 export const readStatus = async (phone, message) => {
   const copy = await readCopy(phone, message);
-  return copy && getTransferStatus(copy, selectTransfer(phone.getState(), copy.id));
+  return (
+    copy && getTransferStatus(copy, selectTransfer(phone.getState(), copy.id))
+  );
 };
 
 export const readReceivedBytes = async (phone, message) =>
@@ -76,4 +79,6 @@ export const isHalfDone = ({progress}) => progress >= 0.5;
 export const isSettled = ({isPending}) => !isPending;
 
 export const listMediaFiles = ({fakes: {files}}) =>
-  [...files.contents.keys()].filter(path => /^\/(cache|documents\/media)\//.test(path));
+  [...files.contents.keys()].filter(path =>
+    /^\/(cache|documents\/media)\//.test(path),
+  );

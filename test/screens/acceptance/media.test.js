@@ -1,13 +1,13 @@
-import {readMessages} from '../../../dev/simulator/readMessages';
 import {decodeJpeg} from '../../fakes/jpegImages';
 import {
   containsText,
   createPhotoFile,
   GPS_TEXT,
 } from '../../media/support/photoFiles';
-import {getChatId, listMediaFiles} from '../../media/support/transferHelpers';
+import {listMediaFiles} from '../../media/support/transferHelpers';
 import {createChain} from '../../support/createTestNetwork';
 import {renderPhones} from '../../support/renderPhones';
+import {readAllMessages} from '../../support/readConversations';
 
 const attachFile = async (screen, optionLabel, file) => {
   screen.phone.fakes.pickers.nextFile = file;
@@ -54,8 +54,6 @@ test('acceptance 10: a 25 MB file is refused with "File over 20 MB"', async () =
 
   const {phone} = sender;
   expect(sender.getByText('File over 20 MB')).toBeTruthy();
-  expect(await runInAct(() => readMessages(phone, getChatId(phone)))).toEqual(
-    [],
-  );
+  expect(await runInAct(() => readAllMessages(phone))).toEqual([]);
   expect(listMediaFiles(phone)).toEqual([]);
 });
