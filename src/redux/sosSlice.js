@@ -71,6 +71,11 @@ export const selectVisibleAlerts = createSelector(
       .sort((first, second) => second.isActive - first.isActive),
 );
 
+export const selectHasOtherAlerts = state =>
+  selectVisibleAlerts(state).some(
+    ({senderId}) => senderId !== state.sos.openSenderId,
+  );
+
 export const selectHasUnseenAlert = state =>
   state.sos.alerts.some(({isUnseen}) => isUnseen);
 

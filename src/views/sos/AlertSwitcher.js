@@ -3,11 +3,10 @@ import {FlatList} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import styled from 'styled-components/native';
 
-import {selectVisibleAlerts} from '../../redux/sosSlice';
+import {selectHasOtherAlerts, selectVisibleAlerts} from '../../redux/sosSlice';
 import {dismissAlerts, showAlert} from '../../redux/sosThunks';
 import {useRunThunk} from '../hooks/useRunThunk';
 import AppText from '../kit/AppText';
-import Chip from '../kit/Chip';
 import PillButton from '../kit/PillButton';
 
 const CONTENT_STYLE = {gap: 8, paddingHorizontal: 16, paddingVertical: 4};
@@ -18,16 +17,19 @@ const AlertSwitcher = ({openSenderId}) => {
   const dispatch = useDispatch();
   const runThunk = useRunThunk();
   const alerts = useSelector(selectVisibleAlerts);
+  const hasOtherAlerts = useSelector(selectHasOtherAlerts);
   const activeCount = alerts.filter(({isActive}) => isActive).length;
-  if (alerts.every(({senderId}) => senderId === openSenderId)) {
+  if (!hasOtherAlerts) {
     return null;
   }
 
   const renderChip = ({item: {senderId, name, isActive}}) => (
-    <Chip
+    <PillButton
       label={name}
       icon={isActive ? 'warning' : 'check-circle'}
-      isSelected={senderId === openSenderId}
+      variant={senderId === openSenderId ? 'inverse' : 'inverseOutline'}
+      aria-selected={senderId === openSenderId}
+      isCompact
       onPress={() => dispatch(showAlert(senderId))}
     />
   );

@@ -70,6 +70,7 @@ const CompassScreen = ({route}) => {
 const Center = styled.View`
   flex-grow: 1;
   justify-content: center;
+  gap: 16px;
 `;
 
 export default CompassScreen;

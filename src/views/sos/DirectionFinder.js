@@ -60,10 +60,10 @@ const DirectionFinder = ({target, variant, isVisible = true}) => {
   const ownFixNote = describeOwnFix(t, guidance, locationText);
 
   return (
-    <Column>
+    <>
       <CompassDial variant={variant} {...getDialProps(guidance)} />
       <Details>
-        {ownFix && (
+        {ownFix ? (
           <AppText
             aria-label={joinDetails(
               distance,
@@ -76,6 +76,14 @@ const DirectionFinder = ({target, variant, isVisible = true}) => {
           >
             {distance}
           </AppText>
+        ) : (
+          <CoordinatesText
+            position={target}
+            variant="title"
+            tone={tone}
+            isCentered
+            selectable
+          />
         )}
         <AppText tone={detailTone} isCentered>
           {joinDetails(
@@ -84,13 +92,15 @@ const DirectionFinder = ({target, variant, isVisible = true}) => {
             locationText.formatAccuracy(target),
           )}
         </AppText>
-        <CoordinatesText
-          position={target}
-          variant={ownFix ? 'secondary' : 'title'}
-          tone={ownFix ? detailTone : tone}
-          isCentered
-          selectable
-        />
+        {ownFix && (
+          <CoordinatesText
+            position={target}
+            variant="secondary"
+            tone={detailTone}
+            isCentered
+            selectable
+          />
+        )}
         {[ownFixNote, ownFix && !hasCompass && t('location.noCompass')]
           .filter(Boolean)
           .map(note => (
@@ -106,20 +116,19 @@ const DirectionFinder = ({target, variant, isVisible = true}) => {
           ))}
       </Details>
       {errorCode && (
-        <PillButton
+        <FixButton
           label={t('common.fix')}
           variant={style.buttonVariant}
           isCompact
           onPress={() => runThunk(fixCheck('location'))}
         />
       )}
-    </Column>
+    </>
   );
 };
 
-const Column = styled.View`
-  align-items: center;
-  gap: 10px;
+const FixButton = styled(PillButton)`
+  align-self: center;
 `;
 
 const Details = styled.View`

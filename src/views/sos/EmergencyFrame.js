@@ -1,18 +1,24 @@
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 
+import {useIsShortWindow} from '../hooks/useIsShortWindow';
 import ScrollBody from '../kit/ScrollBody';
 
 /** An opaque screen in one color, with `footer` always within thumb reach. */
 const EmergencyFrame = ({fill = 'dangerFill', header, footer, children}) => {
   const insets = useSafeAreaInsets();
+  const isLandscape = useIsShortWindow();
   return (
     <Screen $fill={fill} $insets={insets}>
       {header}
-      <ScrollBody persistentScrollbar>
-        <Center>{children}</Center>
-      </ScrollBody>
-      <Footer>{footer}</Footer>
+      <Split $isRow={isLandscape}>
+        <Body>
+          <ScrollBody persistentScrollbar>
+            <Center>{children}</Center>
+          </ScrollBody>
+        </Body>
+        <Footer $isRow={isLandscape}>{footer}</Footer>
+      </Split>
     </Screen>
   );
 };
@@ -24,6 +30,14 @@ const Screen = styled.View`
   background-color: ${({theme, $fill}) => theme.colors[$fill]};
 `;
 
+const Body = styled.View`
+  flex: 1;
+`;
+
+const Split = styled(Body)`
+  flex-direction: ${({$isRow}) => ($isRow ? 'row' : 'column')};
+`;
+
 const Center = styled.View`
   flex-grow: 1;
   justify-content: center;
@@ -32,7 +46,7 @@ const Center = styled.View`
 
 const Footer = styled.View`
   align-self: center;
-  width: 100%;
+  width: ${({$isRow}) => ($isRow ? 45 : 100)}%;
   max-width: 640px;
   gap: 10px;
   padding: 4px 24px 16px;

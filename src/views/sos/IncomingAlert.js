@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {useTheme} from 'styled-components/native';
 
+import {selectHasOtherAlerts} from '../../redux/sosSlice';
 import {answerSos, closeAlert, silenceAlarm} from '../../redux/sosThunks';
 import {MINUTE_MS} from '../../utils/time';
 import {useAnnouncement} from '../hooks/useAnnouncement';
@@ -19,6 +21,7 @@ import EmergencyFrame from './EmergencyFrame';
 import {joinDetails, useLocationText} from './useLocationText';
 import {useSenderLabel} from './useSenderLabel';
 
+const MIN_LABEL_HEIGHT_DP = 700;
 const MISSED_UPDATES_MS = 3 * MINUTE_MS;
 
 const describeHistory = (t, alert, {nowMs, formatTimeSince}) =>
@@ -39,6 +42,12 @@ const IncomingAlert = ({alert}) => {
   const name = useSenderLabel(alert);
   const isRinging = useSelector(state => state.sos.isRinging);
   const errorCode = useSelector(state => state.connection.errorCode);
+  const hasOtherAlerts = useSelector(selectHasOtherAlerts);
+  const {height, fontScale} = useWindowDimensions();
+  const textScale = useTheme().textScale * fontScale;
+  // The way to the sender matters more than the large "SOS".
+  const hasRoomForLabel =
+    !hasOtherAlerts && height / textScale >= MIN_LABEL_HEIGHT_DP;
   const title = t('sos.alert.title', {name});
   useAnnouncement(joinDetails(t('sos.label'), title));
 
@@ -61,9 +70,11 @@ const IncomingAlert = ({alert}) => {
       }
     >
       <View>
-        <AppText variant="display" tone="onPrimary" isCentered>
-          {t('sos.label')}
-        </AppText>
+        {hasRoomForLabel && (
+          <AppText variant="display" tone="onPrimary" isCentered>
+            {t('sos.label')}
+          </AppText>
+        )}
         <AppText role="heading" variant="title" tone="onPrimary" isCentered>
           {title}
         </AppText>

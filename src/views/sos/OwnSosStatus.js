@@ -42,9 +42,9 @@ const OwnSosStatus = ({own}) => {
     <EmergencyFrame
       header={
         <CloseButton
-          icon="close"
+          icon="arrow-back"
           variant="header"
-          label={t('common.close')}
+          label={t('common.back')}
           onPress={() => dispatch(setSosStatusOpen(false))}
         />
       }

@@ -1,0 +1,45 @@
+const VISIBLE_ONLY = ':not([aria-hidden="true"] *)';
+
+/** Drives the phone with `letter` as a user would, and reads its insides. */
+export const createPhoneDriver = (page, letter) => {
+  const frame = page.frameLocator(`iframe[name="${letter}"]`);
+  const article = page.getByRole('article', {name: `Phone ${letter}`});
+  const selectTopmost = locator =>
+    locator.filter({visible: true}).and(frame.locator(VISIBLE_ONLY)).last();
+  const getControl = name =>
+    selectTopmost(
+      frame.getByRole('button', {name}).or(frame.getByRole('tab', {name})),
+    );
+
+  /** Runs `readValue(phone, argument)` in the page. */
+  const readPhone = async (readValue, argument) => {
+    const phone = await page.evaluateHandle(
+      name => window.preview.phones.find(other => other.letter === name),
+      letter,
+    );
+    return phone.evaluate(readValue, argument);
+  };
+
+  const pressControl = name => getControl(name).click();
+
+  return {
+    readPhone,
+    pressControl,
+    waitForText: text => selectTopmost(frame.getByText(text)).waitFor(),
+    toggleRange: () => article.getByRole('button', {name: 'In range'}).click(),
+    sendText: async text => {
+      await selectTopmost(frame.getByRole('textbox')).fill(text);
+      await pressControl(/^Send$/);
+    },
+    /** Holds a control down until `waitForRelease` resolves. */
+    holdControl: async (name, waitForRelease) => {
+      await getControl(name).hover();
+      await page.mouse.down();
+      try {
+        await waitForRelease();
+      } finally {
+        await page.mouse.up();
+      }
+    },
+  };
+};
