@@ -92,6 +92,9 @@ export const createTransferControls = dependencies => {
       message.isOwn
         ? cancelUpload(message)
         : cancelDownload(message, 'TRANSFER_CANCELLED'),
-    retryTransfer: message => downloads.addDownload(message, {isManual: true}),
+    retryTransfer: message =>
+      message.isOwn
+        ? messaging.retryMessage(message.conversationId, message.id)
+        : downloads.addDownload(message, {isManual: true}),
   };
 };

@@ -11,8 +11,7 @@ const getErrorCode = (message, transfer) => {
 };
 
 /**
- * Returns what a bubble shows for the file of `message`. An own message is
- * retried like any other that failed, so `canRetry` is for downloads only.
+ * Returns what a bubble shows for the file of `message`.
  * @param transfer Its `{progress, isActive}`, if it is on its way.
  */
 export const getTransferStatus = (message, transfer) => {
@@ -27,9 +26,8 @@ export const getTransferStatus = (message, transfer) => {
     isActive: isPending && Boolean(transfer?.isActive),
     progress: isComplete ? 1 : transfer?.progress ?? 0,
     errorCode,
-    canRetry:
-      !message.isOwn &&
-      errorCode !== null &&
-      !FINAL_ERROR_CODES.includes(errorCode),
+    canRetry: message.isOwn
+      ? message.status === 'failed'
+      : errorCode !== null && !FINAL_ERROR_CODES.includes(errorCode),
   };
 };

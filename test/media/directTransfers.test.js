@@ -1,6 +1,6 @@
 import {CHUNK_BYTES} from '../../src/media/transferFormat';
 import {goOffline, goOnline} from '../../src/redux/connectionThunks';
-import {deleteMessage, retryMessage} from '../../src/redux/conversationThunks';
+import {deleteMessage} from '../../src/redux/conversationThunks';
 import {cancelTransfer, retryTransfer} from '../../src/redux/mediaThunks';
 import {updatePeer} from '../../src/redux/peerThunks';
 import {DAY_MS} from '../../src/utils/time';
@@ -159,9 +159,7 @@ describe('when the sender cancels', () => {
     await dispatchOn(sender, cancelTransfer);
     await waitOn(recipient);
 
-    await dispatchOn(sender, ({conversationId, id}) =>
-      retryMessage(conversationId, id),
-    );
+    await dispatchOn(sender, retryTransfer);
 
     await expectDelivery();
   });

@@ -12,7 +12,10 @@ import {drawSamplePhoto} from '../../preview/services/drawSamplePhoto';
 const SLOW_BYTES_PER_SECOND = 5000;
 const DELIVERY_MS = 3000;
 
-const createSamplePhoto = async (resizeWidth = 800, resizeHeight = 600) => {
+export const createSamplePhoto = async (
+  resizeWidth = 800,
+  resizeHeight = 600,
+) => {
   const image = await createImageBitmap(await drawSamplePhoto(), {
     resizeWidth,
     resizeHeight,

@@ -56,7 +56,7 @@ const PhotoContent = ({message, onLongPress}) => {
   };
 
   const getOverlay = () => {
-    if (transfer.isPending || transfer.errorCode) {
+    if (!transfer.isComplete) {
       return {action: getTransferAction(t, transfer), text: statusText};
     }
     if (isBlurred) {
