@@ -119,12 +119,14 @@
             android:name="app.notifee.core.ForegroundService"
             android:exported="false"
             android:foregroundServiceType="connectedDevice|location|mediaPlayback"
+            tools:ignore="MissingClass"
             tools:replace="android:foregroundServiceType" />
 
         <!-- Notifee exports this activity, which would let other apps forge a notification press. -->
         <activity
             android:name="app.notifee.core.NotificationReceiverActivity"
             android:exported="false"
+            tools:ignore="MissingClass"
             tools:replace="android:exported" />
     </application>
 </manifest>
