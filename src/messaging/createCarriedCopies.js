@@ -11,8 +11,9 @@ const CARRY_DELAY_MS = SECOND_MS;
 /**
  * Hands waiting direct messages for unreachable people to the packet store, so
  * that other phones carry them.
+ * @param waitingById The outbox's live Map of waiting messages.
  */
-export const createCarriedCopies = (dependencies, listWaitingMessages) => {
+export const createCarriedCopies = (dependencies, waitingById) => {
   const {clock, logger, mesh, packetStore, session} = dependencies;
   const logError = logger.logErrorIn('carriedCopies');
   // By message id: the {channelId, storage} of the latest copy.
@@ -32,25 +33,27 @@ export const createCarriedCopies = (dependencies, listWaitingMessages) => {
     return isCurrent ? undefined : storage;
   };
 
-  const findUncarriedMessage = () =>
-    hasLink(mesh) ? listWaitingMessages().find(getMissingHeader) : undefined;
+  const storeCopy = message => {
+    const storage = getMissingHeader(message);
+    copies.set(message.id, {channelId: session.getChannel().id, storage});
+    return packetStore.addPacket(
+      createMessagePacket(dependencies, message, storage),
+    );
+  };
 
+  const isUncarried = message => hasLink(mesh) && getMissingHeader(message);
+
+  // One at a time, because signing hundreds at once would block the event loop.
   const storeCopies = async () => {
-    for (
-      let message = findUncarriedMessage();
-      message;
-      message = findUncarriedMessage()
-    ) {
-      const storage = getMissingHeader(message);
-      copies.set(message.id, {channelId: session.getChannel().id, storage});
-      await packetStore.addPacket(
-        createMessagePacket(dependencies, message, storage),
-      );
+    for (const message of waitingById.values()) {
+      if (isUncarried(message)) {
+        await storeCopy(message);
+      }
     }
   };
 
   const scheduleCopies = () => {
-    if (!isScheduled && findUncarriedMessage()) {
+    if (!isScheduled && [...waitingById.values()].some(isUncarried)) {
       isScheduled = true;
       clock.startTimer(CARRY_DELAY_MS, () => {
         isScheduled = false;

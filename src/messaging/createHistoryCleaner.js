@@ -5,6 +5,15 @@ const BATCH_SIZE = 32;
 
 const readFirstKeys = editor => editor.index.readKeysAfter(null, BATCH_SIZE);
 
+// What the old key never received is sent again, as a new version.
+const readdressMessage = (message, conversationId) => ({
+  ...message,
+  conversationId,
+  peerId: getConversationPeerId(conversationId),
+  retryCount: message.retryCount + 1,
+  ...(message.status === 'sent' && {status: 'queued', isWaiting: true}),
+});
+
 /** Deletes and moves messages in batches. Each batch is atomic. */
 export const createHistoryCleaner = ({
   history,
@@ -82,17 +91,10 @@ export const createHistoryCleaner = ({
       return false;
     }
     const messages = await source.readMessages(orderKeys);
-    const conversationId = target.conversation.id;
-    const peerId = getConversationPeerId(conversationId);
     await source.detachMessages(orderKeys, messages);
     for (const message of messages) {
       await target.insertMessage(
-        {
-          ...message,
-          conversationId,
-          peerId,
-          retryCount: message.retryCount + 1,
-        },
+        readdressMessage(message, target.conversation.id),
         {isUnread: source.isUnread(message)},
       );
     }

@@ -7,7 +7,9 @@ import {
   getDirectConversationId,
   getGroupConversationId,
 } from './conversationIds';
+import {createAcknowledger} from './createAcknowledger';
 import {createStorageQuota} from './createStorageQuota';
+import {limitPendingPackets} from './limitPendingPackets';
 import {
   createMessage,
   createQuote,
@@ -18,24 +20,13 @@ import {sanitizeLamport} from './messageOrder';
 import {getDisplayTime} from './messageTime';
 import {MESSAGE_PAYLOAD_SCHEMA, Subtype} from './payloads';
 import {isTrustedPeer} from './peerRules';
-import {canReachPeer} from './watchReachability';
 
 export const MAX_STRANGER_CONVERSATION_COUNT = 200;
 
 /** Stores received messages exactly once, and acknowledges every copy. */
 export const createInbox = dependencies => {
-  const {
-    clock,
-    logger,
-    ownId,
-    mesh,
-    peers,
-    history,
-    receipts,
-    session,
-    events,
-  } = dependencies;
-  const logError = logger.logErrorIn('inbox');
+  const {clock, ownId, mesh, peers, history, session, events} = dependencies;
+  const acknowledgeMessage = createAcknowledger(dependencies);
   const reserveSpace = createStorageQuota(clock);
   let mediaHandler = null;
 
@@ -113,38 +104,8 @@ export const createInbox = dependencies => {
     return {message, isNew: true};
   };
 
-  const acknowledgeDelivery = async (delivery, wireId) => {
-    const {packet, isFlooded, isFromStore} = delivery;
-    const peerId = packet.srcId;
-    const isReachable = canReachPeer(mesh, peerId);
-    const isDirect = packet.dstId !== BROADCAST_ID;
-    if (!isDirect) {
-      await receipts.queueReceipts(peerId, [wireId], 'delivered');
-    } else if (isReachable || !isFromStore) {
-      const options = {isFlooded: isFlooded || !isReachable};
-      receipts
-        .sendReceipt(peerId, {delivered: [wireId]}, options)
-        .catch(logError);
-    }
-    // The stored receipt of a carried message also removes the carried copies.
-    if (isFromStore && (isDirect || !isReachable)) {
-      await receipts.storeReceipt(peerId, wireId, packet.storage.version);
-    }
-  };
-
-  const acknowledgeEnvelope = ({packet, isFlooded}, wireId) => {
-    const options = {isFlooded: isFlooded && packet.dstId !== BROADCAST_ID};
-    receipts
-      .sendReceipt(packet.srcId, {envelope: [wireId]}, options)
-      .catch(logError);
-  };
-
-  const handleMessage = async delivery => {
-    const {packet, payload, publicKey} = delivery;
-    const fields = decodeJson(MESSAGE_PAYLOAD_SCHEMA, payload);
-    if (!fields || packet.srcId === ownId) {
-      return;
-    }
+  const receiveMessage = async (delivery, fields) => {
+    const {packet, publicKey, ageMs} = delivery;
     const conversationId =
       packet.dstId === BROADCAST_ID
         ? getGroupConversationId(session.getChannel().id)
@@ -152,70 +113,44 @@ export const createInbox = dependencies => {
     const {message, isNew} = await history.editConversation(
       conversationId,
       async editor => {
-        if (!peers.getPeer(packet.srcId)) {
-          await peers.recordPeer({
-            id: packet.srcId,
-            ...fields.sender,
-            publicKey,
-          });
-        }
+        await peers.recordPeer({
+          id: packet.srcId,
+          ...fields.sender,
+          publicKey,
+          ageMs,
+        });
         return storeMessage(editor, delivery, fields);
       },
     );
     if (isNew) {
       events.emit('messageReceived', message);
     }
-    if (!isMediaMessage(fields.content)) {
-      await acknowledgeDelivery(delivery, fields.id);
-      return;
-    }
     if (message && isMediaMessage(message)) {
       await mediaHandler?.(message);
     }
-    acknowledgeEnvelope(delivery, fields.id);
+    await acknowledgeMessage(delivery, fields);
   };
 
-  /** Sends the receipt of a media message whose file is complete and verified. */
-  const confirmMediaReceived = async message => {
-    const {conversationId, senderId, wireId, peerId} = message;
-    await receipts.queueReceipts(senderId, [wireId], 'delivered');
-    if (peerId) {
-      await history.editConversation(conversationId, editor =>
-        editor.addUnseenId(wireId),
-      );
+  const handleMessage = async delivery => {
+    const fields = decodeJson(MESSAGE_PAYLOAD_SCHEMA, delivery.payload);
+    if (!fields) {
+      return;
     }
-  };
-
-  /** Marks a conversation read, and tells its other person. */
-  const markConversationRead = id =>
-    history.editConversation(id, async editor => {
-      const {unreadCount, unseenWireIds} = editor.conversation;
-      if (unseenWireIds.length > 0) {
-        const peerId = getConversationPeerId(id);
-        await receipts.queueReceipts(peerId, unseenWireIds, 'read');
-      }
-      if (unreadCount > 0 || unseenWireIds.length > 0) {
-        editor.markRead();
-        events.emit('conversationRead', id);
-      }
-    });
-
-  mesh.onPacket(PacketType.MSG, Subtype.CONTENT, delivery =>
-    handleMessage(delivery).catch(error => {
+    try {
+      await receiveMessage(delivery, fields);
+    } catch (error) {
       events.emit('receiveFailed', error);
       throw error;
-    }),
-  );
-  history.on('changed', ({summary: {id}}) => {
-    const {unreadCount, unseenWireIds} = history.getConversation(id);
-    if (unreadCount + unseenWireIds.length > 0 && session.isBeingRead(id)) {
-      markConversationRead(id).catch(logError);
     }
-  });
+  };
+
+  mesh.onPacket(
+    PacketType.MSG,
+    Subtype.CONTENT,
+    limitPendingPackets(handleMessage),
+  );
 
   return {
-    confirmMediaReceived,
-    markConversationRead,
     setMediaHandler: handler => {
       mediaHandler = handler;
     },

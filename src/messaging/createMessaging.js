@@ -6,6 +6,7 @@ import {createHistoryCleaner} from './createHistoryCleaner';
 import {createHistoryReader} from './createHistoryReader';
 import {createInbox} from './createInbox';
 import {createOutbox} from './createOutbox';
+import {createReadState} from './createReadState';
 import {createReceiptSender} from './createReceiptSender';
 import {createTyping} from './createTyping';
 import {listenForReceipts} from './listenForReceipts';
@@ -97,6 +98,7 @@ export const createMessaging = async (context, session) => {
     ...createComposer({...dependencies, outbox}),
     ...createHistoryReader(dependencies),
     ...createInbox({...dependencies, receipts}),
+    ...createReadState({...dependencies, receipts}),
     ...createTyping(dependencies),
     on: events.on.bind(events),
     getMessage: (conversationId, id) =>

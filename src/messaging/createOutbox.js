@@ -20,7 +20,7 @@ export const createOutbox = dependencies => {
 
   const listMessages = () => [...messagesById.values()];
 
-  const carriedCopies = createCarriedCopies(dependencies, listMessages);
+  const carriedCopies = createCarriedCopies(dependencies, messagesById);
 
   const canSend = conversationId => {
     const peerId = getConversationPeerId(conversationId);

@@ -88,8 +88,8 @@ export const createPeerDirectory = async (context, session) => {
         };
   };
 
-  const getSeenFields = () => ({
-    lastSeen: clock.getWallClockMs(),
+  const getSeenFields = (ageMs = 0) => ({
+    lastSeen: clock.getWallClockMs() - Math.round(ageMs),
     channelId: session.getChannel().id,
   });
 
@@ -133,10 +133,13 @@ export const createPeerDirectory = async (context, session) => {
     savePeers().catch(logError);
   };
 
-  /** Records the source of a packet. Presence knows a reachable peer better. */
-  const recordPeer = async sighting => {
-    if (!peers.get(sighting.id)?.isReachable) {
-      const peer = {...resolvePeer(sighting), ...getSeenFields()};
+  /**
+   * Adds the unknown source of a packet made `ageMs` ago, and resolves once it
+   * is stored. A packet may be old, so only presence changes a known peer.
+   */
+  const recordPeer = async ({ageMs = 0, ...sighting}) => {
+    if (!peers.has(sighting.id)) {
+      const peer = {...resolvePeer(sighting), ...getSeenFields(ageMs)};
       events.emit('changed', [putPeer(peer, {shouldSave: true})]);
     }
     await savePeers();

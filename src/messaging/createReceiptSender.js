@@ -1,9 +1,10 @@
-import {PacketType, Priority, StorageClass} from '../mesh/packetTypes';
+import {PacketType, Priority} from '../mesh/packetTypes';
 import {
   readPendingReceipts,
   writePendingReceipts,
 } from '../storage/receiptStorage';
-import {decodeJson, encodeJson} from '../utils/json';
+import {decodeJson} from '../utils/json';
+import {createReceiptPacket} from './createReceiptPacket';
 import {createRetryQueue} from './createRetryQueue';
 import {
   CONFIRMATION_PAYLOAD_SCHEMA,
@@ -29,41 +30,19 @@ const getWireIds = (receipts, expectedStatus) => {
  * again, so those are stored and repeated until their peer confirms them.
  */
 export const createReceiptSender = async dependencies => {
-  const {clock, random, logger, database, mesh, packetStore, session} =
-    dependencies;
+  const {clock, random, logger, database, mesh} = dependencies;
   const logError = logger.logErrorIn('receipts');
   const pendingByPeerId = await readPendingReceipts(database);
   // By peer id: the {batchId, receipts} that awaits a confirmation.
   const batches = new Map();
 
-  const createPacket = (peerId, receipt, storage) =>
-    mesh.createPacket({
-      type: receipt.read ? PacketType.READ : PacketType.ACK,
-      subtype: Subtype.CONTENT,
-      dstId: peerId,
-      payload: encodeJson(receipt),
-      storage,
-    });
-
   /** Sends `receipt` once. Resolves true if it was written to a link. */
   const sendReceipt = async (peerId, receipt, {isFlooded}) =>
     mesh.isOnline() &&
-    mesh.sendPacket(createPacket(peerId, receipt), {
+    mesh.sendPacket(createReceiptPacket(mesh, peerId, receipt), {
       priority: Priority.TEXT,
       isFlooded,
     });
-
-  /** Lets other phones carry a delivery receipt to an unreachable sender. */
-  const storeReceipt = async (peerId, wireId, version) => {
-    if (mesh.isOnline()) {
-      const {name, color} = session.getProfile();
-      const receipt = {delivered: [wireId], sender: {name, color}};
-      const storageClass = StorageClass.RECEIPT;
-      await packetStore.addPacket(
-        createPacket(peerId, receipt, {storageClass, slotId: wireId, version}),
-      );
-    }
-  };
 
   const sendBatch = (peerId, options) => {
     if (!batches.has(peerId)) {
@@ -141,5 +120,5 @@ export const createReceiptSender = async dependencies => {
   mesh.onPacket(PacketType.ACK, Subtype.CONFIRMATION, handleConfirmation);
   watchReachability(dependencies, queue.refresh);
 
-  return {queueReceipts, sendReceipt, storeReceipt};
+  return {queueReceipts, sendReceipt};
 };

@@ -1,5 +1,6 @@
 import {BROADCAST_ID, PacketType, Priority} from '../mesh/packetTypes';
 import {decodeJson, encodeJson} from '../utils/json';
+import {limitPendingPackets} from './limitPendingPackets';
 import {getReceiptChanges} from './message';
 import {RECEIPT_PAYLOAD_SCHEMA, Subtype} from './payloads';
 
@@ -27,14 +28,15 @@ export const listenForReceipts = ({mesh, peers, history}) => {
       {priority: Priority.TEXT, isFlooded},
     );
 
-  const handleReceipt = async ({packet, payload, publicKey, isFlooded}) => {
+  const handleReceipt = async delivery => {
+    const {packet, payload, publicKey, isFlooded, ageMs} = delivery;
     const receipt = decodeJson(RECEIPT_PAYLOAD_SCHEMA, payload);
     const peerId = packet.srcId;
     if (!receipt || packet.dstId === BROADCAST_ID) {
       return;
     }
-    if (receipt.sender && !peers.getPeer(peerId)) {
-      await peers.recordPeer({id: peerId, ...receipt.sender, publicKey});
+    if (receipt.sender) {
+      await peers.recordPeer({id: peerId, ...receipt.sender, publicKey, ageMs});
     }
     for (const status of RECEIPT_STATUSES) {
       for (const wireId of receipt[status]) {
@@ -46,6 +48,7 @@ export const listenForReceipts = ({mesh, peers, history}) => {
     }
   };
 
-  mesh.onPacket(PacketType.ACK, Subtype.CONTENT, handleReceipt);
-  mesh.onPacket(PacketType.READ, Subtype.CONTENT, handleReceipt);
+  for (const type of [PacketType.ACK, PacketType.READ]) {
+    mesh.onPacket(type, Subtype.CONTENT, limitPendingPackets(handleReceipt));
+  }
 };

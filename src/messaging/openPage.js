@@ -1,6 +1,9 @@
 import {compareOrderKeys} from './messageOrder';
 
 export const MAX_OPEN_MESSAGE_COUNT = 1000;
+// A list keeps its scroll position only if its length changes, so a trim takes
+// away more than a page adds.
+const TRIMMED_MESSAGE_COUNT = 800;
 
 const isInsidePage = ({messages, hasOlder, hasNewer}, {orderKey}) =>
   (!hasOlder || orderKey >= messages[0]?.orderKey) &&
@@ -18,7 +21,7 @@ const trimOlderMessages = page =>
   page.messages.length > MAX_OPEN_MESSAGE_COUNT
     ? {
         ...page,
-        messages: page.messages.slice(-MAX_OPEN_MESSAGE_COUNT),
+        messages: page.messages.slice(-TRIMMED_MESSAGE_COUNT),
         hasOlder: true,
       }
     : page;
@@ -27,7 +30,7 @@ const trimNewerMessages = page =>
   page.messages.length > MAX_OPEN_MESSAGE_COUNT
     ? {
         ...page,
-        messages: page.messages.slice(0, MAX_OPEN_MESSAGE_COUNT),
+        messages: page.messages.slice(0, TRIMMED_MESSAGE_COUNT),
         hasNewer: true,
       }
     : page;

@@ -2,6 +2,7 @@ import {createRateLimiter} from '../mesh/createRateLimiter';
 import {PacketType, Priority} from '../mesh/packetTypes';
 import {decodeJson, encodeJson} from '../utils/json';
 import {getGroupConversationId} from './conversationIds';
+import {limitPendingPackets} from './limitPendingPackets';
 import {getNextLamport, sanitizeLamport} from './messageOrder';
 import {COUNTER_PAYLOAD_SCHEMA, Subtype} from './payloads';
 
@@ -56,7 +57,11 @@ export const shareGroupCounter = ({clock, logger, mesh, history, session}) => {
     }
   };
 
-  mesh.onPacket(PacketType.MSG, Subtype.COUNTER, handleCounter);
+  mesh.onPacket(
+    PacketType.MSG,
+    Subtype.COUNTER,
+    limitPendingPackets(handleCounter),
+  );
   mesh.on('linkOpened', peerId =>
     sendCounter(peerId).catch(logger.logErrorIn('groupCounter')),
   );

@@ -19,7 +19,7 @@ const getGroupStorageClass = ({kind, isPublic}) => {
 /**
  * Returns the `storage` header under which other phones keep an own message,
  * or undefined if they must not. A direct copy expires after a day, so each day
- * of waiting has its own version. Odd versions are left for withdrawals.
+ * of waiting has its own version. Even versions are left for withdrawals.
  */
 export const getStorageHeader = (message, wallClockMs) => {
   const {scope, kind, wireId: slotId, retryCount, queuedAt} = message;
@@ -27,10 +27,10 @@ export const getStorageHeader = (message, wallClockMs) => {
     const storageClass = getGroupStorageClass(message);
     return storageClass === null
       ? undefined
-      : {storageClass, slotId, version: retryCount};
+      : {storageClass, slotId, version: retryCount + 1};
   }
   const dayCount = Math.floor(Math.max(0, wallClockMs - queuedAt) / DAY_MS);
-  const version = 2 * (dayCount + retryCount);
+  const version = 2 * (dayCount + retryCount) + 1;
   return kind === 'text' || kind === 'location'
     ? {storageClass: StorageClass.DIRECT, slotId, version}
     : undefined;
@@ -41,4 +41,14 @@ export const getWithdrawalHeader = ({slotId, version}) => ({
   storageClass: StorageClass.RECEIPT,
   slotId,
   version: version + 1,
+});
+
+/**
+ * Returns the header of a carried receipt. The sender chose `slotId`, and may
+ * have picked a slot that this phone uses; version 0 replaces nothing there.
+ */
+export const getReceiptHeader = slotId => ({
+  storageClass: StorageClass.RECEIPT,
+  slotId,
+  version: 0,
 });

@@ -52,8 +52,14 @@ export const getExcerpt = text => {
   if (line.length <= MAX_EXCERPT_CODE_UNITS) {
     return line;
   }
-  const graphemes = [...splitGraphemes(line.slice(0, MAX_EXCERPT_CODE_UNITS))];
-  return `${graphemes.slice(0, -1).join('')}…`;
+  let excerpt = '';
+  for (const grapheme of splitGraphemes(line)) {
+    if (excerpt.length + grapheme.length >= MAX_EXCERPT_CODE_UNITS) {
+      break;
+    }
+    excerpt += grapheme;
+  }
+  return `${excerpt}…`;
 };
 
 /** Returns `text` without case, accents or repeated spaces, for matching. */

@@ -61,20 +61,23 @@ export const selectBlockedPeers = createSelector([selectAllPeers], peers =>
   peers.filter(peer => peer.blocked),
 );
 
+const formatIdSuffix = id => `#${id.slice(0, ID_SUFFIX_LENGTH)}`;
+
 const selectLabelsById = createSelector(
   [selectAllPeers, state => state.profile.name],
   (peers, ownName) => {
-    const nameCounts = new Map([[getNameKey(ownName ?? ''), 1]]);
-    for (const {name, replacedById} of peers) {
-      const nameKey = getNameKey(name);
-      const count = nameCounts.get(nameKey) ?? 0;
-      nameCounts.set(nameKey, replacedById ? count : count + 1);
-    }
+    const nameKeys = peers.map(peer => getNameKey(peer.name));
+    const nameCounts = new Map([[getNameKey(ownName), 1]]);
+    nameKeys
+      .filter((nameKey, index) => !peers[index].replacedById)
+      .forEach(nameKey =>
+        nameCounts.set(nameKey, (nameCounts.get(nameKey) ?? 0) + 1),
+      );
     return new Map(
-      peers.map(({id, name}) => [
+      peers.map(({id, name}, index) => [
         id,
-        nameCounts.get(getNameKey(name)) > 1
-          ? `${name} #${id.slice(0, ID_SUFFIX_LENGTH)}`
+        nameCounts.get(nameKeys[index]) > 1
+          ? `${name} ${formatIdSuffix(id)}`
           : name,
       ]),
     );
@@ -88,8 +91,7 @@ const selectLabelsById = createSelector(
 export const selectPeerLabel = (state, peerId) =>
   peerId === state.profile.id
     ? state.profile.name
-    : selectLabelsById(state).get(peerId) ??
-      `#${(peerId ?? '').slice(0, ID_SUFFIX_LENGTH)}`;
+    : selectLabelsById(state).get(peerId) ?? formatIdSuffix(peerId ?? '');
 
 const selectKeyChangesById = createSelector([selectAllPeers], peers => {
   const knownIds = new Set(peers.map(peer => peer.id));

@@ -1,5 +1,3 @@
-import {createSelector} from '@reduxjs/toolkit';
-
 import {createMessaging} from '../messaging/createMessaging';
 import {
   conversationChanged,
@@ -33,18 +31,17 @@ const createSession = ({getState}) => ({
   isBeingRead: id => selectIsBeingRead(getState(), id),
 });
 
-const startReadTracking = ({store, logger}, messaging) => {
-  const selectVisibleIds = createSelector(
-    [state => state.conversations.visibleIds, state => state.app],
-    visibleIds => Object.keys(visibleIds),
+const startReadTracking = (store, messaging) => {
+  const markVisibleConversations = () =>
+    Object.keys(store.getState().conversations.visibleIds).forEach(
+      messaging.markReadIfVisible,
+    );
+  watchState(
+    store,
+    state => state.conversations.visibleIds,
+    markVisibleConversations,
   );
-  watchState(store, selectVisibleIds, ids =>
-    ids
-      .filter(id => selectIsBeingRead(store.getState(), id))
-      .forEach(id =>
-        messaging.markConversationRead(id).catch(logger.logErrorIn('markRead')),
-      ),
-  );
+  watchState(store, state => state.app, markVisibleConversations);
 };
 
 // Deletions can empty the loaded range of a conversation that has more.
@@ -87,7 +84,7 @@ export const startMessaging = async context => {
   await store.dispatch(loadPhrases());
   startMessageNotifications(context, messaging);
   startLateMessageNotices(context, messaging);
-  startReadTracking(context, messaging);
+  startReadTracking(store, messaging);
   startAutoDelete(context, messaging);
   return messaging;
 };

@@ -83,6 +83,26 @@ test('a newcomer learns the name of a sender who has left', async () => {
   expect(selectPeerLabel(cy.getState(), phones[0].id)).toBe('Ana');
 });
 
+test('a carrier brings the receipts of synced messages to their sender', async () => {
+  const {network, phones} = await createGroup(['Ana', 'Ben']);
+  const [ana, ben] = phones;
+  const first = await deliverText(network, ana, null, 'first');
+  const second = await deliverText(network, ana, null, 'second');
+  await moveOutOfRange(network, ben, 1000);
+  const cy = await network.addPhone({name: 'Cy', x: 1040});
+  await network.advanceTime(MINUTE_MS);
+
+  await moveOutOfRange(network, ben, 500);
+  await returnToRange(network, ben, 40);
+
+  for (const message of [first, second]) {
+    expect((await reloadMessage(ana, message)).receiverIds).toEqual([
+      ben.id,
+      cy.id,
+    ]);
+  }
+});
+
 test('a receipt lost in an outage is repeated', async () => {
   const {network, phones} = await createGroup(['Ana', 'Ben', 'Cy']);
   const [ana, , cy] = phones;

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 
-import {PacketType, Priority} from '../../src/mesh/packetTypes';
+import {PacketType, Priority, StorageClass} from '../../src/mesh/packetTypes';
 import {MAX_STRANGER_CONVERSATION_COUNT} from '../../src/messaging/createInbox';
 import {getDirectConversationId} from '../../src/messaging/conversationIds';
 import {deleteMessage} from '../../src/redux/conversationThunks';
 import {updatePeer} from '../../src/redux/peerThunks';
+import {encodeJson} from '../../src/utils/json';
 import {MINUTE_MS} from '../../src/utils/time';
 import {createChain} from '../support/createTestNetwork';
 import {
@@ -190,6 +191,27 @@ describe('impersonation', () => {
 
     expect(readablePackets).toEqual([]);
   });
+});
+
+test("a carried message with a chosen id cannot displace the receiver's stored packets", async () => {
+  const {network, ana, eve, cy} = await createTrio();
+  await moveOutOfRange(network, cy);
+  const {id} = await deliverText(network, ana, null, 'we went left');
+  const {mesh, packetStore} = eve.runtime.context;
+  await packetStore.addPacket(
+    mesh.createPacket({
+      type: PacketType.MSG,
+      dstId: ana.id,
+      payload: encodeJson(createTextPayload(eve, 'hi', {id})),
+      storage: {storageClass: StorageClass.DIRECT, slotId: id, version: 1000},
+    }),
+  );
+  await network.waitUntil(async () => (await readBodies(ana, eve)).length > 0);
+
+  cy.moveTo(80, 0);
+  await network.advanceTime(MINUTE_MS);
+
+  expect(await readBodies(cy)).toEqual(['we went left']);
 });
 
 describe('blocking', () => {
