@@ -20,7 +20,8 @@ const ChannelButton = ({isCompact, onPress}) => {
     >
       <Labels>
         <TitleRow>
-          <AppText
+          <Title
+            adjustsFontSizeToFit
             variant={isCompact ? 'label' : 'title'}
             size={isCompact ? 17 : 23}
             tone="onHeader"
@@ -29,7 +30,7 @@ const ChannelButton = ({isCompact, onPress}) => {
             isBold
           >
             {title}
-          </AppText>
+          </Title>
           {passphrase && <LockIcon name="lock" size={16} tone="onHeader" />}
           {!isCompact && <Icon name="expand-more" tone="onHeader" />}
         </TitleRow>
@@ -70,8 +71,13 @@ const Labels = styled.View`
 `;
 
 const TitleRow = styled.View`
+  max-width: 100%;
   flex-direction: row;
   align-items: center;
+`;
+
+const Title = styled(AppText)`
+  flex-shrink: 1;
 `;
 
 const LockIcon = styled(Icon)`

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
@@ -10,6 +11,7 @@ import {useRunThunk} from '../hooks/useRunThunk';
 import EmptyState from '../kit/EmptyState';
 import PillButton from '../kit/PillButton';
 import AloneHelp from './AloneHelp';
+import ConnectionHint from './ConnectionHint';
 import LogoHalo from './LogoHalo';
 
 const HELP_DELAY_MS = 30 * SECOND_MS;
@@ -18,6 +20,8 @@ const HELP_DELAY_MS = 30 * SECOND_MS;
 const ChannelEmptyState = ({children = null}) => {
   const {t} = useTranslation();
   const runThunk = useRunThunk();
+  // Home shows the connection hint above its tabs.
+  const isInHome = useNavigation().getState().type === 'tab';
   const status = useSelector(state => state.connection.status);
   const onlineSinceMs = useSelector(state => state.connection.onlineSinceMs);
   const number = useSelector(state => state.connection.channel.number);
@@ -34,6 +38,7 @@ const ChannelEmptyState = ({children = null}) => {
         title={t('home.offlineTitle')}
         message={t('home.offlineMessage', {number})}
       >
+        {!isInHome && <ConnectionHint />}
         <PillButton
           label={t('common.goOnline')}
           onPress={() => runThunk(goOnline())}

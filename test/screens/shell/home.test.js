@@ -43,6 +43,16 @@ test('"Stay offline" keeps an interrupted phone from resuming', async () => {
   expect(app.queryByText(RADIOS_HINT)).toBeNull();
 });
 
+test('shows the hint on Nearby too', async () => {
+  const app = await renderPhone();
+  await app.runInAct(() => app.fakes.nearby.setRadioState(RADIOS_OFF));
+  await app.pressControl('0 nearby');
+
+  await app.pressControl('Go online');
+
+  expect(app.getByText(RADIOS_HINT)).toBeOnTheScreen();
+});
+
 test('the hint leaves once a radio is on again', async () => {
   const app = await renderPhone();
   await app.runInAct(() => app.fakes.nearby.setRadioState(RADIOS_OFF));
