@@ -1,20 +1,32 @@
 import {getDirectConversationId} from '../../../src/messaging/conversationIds';
-import {reportTyping, saveDraft} from '../../../src/redux/conversationThunks';
+import {goOffline} from '../../../src/redux/connectionThunks';
+import {reportTyping} from '../../../src/redux/conversationThunks';
 import {updatePeer} from '../../../src/redux/peerThunks';
-import {savePhrase} from '../../../src/redux/phraseThunks';
+import {shareLocation} from '../../../src/redux/sosThunks';
+import {
+  sendVoiceMessage,
+  startRecorder,
+} from '../../../src/redux/voiceClipThunks';
 import {DAY_MS, MINUTE_MS} from '../../../src/utils/time';
+import {
+  createDataFile,
+  sendFile,
+  sendPhoto,
+} from '../../../test/media/support/transferHelpers';
+import {HUT, MEADOW} from '../../../test/sos/sosHelpers';
+import {getConversationId} from '../../../test/support/readConversations';
 import {SAMPLE_CAST, SAMPLE_PASSPHRASE} from '../sampleCast';
+import {createSamplePhoto} from './mediaScenes';
 
-const LONG_HISTORY_COUNT = 400;
-const SAMPLE_PHRASES = [
-  'Taking a short break',
-  'Wait for me at the next junction',
-  'All good here',
-];
-
-const startTyping = async (stage, phone, recipient) => {
-  phone.dispatch(reportTyping(getDirectConversationId(recipient.id)));
-  await stage.advanceTime(300);
+const sendLocation = async (stage, sender, recipient) => {
+  stage.phones[0].fakes.location.position = MEADOW;
+  const measuredAtMs = sender.fakes.clock.getWallClockMs() - 2 * MINUTE_MS;
+  await sender.dispatch(
+    shareLocation(getConversationId(sender, recipient), {...HUT, measuredAtMs}),
+  );
+  await stage.advanceTime(1000);
+  await stage.showApp();
+  await stage.advanceTime(3000);
 };
 
 const openGroup = async stage => {
@@ -55,35 +67,6 @@ const openDirectChat = async (stage, options) => {
   return {rin, aiko};
 };
 
-const addChats = async (stage, options) => {
-  const {rin, aiko, mateo, noor, jonas, ilse} = await stage.addCast(
-    ['aiko', 'mateo', 'noor', 'jonas', 'ilse'],
-    options,
-  );
-  await rin.dispatch(updatePeer(aiko.id, {verified: true}));
-  await rin.dispatch(updatePeer(noor.id, {muted: true}));
-  await stage.moveOutOfRange(ilse);
-  await stage.sendText(rin, jonas, 'See you at the hut', {ageMs: DAY_MS});
-  await stage.sendText(rin, noor, 'Do you have the water filter?', {
-    ageMs: 54 * MINUTE_MS,
-  });
-  await rin.dispatch(
-    saveDraft(getDirectConversationId(noor.id), 'Never mind, found it'),
-  );
-  await stage.sendText(rin, ilse, 'We took the left fork, toward the water', {
-    ageMs: 39 * MINUTE_MS,
-  });
-  await stage.sendText(rin, mateo, 'How is the view?', {ageMs: 10 * MINUTE_MS});
-  await stage.sendText(aiko, rin, 'Keep left', {ageMs: 3 * MINUTE_MS});
-  await stage.sendText(
-    aiko,
-    rin,
-    'Found water by the second bridge, just below the path',
-    {ageMs: 3 * MINUTE_MS},
-  );
-  return {rin, mateo};
-};
-
 const openKeyChange = async stage => {
   const {rin, aiko} = await openDirectChat(stage);
   await stage.moveOutOfRange(aiko);
@@ -91,42 +74,19 @@ const openKeyChange = async stage => {
   await stage.waitUntil(() => rin.getState().peers.ids.length === 2);
 };
 
-const addPhrases = async phone => {
-  for (const text of SAMPLE_PHRASES) {
-    await phone.dispatch(savePhrase({text}));
-  }
-};
-
-const openSearch = async (stage, query) => {
-  await stage.addPhone({premium: true});
-  await stage.openRoute('Search');
-  await stage.typeText(stage.t('search.title'), query);
-};
-
-const addLongHistory = async stage => {
-  const {rin, aiko} = await stage.addCast(['aiko'], {premium: true});
-  for (let number = 1; number <= LONG_HISTORY_COUNT; number++) {
-    await rin.runtime.context.messaging.addLocalMessage({
-      conversationId: getDirectConversationId(aiko.id),
-      senderId: number % 3 === 0 ? rin.id : aiko.id,
-      kind: 'text',
-      body: `Marker ${number}.${' The path keeps climbing.'.repeat(
-        number % 4,
-      )}`,
-    });
-  }
-  await stage.openRoute('DirectChat', {peerId: aiko.id});
-};
-
-const openOldMessage = async stage => {
-  await addLongHistory(stage);
-  await stage.openRoute('Search');
-  await stage.typeText(stage.t('search.title'), 'marker 120.');
-  await stage.press('Marker 120.');
-};
-
 export default {
   group: openGroup,
+  'group-media': async stage => {
+    const {rin, aiko, mateo} = await stage.addCast(
+      ['aiko', 'mateo', 'noor', 'jonas', 'sam'],
+      {passphrase: SAMPLE_PASSPHRASE},
+    );
+    await stage.showApp();
+    await sendPhoto(mateo, null, await createSamplePhoto(640, 320));
+    await stage.advanceTime(5000);
+    await stage.sendText(rin, null, 'Wow. Ten minutes behind you');
+    await sendLocation(stage, aiko, null);
+  },
   'group-receivers': async stage => {
     await openGroup(stage);
     await stage.press(stage.t('chat.receivedBy', {count: 3}));
@@ -146,13 +106,29 @@ export default {
   },
   direct: async stage => {
     const {rin, aiko} = await openDirectChat(stage);
-    await startTyping(stage, aiko, rin);
+    aiko.dispatch(reportTyping(getDirectConversationId(rin.id)));
+    await stage.advanceTime(300);
   },
-  'history-unread': addLongHistory,
-  'history-search-result': openOldMessage,
-  'history-latest': async stage => {
-    await openOldMessage(stage);
-    await stage.press(stage.t('chat.jumpToLatest'));
+  'direct-media': async stage => {
+    const {rin, aiko} = await openDirectChat(stage, {premium: true});
+    await sendLocation(stage, aiko, rin);
+    await aiko.dispatch(startRecorder());
+    await stage.advanceTime(12000);
+    await stage.awaitResult(
+      aiko.dispatch(sendVoiceMessage(getConversationId(aiko, rin))),
+    );
+    await stage.advanceTime(2000);
+    await sendFile(rin, aiko, createDataFile(420000));
+    await stage.advanceTime(4000);
+  },
+  'direct-unreadable': async stage => {
+    const {rin, aiko} = await stage.addCast(['aiko']);
+    await stage.sendText(aiko, rin, 'Hello');
+    await rin.restart();
+    await stage.showApp();
+    rin.fakes.keyValueStore.getMany = () =>
+      Promise.reject(new Error('SQLITE_IOERR'));
+    await stage.openRoute('DirectChat', {peerId: aiko.id});
   },
   'direct-empty': async stage => {
     const {aiko} = await stage.addCast(['aiko']);
@@ -162,6 +138,10 @@ export default {
     const {rin, aiko} = await openDirectChat(stage);
     await stage.moveOutOfRange(aiko);
     await stage.sendText(rin, aiko, 'Which side of the river?');
+  },
+  'direct-offline': async stage => {
+    const {rin} = await openDirectChat(stage);
+    await stage.awaitResult(rin.dispatch(goOffline()));
   },
   'direct-reply': async stage => {
     await openDirectChat(stage);
@@ -193,49 +173,5 @@ export default {
   attachments: async stage => {
     await openDirectChat(stage);
     await stage.press(stage.t('composer.attach'));
-  },
-  chats: async stage => {
-    const {rin, mateo} = await addChats(stage);
-    await startTyping(stage, mateo, rin);
-    await stage.openRoute('Home', {screen: 'Chats'});
-  },
-  'chats-empty': async stage => {
-    await stage.addPhone();
-    await stage.openRoute('Home', {screen: 'Chats'});
-  },
-  outbox: async stage => {
-    await addChats(stage);
-    await stage.openRoute('Outbox');
-  },
-  'outbox-empty': async stage => {
-    await stage.addPhone();
-    await stage.openRoute('Outbox');
-  },
-  search: async stage => {
-    await addChats(stage, {premium: true});
-    await stage.openRoute('Search');
-    await stage.typeText(stage.t('search.title'), 'water');
-  },
-  'search-empty': stage => openSearch(stage, ''),
-  'search-no-results': stage => openSearch(stage, 'glacier'),
-  phrases: async stage => {
-    await addPhrases(await stage.addPhone({premium: true}));
-    await stage.openRoute('Phrases');
-  },
-  'phrases-editor-error': async stage => {
-    await stage.addPhone({premium: true});
-    await stage.openRoute('Phrases');
-    await stage.press(stage.t('phrases.add'));
-    await stage.press(stage.t('common.save'));
-  },
-  'phrases-empty': async stage => {
-    await stage.addPhone();
-    await stage.openRoute('Phrases');
-  },
-  'phrases-picker': async stage => {
-    const {rin} = await openDirectChat(stage, {premium: true});
-    await addPhrases(rin);
-    await stage.press(stage.t('composer.attach'));
-    await stage.press(stage.t('phrases.title'));
   },
 };

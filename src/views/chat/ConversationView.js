@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import styled from 'styled-components/native';
 
@@ -28,6 +29,7 @@ const ConversationView = ({
   emptyState,
   children,
 }) => {
+  const {t} = useTranslation();
   const dispatch = useDispatch();
   const page = useSelector(state => selectOpenPage(state, conversationId));
   const isFocused = useIsFocused();
@@ -60,6 +62,7 @@ const ConversationView = ({
     if (page.status === 'error') {
       return (
         <ErrorState
+          title={t('chat.loadFailed')}
           onRetry={() => dispatch(loadLatestMessages(conversationId))}
         />
       );

@@ -24,8 +24,10 @@ const PRESENCE_KEYS = {
 };
 
 /** After a confirmed key change, the chat continues under the new id. */
-const selectCurrentPeerId = (state, peerId) =>
-  selectPeerById(state, peerId)?.replacedById ?? peerId;
+const selectCurrentPeerId = (state, peerId) => {
+  const replacedById = selectPeerById(state, peerId)?.replacedById;
+  return replacedById ? selectCurrentPeerId(state, replacedById) : peerId;
+};
 
 const DirectChatScreen = ({route}) => {
   const {t} = useTranslation();

@@ -8,6 +8,7 @@ import {useRunThunk} from '../hooks/useRunThunk';
 import Notice from '../kit/Notice';
 import {usePeer, usePeerLabel} from '../people/usePeer';
 import StatusLine from './StatusLine';
+import WaitingStatus from './WaitingStatus';
 
 /** Says that the person is blocked, out of range or typing. */
 const DirectChatStatus = ({peerId}) => {
@@ -28,7 +29,7 @@ const DirectChatStatus = ({peerId}) => {
     );
   }
   if (!peer?.isReachable) {
-    return <StatusLine icon="schedule" text={t('chat.peerAway', {name})} />;
+    return <WaitingStatus outOfRangeText={t('chat.peerAway', {name})} />;
   }
   return isTyping ? <StatusLine text={t('chat.typing', {name})} /> : null;
 };

@@ -17,7 +17,7 @@ import Icon from '../kit/Icon';
 import IconButton from '../kit/IconButton';
 import ConversationMenu from './ConversationMenu';
 import ConversationView from './ConversationView';
-import StatusLine from './StatusLine';
+import WaitingStatus from './WaitingStatus';
 
 const GroupTab = () => {
   const {t} = useTranslation();
@@ -66,7 +66,7 @@ const GroupTab = () => {
         }
       >
         {hasMessages && isAlone && (
-          <StatusLine icon="schedule" text={t('chat.alone')} />
+          <WaitingStatus outOfRangeText={t('chat.alone')} />
         )}
       </ConversationView>
       <ConversationMenu

@@ -2,15 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {goOnline} from '../../redux/connectionThunks';
-import {useRunThunk} from '../hooks/useRunThunk';
+import {useGoOnline} from '../hooks/useGoOnline';
 import Notice from '../kit/Notice';
 
 /** Says why nobody is in reach, and leaves room for who was seen last. */
 const AloneNotice = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const runThunk = useRunThunk();
+  const goOnline = useGoOnline();
   const isOffline = useSelector(state => state.connection.status === 'offline');
   const number = useSelector(state => state.connection.channel.number);
   return isOffline ? (
@@ -19,7 +18,7 @@ const AloneNotice = () => {
       title={t('home.offlineTitle')}
       message={t('home.offlineMessage', {number})}
       actionLabel={t('common.goOnline')}
-      onAction={() => runThunk(goOnline())}
+      onAction={goOnline}
     />
   ) : (
     <Notice

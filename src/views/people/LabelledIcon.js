@@ -4,7 +4,7 @@ import Icon from '../kit/Icon';
 
 /** An icon that states something by itself, so TalkBack reads its `label`. */
 const LabelledIcon = ({label, ...iconProps}) => (
-  <View role="img" aria-label={label}>
+  <View role={label && 'img'} aria-label={label}>
     <Icon {...iconProps} />
   </View>
 );

@@ -1,3 +1,4 @@
+import {goOffline} from '../../../src/redux/connectionThunks';
 import {reportTyping} from '../../../src/redux/conversationThunks';
 import {
   deliverText,
@@ -12,6 +13,7 @@ import {
   chooseChatAction,
   openMessageMenu,
   renderDirectChat,
+  renderRin,
   submitText,
 } from './chatHelpers';
 
@@ -65,6 +67,43 @@ test('marks where the unread messages start', async () => {
   const app = await renderDirectChat({prepare: receiveGreeting});
 
   expect(app.getByText('Unread messages')).toBeOnTheScreen();
+});
+
+test('offers to go online while this phone is offline', async () => {
+  const app = await renderDirectChat({
+    prepare: ({rin}) => rin.dispatch(goOffline()),
+  });
+
+  await app.pressControl('Go online');
+
+  expect(app.rin.getState().connection.status).toBe('online');
+});
+
+test('says why going online failed', async () => {
+  const app = await renderDirectChat({
+    prepare: ({rin}) => rin.dispatch(goOffline()),
+  });
+  await app.runInAct(() =>
+    app.rin.fakes.nearby.setRadioState({isBluetoothOn: false, isWifiOn: false}),
+  );
+
+  await app.pressControl('Go online');
+
+  expect(app.getByText(/Turn on Bluetooth and Wi-Fi/)).toBeOnTheScreen();
+});
+
+test('loads the chat on retry after a storage error', async () => {
+  const app = await renderRin({prepare: receiveGreeting});
+  await app.restartPhone();
+  const {keyValueStore} = app.rin.fakes;
+  const {getMany} = keyValueStore;
+  keyValueStore.getMany = () => Promise.reject(new Error('SQLITE_IOERR'));
+  await app.openRoute('DirectChat', {peerId: app.aiko.id});
+  keyValueStore.getMany = getMany;
+
+  await app.pressControl('Try again');
+
+  expect(app.getByText('Hello Rin')).toBeOnTheScreen();
 });
 
 test('copies a message', async () => {

@@ -1,5 +1,5 @@
 import {getSafetyNumber, updatePeer} from '../../../src/redux/peerThunks';
-import {selectPeerById} from '../../../src/redux/peersSlice';
+import {peersChanged, selectPeerById} from '../../../src/redux/peersSlice';
 import {MINUTE_MS} from '../../../src/utils/time';
 import {moveOutOfRange} from '../../messaging/messagingHelpers';
 import {renderRin} from './chatHelpers';
@@ -45,6 +45,21 @@ test('tells two people with one name apart', async () => {
   const labels = app.getAllByText(/^Aiko #/).map(text => text.props.children);
 
   expect(new Set(labels).size).toBe(2);
+});
+
+test('filters a crowd by name, ignoring accents', async () => {
+  const app = await renderNearby();
+  const crowd = Array.from({length: 99}, (_, index) => ({
+    ...getAiko(app),
+    id: `peer-${index}`,
+    name: index === 98 ? 'Zoë' : `Hiker ${index}`,
+  }));
+  await app.dispatch(peersChanged(crowd));
+
+  await app.typeText('Find a person', 'zoe');
+
+  expect(app.getByText('Zoë')).toBeOnTheScreen();
+  expect(app.queryByText(/Hiker/)).toBeNull();
 });
 
 test('mutes a person from the long-press menu', async () => {

@@ -2,10 +2,15 @@ import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 
+import {MOTION_DURATION_MS} from '../../hooks/useReducedMotion';
 import {useRowDensity} from '../../hooks/useRowDensity';
+import {useServices} from '../../hooks/useServices';
 import AppTextInput from '../../kit/AppTextInput';
 import IconButton from '../../kit/IconButton';
 import ReplyQuote from '../messages/ReplyQuote';
+
+// Android shows no keyboard until the message menu's window has closed.
+const FOCUS_DELAY_MS = MOTION_DURATION_MS + 100;
 
 /** The rounded input with its attach and camera buttons, under any quote. */
 const ComposerField = ({
@@ -21,12 +26,13 @@ const ComposerField = ({
   const {t} = useTranslation();
   const {fitsValue: fitsCameraButton} = useRowDensity();
   const hasCameraButton = text === '' && fitsCameraButton;
+  const {clock} = useServices();
   const inputRef = useRef(null);
   useEffect(() => {
     if (replyTo) {
-      inputRef.current.focus();
+      return clock.startTimer(FOCUS_DELAY_MS, () => inputRef.current?.focus());
     }
-  }, [replyTo]);
+  }, [clock, replyTo]);
 
   return (
     <Frame $borderTone={hasError ? 'danger' : 'divider'}>

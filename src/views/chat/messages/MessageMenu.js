@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 
+import {formatCoordinates} from '../../../messaging/formatCoordinates';
 import {showNotice} from '../../../redux/appSlice';
 import {deleteMessage} from '../../../redux/conversationThunks';
 import {describeMessage} from '../../../redux/describeMessage';
@@ -8,17 +9,11 @@ import {useRunThunk} from '../../hooks/useRunThunk';
 import {useServices} from '../../hooks/useServices';
 import ConfirmingActionSheet from '../../people/ConfirmingActionSheet';
 
-const COORDINATE_DECIMAL_COUNT = 5;
-
-const getCopyableText = ({kind, body, lat, lon}) => {
-  if (kind === 'text') {
-    return body;
+const getCopyableText = message => {
+  if (message.kind === 'text') {
+    return message.body;
   }
-  return Number.isFinite(lat)
-    ? [lat, lon]
-        .map(degrees => degrees.toFixed(COORDINATE_DECIMAL_COUNT))
-        .join(', ')
-    : null;
+  return Number.isFinite(message.lat) ? formatCoordinates(message) : null;
 };
 
 /** The long-press menu of `message`; hidden without one. */
