@@ -61,7 +61,8 @@ const readUsesSample = page =>
 
 /** One story, in order: a check starts where the one before it ended. */
 export const CHECKS = {
-  'A reaches C only through B': async ({a, c}) => {
+  'A reaches C only through B': async ({a, b, c}) => {
+    await Promise.all([a, b, c].map(phone => phone.waitForLaunch()));
     await a.waitForText('2 nearby');
     await c.waitForText('2 nearby');
     const route = await a.readPhone(
@@ -146,6 +147,7 @@ export const CHECKS = {
 
   'messages and the SOS survive a reload': async ({page, a, c}) => {
     await page.reload();
+    await Promise.all([a, c].map(phone => phone.waitForLaunch()));
     await a.waitForText('2 nearby');
     await a.waitForText('Your SOS is active');
     await c.pressControl(/Chats/);

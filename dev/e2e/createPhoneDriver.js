@@ -1,3 +1,5 @@
+// The first load bundles the dependencies and transforms every module.
+export const LAUNCH_TIMEOUT_MS = 180000;
 const VISIBLE_ONLY = ':not([aria-hidden="true"] *)';
 
 /** Drives the phone with `letter` as a user would, and reads its insides. */
@@ -25,6 +27,8 @@ export const createPhoneDriver = (page, letter) => {
   return {
     readPhone,
     pressControl,
+    waitForLaunch: () =>
+      getControl(/^SOS$/).waitFor({timeout: LAUNCH_TIMEOUT_MS}),
     waitForText: text => selectTopmost(frame.getByText(text)).waitFor(),
     toggleRange: () => article.getByRole('button', {name: 'In range'}).click(),
     sendText: async text => {

@@ -4,10 +4,10 @@ import path from 'node:path';
 import {createServer} from 'vite';
 
 import {launchChromium} from '../launchChromium';
+import {LAUNCH_TIMEOUT_MS} from './createPhoneDriver';
 import {createSpeechWav} from './createSpeechWav';
 
 const ACTION_TIMEOUT_MS = 30000;
-const LOAD_TIMEOUT_MS = 180000;
 
 const startServer = async () => {
   const server = await createServer({
@@ -48,7 +48,7 @@ export const runWithPreview = async runChecks => {
     const pageErrors = [];
     page.on('pageerror', error => pageErrors.push(error.stack));
     page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-    page.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS);
+    page.setDefaultNavigationTimeout(LAUNCH_TIMEOUT_MS);
     await page.goto(server.resolvedUrls.local[0]);
     return await runChecks({page, pageErrors});
   } finally {

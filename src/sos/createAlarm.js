@@ -19,6 +19,7 @@ export const createAlarm = ({services: {clock, sounds, vibrator}, logger}) => {
   let isRinging = false;
   let cancelTimeout = null;
   let cancelRetry = null;
+  let releaseWakeLock = null;
 
   const startSound = async () => {
     try {
@@ -40,6 +41,7 @@ export const createAlarm = ({services: {clock, sounds, vibrator}, logger}) => {
     cancelRetry?.();
     sounds.stopAlarm().catch(logger.logErrorIn('alarm'));
     vibrator.cancel();
+    releaseWakeLock();
     events.emit('changed', false);
   };
 
@@ -48,6 +50,7 @@ export const createAlarm = ({services: {clock, sounds, vibrator}, logger}) => {
     cancelTimeout = clock.startTimer(timeoutMs, stopAlarm);
     if (!isRinging) {
       isRinging = true;
+      releaseWakeLock = clock.acquireWakeLock();
       // Voice stops first, since its end cue would replace the vibration.
       events.emit('changed', true);
       startSound();

@@ -1,6 +1,5 @@
 const EARTH_RADIUS_M = 6371008.8;
 const METERS_PER_KILOMETER = 1000;
-const COORDINATE_DECIMAL_COUNT = 5;
 
 // Both lists run clockwise from 0 degrees.
 const CARDINAL_DIRECTIONS = [
@@ -79,7 +78,3 @@ export const roundDistance = distanceM => {
         value: Math.round(distanceM / 100) / 10,
       };
 };
-
-/** Returns decimal degrees as maps and dispatchers read them, in any language. */
-export const formatCoordinates = ({lat, lon}) =>
-  [lat, lon].map(value => value.toFixed(COORDINATE_DECIMAL_COUNT)).join(', ');

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
+import {formatCoordinates} from '../../src/messaging/formatCoordinates';
 import {
   computeArrowDeg,
   computeBearingDeg,
   computeDistanceM,
-  formatCoordinates,
   getAngleDifference,
   getCardinalDirection,
   getRelativeDirection,

@@ -202,6 +202,10 @@ iframe {
   border: 0;
 }
 
+.shade .entry:not(.sos) {
+  background: var(--surface);
+}
+
 .shade {
   position: absolute;
   inset: 0;

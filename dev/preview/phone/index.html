@@ -16,6 +16,11 @@
       * {
         scrollbar-width: none;
       }
+      .starting {
+        margin: auto;
+        color: #8a7e78;
+        font: 14px sans-serif;
+      }
       input:focus,
       textarea:focus {
         outline: none;
@@ -23,7 +28,7 @@
     </style>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root"><p class="starting">Starting…</p></div>
     <script type="module" src="./main.js"></script>
   </body>
 </html>

@@ -1,13 +1,22 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 
 import AppText from '../kit/AppText';
+import ConfirmDialog from '../kit/ConfirmDialog';
 import Icon from '../kit/Icon';
 import PillButton from '../kit/PillButton';
 
 /** "I'm on my way", and a way back, so nobody waits for help that is not coming. */
-const AnswerControl = ({isOnWay, onAnswer}) => {
+const AnswerControl = ({name, isOnWay, onAnswer}) => {
   const {t} = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const withdrawHelp = () => {
+    setIsConfirming(false);
+    onAnswer(false);
+  };
+
   if (!isOnWay) {
     return (
       <PillButton
@@ -34,7 +43,15 @@ const AnswerControl = ({isOnWay, onAnswer}) => {
         label={t('sos.alert.withdrawHelp')}
         variant="inverse"
         isCompact
-        onPress={() => onAnswer(false)}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        title={t('sos.alert.withdrawTitle', {name})}
+        confirmLabel={t('sos.alert.withdrawHelp')}
+        isDestructive
+        onConfirm={withdrawHelp}
+        onClose={() => setIsConfirming(false)}
       />
     </Row>
   );

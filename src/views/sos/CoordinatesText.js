@@ -1,4 +1,4 @@
-import {formatCoordinates} from '../../sos/geometry';
+import {formatCoordinates} from '../../messaging/formatCoordinates';
 import AppText from '../kit/AppText';
 
 // Without the mark, a right-to-left line would swap latitude and longitude.

@@ -49,7 +49,7 @@ const Footer = styled.View`
   width: ${({$isRow}) => ($isRow ? 45 : 100)}%;
   max-width: 640px;
   gap: 10px;
-  padding: 4px 24px 16px;
+  padding: 10px 24px 12px;
 `;
 
 export default EmergencyFrame;

@@ -58,6 +58,7 @@ const IncomingAlert = ({alert}) => {
         <>
           <AlertActions senderId={senderId} name={name} />
           <AnswerControl
+            name={name}
             isOnWay={isOnWay}
             onAnswer={answer => runThunk(answerSos(senderId, answer))}
           />

@@ -7,6 +7,7 @@ import {SECOND_MS} from '../../utils/time';
 import {useFormat} from '../hooks/useFormat';
 import {useNow} from '../hooks/useNow';
 
+const NO_BREAK_SPACE = '\u00a0';
 const AGE_REFRESH_MS = 15 * SECOND_MS;
 
 /** Returns the details that are present, as one line. */
@@ -33,7 +34,10 @@ export const useLocationText = () => {
     nowMs,
     formatDistance,
     formatAccuracy: ({accuracyM}) =>
-      t('location.accuracy', {distance: formatDistance(accuracyM)}),
+      t('location.accuracy', {distance: formatDistance(accuracyM)}).replaceAll(
+        ' ',
+        NO_BREAK_SPACE,
+      ),
     formatTimeSince: timeMs => formatAge(getAgeMs(timeMs, nowMs)),
   };
 };

@@ -121,6 +121,16 @@ test('"I\'m on my way" silences the alarm and tells the sender', async () => {
   expect(getOwnSos(sender).receivers[0].isOnWay).toBe(true);
 });
 
+test('a double tap does not take back the offer to help', async () => {
+  const {screen, advanceTime, sender} = await renderAlert();
+  await screen.pressControl("I'm on my way");
+
+  await screen.pressControl("I can't come");
+  await advanceTime(500);
+
+  expect(getOwnSos(sender).receivers[0].isOnWay).toBe(true);
+});
+
 test('a closed alert stays on Home and opens again', async () => {
   const {screen} = await renderAlert();
   await screen.pressControl('Silence alarm');
