@@ -6,6 +6,7 @@ import {
   createPeer,
   findEvictablePeer,
   findSameNamePeer,
+  getNameKey,
   MAX_PEER_COUNT,
 } from './peerRules';
 
@@ -78,7 +79,7 @@ export const createPeerDirectory = async (context, session) => {
       evictPeer();
     }
     const peer = known
-      ? {...known, name, color}
+      ? {...known, name, nameKey: getNameKey(name), color}
       : createPeer({id, name, color, publicKey: encodeHex(publicKey)});
     return known?.name === name
       ? peer

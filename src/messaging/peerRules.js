@@ -11,6 +11,7 @@ export const getNameKey = name =>
 export const createPeer = ({id, name, color, publicKey}) => ({
   id,
   name,
+  nameKey: getNameKey(name),
   color,
   publicKey,
   channelId: null,
@@ -37,14 +38,11 @@ const hasUserData = peer =>
   isTrustedPeer(peer) || peer.blocked || peer.muted || peer.isDropOutAlertOn;
 
 /** Returns the known peer whom `peer` may be with a new key, or undefined. */
-export const findSameNamePeer = (peers, peer) => {
-  const nameKey = getNameKey(peer.name);
-  return peers
+export const findSameNamePeer = (peers, {id, nameKey}) =>
+  peers
     .filter(
       other =>
-        other.id !== peer.id &&
-        !other.replacedById &&
-        getNameKey(other.name) === nameKey,
+        other.nameKey === nameKey && other.id !== id && !other.replacedById,
     )
     .sort(
       (first, second) =>
@@ -52,7 +50,6 @@ export const findSameNamePeer = (peers, peer) => {
         second.isContact - first.isContact ||
         second.lastSeen - first.lastSeen,
     )[0];
-};
 
 /** Returns the longest unseen peer that can be forgotten, or undefined. */
 export const findEvictablePeer = (peers, hasConversation) =>

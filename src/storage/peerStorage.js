@@ -7,6 +7,7 @@ const OPTIONAL_ID_SCHEMA = v.nullable(v.string());
 const PEER_SCHEMA = v.object({
   id: v.string(),
   name: v.string(),
+  nameKey: v.string(),
   color: v.number(),
   publicKey: v.string(),
   channelId: OPTIONAL_ID_SCHEMA,

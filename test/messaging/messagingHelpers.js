@@ -1,7 +1,5 @@
 import {BROADCAST_ID, PacketType, Priority} from '../../src/mesh/packetTypes';
-import {getDirectConversationId} from '../../src/messaging/conversationIds';
 import {Subtype} from '../../src/messaging/payloads';
-import {selectGroupConversationId} from '../../src/redux/conversationsSlice';
 import {
   sendText,
   setConversationVisible,
@@ -13,14 +11,11 @@ import {
   createChain,
   OUT_OF_RANGE_M,
 } from '../support/createTestNetwork';
+import {getConversationId, readAllMessages} from '../support/readConversations';
+
+export {getConversationId, readAllMessages};
 
 export const getMessaging = phone => phone.runtime.context.messaging;
-
-/** Returns the conversation with `other` on `phone`, or else its group. */
-export const getConversationId = (phone, other) =>
-  other
-    ? getDirectConversationId(other.id)
-    : selectGroupConversationId(phone.getState());
 
 export const sendTextTo = (phone, other, text, replyToId) =>
   phone.dispatch(
@@ -30,18 +25,6 @@ export const sendTextTo = (phone, other, text, replyToId) =>
       replyToId,
     }),
   );
-
-/** Resolves every stored message of a conversation, oldest first. */
-export const readAllMessages = async (phone, other) => {
-  const id = getConversationId(phone, other);
-  const messages = [];
-  let range = {hasMore: true};
-  while (range.hasMore) {
-    range = await getMessaging(phone).readNewerMessages(id, range.nextKey);
-    messages.push(...range.messages);
-  }
-  return messages;
-};
 
 export const readBodies = async (phone, other) =>
   (await readAllMessages(phone, other)).map(message => message.body);
@@ -139,4 +122,10 @@ export const showConversation = (phone, other) =>
 export const createSinglePhone = async () => {
   const {network, phones} = await createChain(['Ana']);
   return {network, phone: phones[0]};
+};
+
+/** Returns a chain in which Eve relays between Ana and Cy. */
+export const createTrio = async () => {
+  const {network, phones} = await createChain(['Ana', 'Eve', 'Cy']);
+  return {network, ana: phones[0], eve: phones[1], cy: phones[2]};
 };

@@ -1,0 +1,115 @@
+import {
+  selectConversation,
+  selectDirectConversations,
+} from '../../src/redux/conversationsSlice';
+import {deleteConversation} from '../../src/redux/conversationThunks';
+import {selectPeerById} from '../../src/redux/peersSlice';
+import {updateSettings} from '../../src/redux/settingsThunks';
+import {DAY_MS, HOUR_MS} from '../../src/utils/time';
+import {
+  addLocalTexts,
+  createNumberedBodies,
+  createPair,
+  createSinglePhone,
+  deliverText,
+  getConversationId,
+  getMessaging,
+  readBodies,
+} from './messagingHelpers';
+
+const getStoredText = phone =>
+  [...phone.fakes.keyValueStore.entries.values()].join();
+
+describe('deleting', () => {
+  const addPhoto = async phone => {
+    const mediaPath = '/documents/photo.jpg';
+    await phone.fakes.files.appendBytes(mediaPath, new Uint8Array(10));
+    const conversationId = getConversationId(phone);
+    await getMessaging(phone).addLocalMessage({
+      conversationId,
+      kind: 'photo',
+      mediaPath,
+    });
+    return mediaPath;
+  };
+
+  test('a deleted chat leaves the list and no text in storage', async () => {
+    const {network, ana, ben} = await createPair();
+    await deliverText(network, ana, ben, 'secret question');
+    await deliverText(network, ben, ana, 'secret answer');
+
+    await ana.dispatch(deleteConversation(getConversationId(ana, ben)));
+
+    expect(selectDirectConversations(ana.getState())).toEqual([]);
+    expect(getStoredText(ana)).not.toContain('secret');
+  });
+
+  test('a deleted group message is no longer handed to newcomers', async () => {
+    const {network, ana, ben} = await createPair();
+    await deliverText(network, ana, null, 'secret');
+    ana.kill();
+    await ben.dispatch(deleteConversation(getConversationId(ben)));
+
+    const cy = await network.addPhone({name: 'Cy', x: 80});
+    await deliverText(network, ben, null, 'hello');
+    await network.advanceTime(10000);
+
+    expect(await readBodies(cy)).toEqual(['hello']);
+  });
+
+  test("deleting a location forgets its sender's last location", async () => {
+    const {network, ana, ben} = await createPair();
+    const conversationId = getConversationId(ana, ben);
+    await getMessaging(ana).sendMessage({
+      conversationId,
+      kind: 'location',
+      lat: 1,
+      lon: 2,
+    });
+    await network.advanceTime(1000);
+
+    await ben.dispatch(deleteConversation(getConversationId(ben, ana)));
+
+    expect(selectPeerById(ben.getState(), ana.id).lastLocation).toBeNull();
+  });
+
+  test('auto-delete at launch removes only old messages, with their media', async () => {
+    const {network, phone} = await createSinglePhone();
+    await addLocalTexts(phone, null, createNumberedBodies(200));
+    const mediaPath = await addPhoto(phone);
+    phone.fakes.clock.shiftWallClock(2 * DAY_MS);
+    await addLocalTexts(phone, null, ['recent']);
+    await phone.dispatch(updateSettings({autoDeleteDays: 1}));
+
+    await phone.restart();
+    await network.advanceTime(0);
+
+    expect(await readBodies(phone)).toEqual(['recent']);
+    expect(await phone.fakes.files.getSize(mediaPath)).toBeNull();
+  });
+
+  test('auto-delete runs hourly and clears the preview', async () => {
+    const {network, phone} = await createSinglePhone();
+    await phone.dispatch(updateSettings({autoDeleteDays: 1}));
+    const [{conversationId}] = await addLocalTexts(phone, null, ['old']);
+    phone.fakes.clock.shiftWallClock(DAY_MS);
+
+    await network.advanceTime(HOUR_MS);
+
+    expect(
+      selectConversation(phone.getState(), conversationId).lastMessage,
+    ).toBeNull();
+  });
+
+  test("auto-delete counts from receipt, not from the sender's clock", async () => {
+    const {network, ana, ben} = await createPair();
+    ana.fakes.clock.shiftWallClock(-30 * DAY_MS);
+    await deliverText(network, ana, ben, 'hello');
+    await ben.dispatch(updateSettings({autoDeleteDays: 1}));
+
+    await ben.restart();
+    await network.advanceTime(0);
+
+    expect(await readBodies(ben, ana)).toEqual(['hello']);
+  });
+});
