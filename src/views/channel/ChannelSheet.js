@@ -21,13 +21,20 @@ const ChannelSheet = ({isVisible, onClose}) => {
   const navigation = useNavigation();
   const getErrorText = useErrorText();
   const {createGroup} = useCreateGroup();
-  const {values, errorCode, isSubmitting, updateValues, saveChannel} =
+  const {values, hasDraft, errorCode, isSubmitting, updateValues, saveChannel} =
     useChannelForm(onClose);
   const currentNumber = useSelector(state => state.connection.channel.number);
   const hasPeers = useSelector(state => selectReachableCount(state) > 0);
   const [isConfirmingGroup, setIsConfirmingGroup] = useState(false);
   const isNumberError = errorCode === 'CHANNEL_INVALID';
   const handleSave = () => saveChannel(values);
+
+  // The invite must be for the channel that the sheet shows.
+  const handleInvite = async () => {
+    if (!hasDraft || (await handleSave())) {
+      navigation.navigate('Invite');
+    }
+  };
 
   const handleCreateGroup = () => {
     setIsConfirmingGroup(false);
@@ -70,7 +77,7 @@ const ChannelSheet = ({isVisible, onClose}) => {
         <ChannelShortcut
           icon="qr-code-2"
           label={t('invite.open')}
-          onPress={() => navigation.navigate('Invite')}
+          onPress={handleInvite}
         />
         <ChannelShortcut
           icon="qr-code-scanner"

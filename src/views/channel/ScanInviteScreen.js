@@ -75,12 +75,13 @@ const ScanInviteScreen = ({navigation}) => {
           onConfirm={joinChannel}
           onClose={() => setInvite(null)}
         >
-          {!isSameChannel(invite, channel) && (
-            <FieldMessage
-              error={getErrorText(errorCode)}
-              hint={t('invite.leaving', {number: channel.number})}
-            />
-          )}
+          <FieldMessage
+            error={getErrorText(errorCode)}
+            hint={
+              !isSameChannel(invite, channel) &&
+              t('invite.leaving', {number: channel.number})
+            }
+          />
         </ConfirmDialog>
       )}
     </ScreenLayout>

@@ -11,13 +11,13 @@ export const useChannelForm = onSaved => {
   const channel = useSelector(state => state.connection.channel);
   const {submitThunk, isSubmitting, errorCode, clearError} = useSubmit();
   const [draft, setDraft] = useState(null);
-  const values =
-    draft?.channelId === channel.id
-      ? draft
-      : {
-          number: formatChannelNumber(channel.number),
-          passphrase: channel.passphrase ?? '',
-        };
+  const hasDraft = draft?.channelId === channel.id;
+  const values = hasDraft
+    ? draft
+    : {
+        number: formatChannelNumber(channel.number),
+        passphrase: channel.passphrase ?? '',
+      };
 
   const updateValues = changes => {
     clearError();
@@ -25,11 +25,13 @@ export const useChannelForm = onSaved => {
   };
 
   const saveChannel = async ({number, passphrase}) => {
-    if (await submitThunk(changeChannel({number, passphrase}))) {
+    const isSaved = await submitThunk(changeChannel({number, passphrase}));
+    if (isSaved) {
       setDraft(null);
       onSaved();
     }
+    return isSaved;
   };
 
-  return {values, errorCode, isSubmitting, updateValues, saveChannel};
+  return {values, hasDraft, errorCode, isSubmitting, updateValues, saveChannel};
 };

@@ -62,6 +62,16 @@ describe('channel sheet', () => {
     expect(app.getByDisplayValue('maple otter')).toBeOnTheScreen();
   });
 
+  test('saves the draft before showing its invite', async () => {
+    const app = await renderSheet();
+    await app.typeText('Channel number', '42');
+
+    await app.pressControl('Invite with QR code');
+
+    expect(app.getByLabelText('QR code')).toBeOnTheScreen();
+    expect(app.getByText('Channel 42')).toBeOnTheScreen();
+  });
+
   test('returns to a recent channel with one press', async () => {
     const app = await renderPhone();
     await app.dispatch(changeChannel({number: 9}));
