@@ -14,18 +14,16 @@ import {selectMaxMessageMs} from './voiceSlice';
 /** The clip id of what the recorder holds. */
 export const DRAFT_CLIP_ID = 'draft';
 
-/**
- * Resolves to true once the recorder runs.
- * @param signal Aborts the start while the permission dialog is open.
- */
+/** @param signal Aborts the start while the permission dialog is open. */
 export const startRecorder =
-  ({maxDurationMs, signal} = {}) =>
+  ({maxDurationMs, ownerId, signal} = {}) =>
   async (dispatch, getState, {voice}) => {
-    if (!(await dispatch(ensurePermission('microphone'))) || signal?.aborted) {
-      return false;
+    if ((await dispatch(ensurePermission('microphone'))) && !signal?.aborted) {
+      voice.startRecording({
+        maxDurationMs: maxDurationMs ?? selectMaxMessageMs(getState()),
+        ownerId,
+      });
     }
-    voice.startRecording(maxDurationMs ?? selectMaxMessageMs(getState()));
-    return getState().voice.recorderStatus === 'recording';
   };
 
 export const stopRecorder =

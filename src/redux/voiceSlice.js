@@ -9,6 +9,7 @@ const voiceSlice = createSlice({
   initialState: {
     talkStatus: 'idle',
     talkStartedAt: null,
+    isLatched: false,
     wasOverruled: false,
     blockerId: null,
     incoming: null,
@@ -19,6 +20,7 @@ const voiceSlice = createSlice({
     isClipPlaying: false,
     clipPositionMs: 0,
     recorderStatus: 'idle',
+    recorderOwnerId: null,
     recorderErrorCode: null,
     microphoneErrorCode: null,
     isInCall: false,

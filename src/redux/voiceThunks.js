@@ -12,9 +12,10 @@ export const retryMicrophone = () => async dispatch => {
 /**
  * Presses the talk button. Without the permission it only asks, because the
  * system dialog takes the user's finger off the button.
+ * @param isLatched The press lasts until the next one, without being held.
  */
 export const startTalking =
-  () =>
+  ({isLatched = false} = {}) =>
   async (dispatch, getState, {voice}) => {
     const {checks, voice: state} = getState();
     if (
@@ -24,7 +25,7 @@ export const startTalking =
       await dispatch(retryMicrophone());
       return;
     }
-    dispatch(voiceChanged({microphoneErrorCode: null}));
+    dispatch(voiceChanged({microphoneErrorCode: null, isLatched}));
     voice.startTalking(state.targetPeerId);
   };
 
@@ -36,7 +37,9 @@ export const stopTalking =
 export const toggleTalking =
   () =>
   async (dispatch, getState, {voice}) =>
-    dispatch(voice.isPressed() ? stopTalking() : startTalking());
+    dispatch(
+      voice.isPressed() ? stopTalking() : startTalking({isLatched: true}),
+    );
 
 /** A null `targetPeerId` is everyone. A running press never changes audience. */
 export const selectTalkTarget =

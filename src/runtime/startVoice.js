@@ -123,7 +123,7 @@ export const startVoice = async context => {
   dispatchChanges(await player.getAudioState());
   player.on('audioStateChanged', dispatchChanges);
   watchState(store, createOptionsSelector(), voice.setOptions);
-  watchState(store, selectNeedsScreen, isOn => system.setScreenKeptOn?.(isOn));
+  watchState(store, selectNeedsScreen, system.setScreenKeptOn);
   watchState(
     store,
     state => state.connection.channel?.id,

@@ -37,7 +37,8 @@ export const createClipRecorder = (parts, {onChange}) => {
     onChange();
   };
 
-  const startRecording = maxDurationMs => {
+  /** Replaces any earlier recording. `ownerId` tells whose this one is. */
+  const startRecording = ({maxDurationMs, ownerId = null}) => {
     recording?.capture.stopCapture();
     const frames = [];
     const levels = [];
@@ -54,7 +55,14 @@ export const createClipRecorder = (parts, {onChange}) => {
       onLimit: stopRecording,
       onError: stopRecording,
     });
-    recording = {status: 'recording', errorCode: null, frames, levels, capture};
+    recording = {
+      status: 'recording',
+      errorCode: null,
+      ownerId,
+      frames,
+      levels,
+      capture,
+    };
     onChange();
   };
 
@@ -65,6 +73,7 @@ export const createClipRecorder = (parts, {onChange}) => {
     getDurationMs: () => (recording?.frames.length ?? 0) * FRAME_MS,
     getState: () => ({
       recorderStatus: recording?.status ?? 'idle',
+      recorderOwnerId: recording?.ownerId ?? null,
       recorderErrorCode: recording?.errorCode ?? null,
     }),
   };

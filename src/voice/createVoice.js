@@ -113,12 +113,12 @@ export const createVoice = context => {
     }
   };
 
-  const startRecording = maxDurationMs => {
+  const startRecording = request => {
     checkNotInterrupted();
     if (canUseMicrophone()) {
-      clipPlayer.pauseClip();
+      clipPlayer.closeClip();
       walkie.endPress();
-      recorder.startRecording(maxDurationMs);
+      recorder.startRecording(request);
     }
   };
 

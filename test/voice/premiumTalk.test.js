@@ -97,6 +97,12 @@ describe('VOX', () => {
     expect(phone.fakes.microphone.isOpen).toBe(false);
   });
 
+  test('keeps the screen on while it listens', async () => {
+    const {phone} = await openWalkie({voxLevel: 'medium'});
+
+    expect(phone.fakes.system.isScreenKeptOn).toBe(true);
+  });
+
   test('stays off without Premium', async () => {
     const {network, other} = await openWalkie({});
 

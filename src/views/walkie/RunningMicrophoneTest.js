@@ -19,7 +19,7 @@ const RunningMicrophoneTest = ({onEnd}) => {
   const [wasPlayed, setWasPlayed] = useState(false);
   const {status, errorCode} = useRecorder({
     maxDurationMs: TEST_DURATION_MS,
-    onRefused: onEnd,
+    onLost: onEnd,
   });
   const isStopped = status === 'stopped';
   const isFinished = wasPlayed && !isClipPlaying;

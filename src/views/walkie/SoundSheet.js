@@ -7,8 +7,8 @@ import {chooseRogerBeep} from '../../redux/voiceThunks';
 import {usePremiumGate} from '../hooks/usePremiumGate';
 import {useRunThunk} from '../hooks/useRunThunk';
 import BottomSheet from '../kit/BottomSheet';
-import Chip from '../kit/Chip';
 import ListRow from '../kit/ListRow';
+import SegmentedControl from '../kit/SegmentedControl';
 import SwitchRow from '../kit/SwitchRow';
 import {useSetting} from './useSetting';
 
@@ -71,25 +71,23 @@ const SoundSheet = ({isVisible, onClose}) => {
       />
       <ListRow icon="music-note" title={t('walkie.sound.beep')} isPremium />
       <BeepRow>
-        {BEEP_KEYS.map((key, index) => (
-          <Chip
-            key={key}
-            label={t(`walkie.sound.${key}`)}
-            isSelected={index === beep}
-            onPress={() =>
-              (index === 0 ? chooseBeep : gateAndClose(chooseBeep))(index)
-            }
-          />
-        ))}
+        <SegmentedControl
+          label={t('walkie.sound.beep')}
+          options={BEEP_KEYS.map((key, value) => ({
+            value,
+            label: t(`walkie.sound.${key}`),
+          }))}
+          value={beep}
+          onChange={index =>
+            (index === 0 ? chooseBeep : gateAndClose(chooseBeep))(index)
+          }
+        />
       </BeepRow>
     </BottomSheet>
   );
 };
 
 const BeepRow = styled.View`
-  flex-direction: row;
-  flex-wrap: wrap;
-  gap: 8px;
   padding: 0 16px 8px;
 `;
 

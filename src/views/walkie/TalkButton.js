@@ -49,7 +49,6 @@ const TalkButton = ({view, haloSize}) => {
         style={{boxShadow: shadows.floating, transform: [{scale}]}}
       >
         <Face
-          testID="talkButton"
           label={caption ? `${label}, ${caption}` : label}
           $diameter={diameter}
           {...handlers}

@@ -15,7 +15,7 @@ const TalkHistoryRow = ({entry}) => {
   return (
     <TalkEntryRow
       entry={entry}
-      hasDuration
+      hasDuration={!(entry.isMissed && path)}
       trailing={
         <>
           {entry.isMissed && (

@@ -4,91 +4,108 @@ import {ScrollView} from 'react-native';
 import styled from 'styled-components/native';
 
 import {useAnnouncement} from '../hooks/useAnnouncement';
-import AppText from '../kit/AppText';
-import Tag from '../kit/Tag';
-import {describeAnnouncement, describeWaitHint} from './describeWalkie';
-import LastTalkChip from './LastTalkChip';
+import {useIsShortWindow} from '../hooks/useIsShortWindow';
+import {describeAnnouncement} from './describeWalkie';
 import SpeakerCard from './SpeakerCard';
 import StatusText from './StatusText';
 import TalkButton from './TalkButton';
+import TalkFooter, {FOOTER_HEIGHT_DP} from './TalkFooter';
 import {useWalkieView} from './useWalkieView';
 
 const STATUS_HEIGHT_DP = 76;
-const FOOTER_HEIGHT_DP = 52;
-const GAP_DP = 8;
-const MIN_HALO_DP = 184;
+const MIN_HALO_DP = 168;
 const MAX_HALO_DP = 300;
 
-const getHaloSize = ({width, height}) => {
-  const freeHeight = height - STATUS_HEIGHT_DP - FOOTER_HEIGHT_DP - 2 * GAP_DP;
-  const fittingSize = Math.min(width * 0.76, freeHeight, MAX_HALO_DP);
-  return Math.round(Math.max(MIN_HALO_DP, fittingSize));
+const getHaloSize = ({width, height}, isBesideText) => {
+  const fittingSize = isBesideText
+    ? Math.min(width / 2, height - 8)
+    : Math.min(width * 0.76, height - STATUS_HEIGHT_DP - FOOTER_HEIGHT_DP);
+  return Math.floor(Math.min(MAX_HALO_DP, Math.max(MIN_HALO_DP, fittingSize)));
 };
 
-/** The talk button, with the floor's state above it and advice below. */
-const TalkStage = ({onOpenHistory}) => {
+/**
+ * The talk button, with the floor's state above it, between `header` and
+ * `footer`. In a short window the button moves to the side.
+ */
+const TalkStage = ({header, footer, onOpenHistory}) => {
   const {t} = useTranslation();
   const view = useWalkieView();
-  const {status, incoming, isVoxListening} = view;
+  const {status, incoming, isPressed} = view;
+  const isShortWindow = useIsShortWindow();
   const [layout, setLayout] = useState({width: 0, height: 0});
-  const isPressed = status === 'talking' || status === 'waiting';
   useAnnouncement(describeAnnouncement(t, view));
 
+  const handleLayout = ({nativeEvent}) => setLayout(nativeEvent.layout);
+  const button = (
+    <TalkButton view={view} haloSize={getHaloSize(layout, isShortWindow)} />
+  );
+  const textBelow = <TalkFooter view={view} onOpenHistory={onOpenHistory} />;
+  const textAbove = (
+    <StatusSlot>
+      {incoming && status !== 'inCall' ? (
+        <SpeakerCard key={incoming.id} transmission={incoming} />
+      ) : (
+        <StatusText view={view} />
+      )}
+    </StatusSlot>
+  );
+
+  if (isShortWindow) {
+    return (
+      <Columns onLayout={handleLayout}>
+        <TextColumn>
+          {header}
+          {textAbove}
+          {textBelow}
+          {footer}
+        </TextColumn>
+        {button}
+      </Columns>
+    );
+  }
   return (
-    <ScrollView
-      contentContainerStyle={CONTENT_STYLE}
-      // A scroll would take the touch from the held button.
-      scrollEnabled={!isPressed}
-      onLayout={({nativeEvent}) => setLayout(nativeEvent.layout)}
-    >
-      <StatusSlot>
-        {incoming && status !== 'inCall' ? (
-          <SpeakerCard key={incoming.id} transmission={incoming} />
-        ) : (
-          <StatusText view={view} />
-        )}
-      </StatusSlot>
-      <TalkButton view={view} haloSize={getHaloSize(layout)} />
-      <FooterSlot>
-        {status === 'waiting' && (
-          <AppText variant="secondary" tone="secondaryText" isCentered>
-            {describeWaitHint(t, view)}
-          </AppText>
-        )}
-        {isVoxListening && !isPressed && (
-          <Tag variant="success" icon="mic" label={t('walkie.voxListening')} />
-        )}
-        {!isPressed && !incoming && (
-          <LastTalkChip onOpenHistory={onOpenHistory} />
-        )}
-      </FooterSlot>
-    </ScrollView>
+    <>
+      {header}
+      <ScrollView
+        contentContainerStyle={CONTENT_STYLE}
+        // A scroll would take the touch from the held button.
+        scrollEnabled={!isPressed}
+        onLayout={handleLayout}
+      >
+        {textAbove}
+        {button}
+        {textBelow}
+      </ScrollView>
+      {footer}
+    </>
   );
 };
 
 const CONTENT_STYLE = {
   flexGrow: 1,
   alignItems: 'center',
-  justifyContent: 'center',
-  gap: GAP_DP,
-  paddingHorizontal: 16,
+  justifyContent: 'space-evenly',
 };
 
 const StatusSlot = styled.View`
+  align-self: center;
   width: 100%;
-  max-width: 400px;
+  max-width: 432px;
   min-height: ${STATUS_HEIGHT_DP}px;
+  padding: 0 16px;
   justify-content: center;
 `;
 
-const FooterSlot = styled.View`
+const Columns = styled.View`
+  flex: 1;
   flex-direction: row;
-  flex-wrap: wrap;
   align-items: center;
-  align-content: center;
-  justify-content: center;
-  gap: 8px;
-  min-height: ${FOOTER_HEIGHT_DP}px;
+  padding-end: 16px;
+`;
+
+const TextColumn = styled.ScrollView`
+  flex: 1;
+  align-self: stretch;
 `;
 
 export default TalkStage;

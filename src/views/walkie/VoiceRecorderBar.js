@@ -38,25 +38,22 @@ const VoiceRecorderBar = ({conversationId, onClose}) => {
   const isFocused = useIsFocused();
   const isCovered = useIsCovered();
   const isPlaying = useSelector(selectIsDraftPlaying);
-  const {status, errorCode, recordedMs} = useRecorder({onRefused: onClose});
+  const {status, errorCode, recordedMs} = useRecorder({onLost: onClose});
   const countdown = useCountdown(recordedMs, useSelector(selectMaxMessageMs));
   const [meterWidth, setMeterWidth] = useState(0);
   const [isSending, setIsSending] = useState(false);
   const isStopped = status === 'stopped';
 
   useEffect(() => {
-    if (!isFocused || isCovered) {
+    if (status === 'recording' && (!isFocused || isCovered)) {
       runThunk(stopRecorder());
     }
-  }, [isFocused, isCovered, runThunk]);
+  }, [status, isFocused, isCovered, runThunk]);
 
   const sendMessage = async () => {
     setIsSending(true);
-    const message = await runThunk(sendVoiceMessage(conversationId));
+    await runThunk(sendVoiceMessage(conversationId));
     setIsSending(false);
-    if (message) {
-      onClose();
-    }
   };
 
   return (

@@ -37,20 +37,23 @@ const WalkieTab = () => {
     }
   }, [dispatch, isOpen]);
 
+  // A hidden tab must neither draw level meters nor announce the floor.
+  if (!isFocused) {
+    return <Tab />;
+  }
+
   const getSheetProps = name => ({
-    isVisible: isFocused && sheetName === name,
+    isVisible: sheetName === name,
     onClose: () => setSheetName(null),
   });
 
   return (
     <Tab>
-      <TargetChips onSearch={() => setSheetName('target')} />
-      {isFocused ? (
-        <TalkStage onOpenHistory={() => setSheetName('history')} />
-      ) : (
-        <Spacer />
-      )}
-      <WalkieControls onOpenSheet={setSheetName} />
+      <TalkStage
+        header={<TargetChips onSearch={() => setSheetName('target')} />}
+        footer={<WalkieControls onOpenSheet={setSheetName} />}
+        onOpenHistory={() => setSheetName('history')}
+      />
       <TargetSheet {...getSheetProps('target')} />
       <VoxSheet {...getSheetProps('vox')} />
       <TalkHistorySheet {...getSheetProps('history')} />
@@ -59,11 +62,8 @@ const WalkieTab = () => {
   );
 };
 
-const Spacer = styled.View`
+const Tab = styled.View`
   flex: 1;
-`;
-
-const Tab = styled(Spacer)`
   background-color: ${({theme}) => theme.colors.background};
 `;
 

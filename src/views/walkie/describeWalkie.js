@@ -65,14 +65,14 @@ export const describeStatus = (t, view) => {
   }
 };
 
-const getFinishKey = ({talkStartedAt, isVoxPress, isToggle}) => {
+const getFinishKey = ({talkStartedAt, isVoxPress, isLatched}) => {
   if (talkStartedAt === null) {
     return 'starting';
   }
   if (isVoxPress) {
     return 'pauseToFinish';
   }
-  return isToggle ? 'tapToFinish' : 'release';
+  return isLatched ? 'tapToFinish' : 'release';
 };
 
 const describeReadyButton = (t, view) => {
@@ -108,18 +108,12 @@ export const describeButton = (t, view) => {
       return describeButtonAs(
         'neutral',
         'person-off',
-        t('walkie.status.alone'),
+        t(`walkie.button.${view.targetName ? 'unavailable' : 'alone'}`),
       );
     case 'noMicrophone':
-      return describeButtonAs(
-        'fix',
-        'mic-off',
-        t(
-          view.isMicrophoneDenied
-            ? 'walkie.button.allowMicrophone'
-            : 'common.retry',
-        ),
-      );
+      return view.isMicrophoneDenied
+        ? describeButtonAs('fix', 'mic-off', t('walkie.button.allowMicrophone'))
+        : {...describeReadyButton(t, view), icon: 'mic-off'};
     case 'waiting':
       return describeButtonAs(
         'neutral',
@@ -138,8 +132,8 @@ export const describeButton = (t, view) => {
 };
 
 /** Returns the advice under the button while a press waits. */
-export const describeWaitHint = (t, {wasOverruled, isToggle, blockerName}) => {
-  const pressKey = isToggle ? 'queued' : 'keepHolding';
+export const describeWaitHint = (t, {wasOverruled, isLatched, blockerName}) => {
+  const pressKey = isLatched ? 'queued' : 'keepHolding';
   return t(`walkie.${wasOverruled ? 'overruled' : pressKey}`, {
     name: blockerName,
   });

@@ -1,5 +1,5 @@
-import {useEffect, useEffectEvent} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useEffect, useEffectEvent, useId, useState} from 'react';
+import {useSelector, useStore} from 'react-redux';
 
 import {discardRecorder, startRecorder} from '../../redux/voiceClipThunks';
 import {useNow} from '../hooks/useNow';
@@ -11,31 +11,43 @@ const TICK_MS = 250;
 /**
  * Records while the calling component is mounted. Returns the recorder's
  * `{status, errorCode, recordedMs}`.
- * @param onRefused Recording could not start; the user has been told why.
+ * @param onLost The recorder did not start, or no longer holds this recording.
  */
-export const useRecorder = ({maxDurationMs, onRefused}) => {
-  const dispatch = useDispatch();
+export const useRecorder = ({maxDurationMs, onLost}) => {
+  const store = useStore();
   const runThunk = useRunThunk();
   const {voice} = useRuntimeContext();
+  const ownerId = useId();
+  const [isStarting, setIsStarting] = useState(true);
+  const isOwner = useSelector(state => state.voice.recorderOwnerId === ownerId);
   const status = useSelector(state => state.voice.recorderStatus);
   const errorCode = useSelector(state => state.voice.recorderErrorCode);
-  useNow(status === 'recording' ? TICK_MS : null);
+  useNow(isOwner && status === 'recording' ? TICK_MS : null);
 
   const startRecording = useEffectEvent(async signal => {
-    const isStarted = await runThunk(startRecorder({maxDurationMs, signal}));
-    if (!isStarted && !signal.aborted) {
-      onRefused();
-    }
+    await runThunk(startRecorder({maxDurationMs, ownerId, signal}));
+    setIsStarting(false);
   });
+  const reportLoss = useEffectEvent(() => onLost());
 
   useEffect(() => {
     const controller = new AbortController();
     startRecording(controller.signal);
     return () => {
       controller.abort();
-      dispatch(discardRecorder());
+      if (store.getState().voice.recorderOwnerId === ownerId) {
+        store.dispatch(discardRecorder());
+      }
     };
-  }, [dispatch]);
+  }, [store, ownerId]);
 
-  return {status, errorCode, recordedMs: voice.getRecordedMs()};
+  useEffect(() => {
+    if (!isStarting && !isOwner) {
+      reportLoss();
+    }
+  }, [isStarting, isOwner]);
+
+  return isOwner
+    ? {status, errorCode, recordedMs: voice.getRecordedMs()}
+    : {status: 'idle', errorCode: null, recordedMs: 0};
 };

@@ -10,15 +10,16 @@ import {useRunThunk} from '../hooks/useRunThunk';
 // A gloved thumb drifts; leaving the circle must not cut the sentence.
 const PRESS_RETENTION_DP = 1000;
 
-const FIX_THUNKS = {offline: goOnline, noMicrophone: retryMicrophone};
-
 /** Returns the talk button's touch and accessibility props. */
-export const useTalkHandlers = ({status, isToggle}) => {
+export const useTalkHandlers = ({status, isToggle, isMicrophoneDenied}) => {
   const runThunk = useRunThunk();
   const createHandler = createThunk => () => runThunk(createThunk());
 
-  if (FIX_THUNKS[status]) {
-    return {onPress: createHandler(FIX_THUNKS[status])};
+  if (status === 'offline') {
+    return {onPress: createHandler(goOnline)};
+  }
+  if (status === 'noMicrophone' && isMicrophoneDenied) {
+    return {onPress: createHandler(retryMicrophone)};
   }
   if (isToggle) {
     return {onPress: createHandler(toggleTalking)};

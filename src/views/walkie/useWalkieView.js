@@ -11,6 +11,7 @@ const selectWalkieView = state => {
   return {
     status: selectWalkieStatus(state),
     listenerCount: selectListenerCount(state),
+    isPressed: voice.talkStatus !== 'idle',
     isToggle: settings.pttMode === 'toggle',
     isMicrophoneDenied:
       checks.permissions.microphone !== 'granted' ||
@@ -22,6 +23,7 @@ const selectWalkieView = state => {
     talkStartedAt: voice.talkStartedAt,
     wasOverruled: voice.wasOverruled,
     isVoxListening: voice.isVoxListening,
+    isLatched: voice.isLatched,
     isVoxPress: voice.isVoxPress,
   };
 };

@@ -201,6 +201,21 @@ describe('a voice message', () => {
     expect(await readAllMessages(app.phone)).toEqual([]);
   });
 
+  test('does not carry a recording from one chat into another', async () => {
+    const {app, other, advanceTime} = await recordInGroup();
+    await app.openRoute('DirectChat', {peerId: other.id});
+
+    await app.pressControl(app.phone.runtime.context.i18n.t('composer.record'));
+    await advanceTime(1010);
+
+    expect(app.getByText('0:01 of 0:30')).toBeOnTheScreen();
+    expect(
+      app.getAllByLabelText('Send voice message', {
+        includeHiddenElements: true,
+      }),
+    ).toHaveLength(1);
+  });
+
   test('stops recording when its chat is left', async () => {
     const {app} = await recordInGroup();
 
