@@ -44,14 +44,15 @@ export const preparePhoto = async (services, sourcePath, {maxSidePx, id}) => {
     maxSidePx,
     quality: PHOTO_QUALITY,
   });
-  try {
-    const thumbnail = await createThumbnail(services, path);
-    const name = `Earshot-${id.slice(0, 8)}.jpg`;
-    return {path, media: {name, mimeType: 'image/jpeg', width, height, thumbnail}};
-  } catch (error) {
-    await files.deletePath(path);
-    throw error;
-  }
+  // The resizer fails on a strip so thin that its thumbnail has no pixels.
+  const thumbnail = await createThumbnail(services, path).catch(
+    () => undefined,
+  );
+  const name = `Earshot-${id.slice(0, 8)}.jpg`;
+  return {
+    path,
+    media: {name, mimeType: 'image/jpeg', width, height, thumbnail},
+  };
 };
 
 /** Returns a URI for a received thumbnail, or null if it is unsafe to decode. */
