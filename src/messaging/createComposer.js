@@ -7,7 +7,7 @@ import {getNextLamport} from './messageOrder';
 import {CONTENT_SCHEMA} from './payloads';
 
 export const MAX_WAITING_COUNT = 500;
-export const MAX_DRAFT_CODE_UNITS = 100000;
+const MAX_DRAFT_CODE_UNITS = 100000;
 
 /** Writes own messages, local entries and drafts to the history. */
 export const createComposer = dependencies => {

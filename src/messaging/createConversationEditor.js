@@ -9,7 +9,7 @@ import {
 } from '../storage/messageStorage';
 import {compareOrderKeys, getOrderKeyMessageId} from './messageOrder';
 
-export const MAX_UNSEEN_ID_COUNT = 500;
+const MAX_UNSEEN_ID_COUNT = 500;
 
 const getMinKey = (first, second) =>
   first !== null && first < second ? first : second;
@@ -66,12 +66,12 @@ export const createConversationEditor = (transaction, conversation) => {
     message,
     {isUnread: shouldCount = false} = {},
   ) => {
-    const {lamport, updatedAt, unreadCount, unreadEpoch, firstUnreadKey} =
+    const {lamport, unreadCount, unreadEpoch, firstUnreadKey} =
       editor.conversation;
     await index.insertKey(message.orderKey, message.receivedAt);
     updateConversation({
       lamport: Math.max(lamport, message.lamport),
-      updatedAt: Math.max(updatedAt, message.receivedAt),
+      updatedAt: message.receivedAt,
       ...(shouldCount && {
         unreadCount: unreadCount + 1,
         firstUnreadKey: getMinKey(firstUnreadKey, message.orderKey),

@@ -37,8 +37,7 @@ const getExternalChanges = changes =>
  * Stores, sends and receives messages; see docs/messaging.md. Subscribe first,
  * then call `startMessaging`. Events: `summariesLoaded`, `conversationChanged`,
  * `waitingChanged`, `typingChanged`, `messageReceived`, `messageFailed`,
- * `receiveFailed`,
- * `messageDeleted`, `conversationRead` and `autoDelete`.
+ * `receiveFailed`, `messageDeleted`, `conversationRead` and `autoDelete`.
  * @param session `{getProfile, getChannel, listChannels, isBeingRead}`
  */
 export const createMessaging = async (context, session) => {

@@ -171,8 +171,11 @@ export const createPeerDirectory = async (context, session) => {
   };
 
   const recordLocation = (id, {lat, lon, accuracyM = null, measuredAtMs}) => {
-    const peer = peers.get(id);
-    if (peer && !(peer.lastLocation?.measuredAtMs > measuredAtMs)) {
+    const heldAtMs = peers.get(id)?.lastLocation?.measuredAtMs;
+    // A time in the future is left over from before this clock was corrected.
+    const isHeldNewer =
+      heldAtMs > measuredAtMs && heldAtMs <= clock.getWallClockMs();
+    if (peers.has(id) && !isHeldNewer) {
       applyChanges(id, {lastLocation: {lat, lon, accuracyM, measuredAtMs}});
       savePeers().catch(logError);
     }

@@ -13,8 +13,8 @@ import {
 } from './payloads';
 import {canReachPeer, watchReachability} from './watchReachability';
 
-export const MAX_PENDING_RECEIPT_COUNT = 500;
-export const MAX_PENDING_PEER_COUNT = 200;
+const MAX_PENDING_RECEIPT_COUNT = 500;
+const MAX_PENDING_PEER_COUNT = 200;
 const BATCH_ID_RANGE = 2 ** 31;
 
 const getWireIds = (receipts, expectedStatus) => {

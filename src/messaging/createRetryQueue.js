@@ -4,7 +4,7 @@ export const MAX_IN_FLIGHT_COUNT = 8;
 const FIRST_TIMEOUT_MS = 3 * SECOND_MS;
 const MAX_TIMEOUT_MS = MINUTE_MS;
 
-export const getRetryTimeoutMs = timeoutCount =>
+const getRetryTimeoutMs = timeoutCount =>
   Math.min(FIRST_TIMEOUT_MS * 2 ** timeoutCount, MAX_TIMEOUT_MS);
 
 /**

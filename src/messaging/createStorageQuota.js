@@ -2,9 +2,9 @@ import {createRateLimiter} from '../mesh/createRateLimiter';
 
 const RECORD_OVERHEAD_BYTES = 1000;
 // One token is one byte of storage.
-export const SENDER_QUOTA = {burstCount: 4e6, countPerSecond: 70};
+const SENDER_QUOTA = {burstCount: 4e6, countPerSecond: 70};
 // New identities are free, so everyone the user does not know shares one quota.
-export const STRANGERS_QUOTA = {burstCount: 16e6, countPerSecond: 280};
+const STRANGERS_QUOTA = {burstCount: 16e6, countPerSecond: 280};
 
 /**
  * Bounds how fast other phones can fill this one's storage. Returns a function

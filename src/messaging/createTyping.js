@@ -5,7 +5,7 @@ import {Subtype} from './payloads';
 import {canReachPeer} from './watchReachability';
 
 const REPORT_INTERVAL_MS = 3 * SECOND_MS;
-export const TYPING_TIMEOUT_MS = 5 * SECOND_MS;
+const TYPING_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** The typing line of direct conversations. Emits `typingChanged`. */
 export const createTyping = ({clock, mesh, events}) => {

@@ -7,7 +7,7 @@ export const MAX_TEXT_LENGTH = 4000;
 export const MAX_PHRASE_LENGTH = 200;
 export const MAX_PHRASE_COUNT = 100;
 // A grapheme can hold any number of code points, and a text must fit a packet.
-export const MAX_TEXT_BYTES = 18000;
+const MAX_TEXT_BYTES = 18000;
 export const MAX_EXCERPT_CODE_UNITS = 200;
 
 const MAX_JSON_BYTES_PER_CODE_UNIT = 6;

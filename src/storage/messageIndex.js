@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import {AppError} from '../utils/AppError';
 
-export const MAX_INDEX_PAGE_SIZE = 128;
+const MAX_INDEX_PAGE_SIZE = 128;
 
 // An entry is [orderKey, receivedAt].
 const PAGE_SCHEMA = v.pipe(

@@ -99,3 +99,20 @@ test('a late message that sorts out of sight is pointed out', async () => {
     values: {name: 'Ben', text: 'help'},
   });
 });
+
+test('a new location replaces the last one after the own clock was set back', async () => {
+  const {ana, ben} = await createPair();
+  const {peers} = ana.runtime.context;
+  const recordLatitude = lat =>
+    peers.recordLocation(ben.id, {
+      lat,
+      lon: 8,
+      measuredAtMs: ana.fakes.clock.getWallClockMs(),
+    });
+  recordLatitude(46);
+
+  ana.fakes.clock.shiftWallClock(-HOUR_MS);
+  recordLatitude(47);
+
+  expect(peers.getPeer(ben.id).lastLocation.lat).toBe(47);
+});
