@@ -20,9 +20,9 @@ const selectIsStalled = ({sos, settings}) =>
   sos.own !== null && !settings.online;
 
 // Of the automatic receipts, only the first is worth a notification.
-const getReplyKey = (receiver, previous, own) => {
-  if (receiver.isOnWay !== Boolean(previous?.isOnWay)) {
-    return receiver.isOnWay ? 'sos.own.isOnWay' : 'sos.own.cannotCome';
+const getReplyKey = (reply, previous, own) => {
+  if (reply.isOnWay !== Boolean(previous?.isOnWay)) {
+    return reply.isOnWay ? 'sos.own.isOnWay' : 'sos.own.cannotCome';
   }
   return !previous && own.receivers.length === 1 ? 'sos.own.hasReceived' : null;
 };
@@ -69,10 +69,10 @@ export const startSosAlarm = (context, {sender, receiver}) => {
     showNotification('alert', ENDED_NOTIFICATION_ID, title, body);
   };
 
-  const reportReply = (receiver, previous) => {
-    const key = getReplyKey(receiver, previous, store.getState().sos.own);
-    if (key && takeReplyToken(receiver.id)) {
-      const title = i18n.t(key, {name: receiver.name});
+  const reportReply = (reply, previous) => {
+    const key = getReplyKey(reply, previous, store.getState().sos.own);
+    if (key && takeReplyToken(reply.id)) {
+      const title = i18n.t(key, {name: reply.name});
       const body = i18n.t('sos.own.title');
       showNotification('alert', REPLY_NOTIFICATION_ID, title, body);
       alarm.vibrateOnce(REPLY_PATTERN_MS);

@@ -7,6 +7,10 @@ const PhoneControls = ({phone, phones}) => {
   const {compass, system, talkButtons} = phone.fakes;
   return (
     <>
+      <section>
+        <h2>What {phone.letter} sees as a relay</h2>
+        <RelayLog phone={phone} phones={phones} />
+      </section>
       {Object.entries(SWITCH_GROUPS).map(([heading, switches]) => (
         <section key={heading}>
           <h2>{heading}</h2>
@@ -61,10 +65,6 @@ const PhoneControls = ({phone, phones}) => {
       <section>
         <h2>Notifications</h2>
         <NotificationList phone={phone} />
-      </section>
-      <section>
-        <h2>What {phone.letter} sees as a relay</h2>
-        <RelayLog phone={phone} phones={phones} />
       </section>
     </>
   );

@@ -1,9 +1,9 @@
-const SHOWN_HEX_LENGTH = 96;
+const SHOWN_HEX_LENGTH = 64;
 
 const RelayLog = ({phone, phones}) => {
   const getLetter = id => phones.find(other => other.id === id)?.letter ?? '?';
   return (
-    <div className="entries">
+    <div className="entries relay-log">
       {phone.relayedPackets.map(packet => (
         <div key={packet.key} className="entry">
           <b>

@@ -218,3 +218,16 @@ iframe {
   color-scheme: dark;
   text-align: center;
 }
+
+.relay-log {
+  align-content: start;
+  height: 124px;
+  overflow-y: auto;
+  border-radius: 12px;
+  background: var(--inset);
+  gap: 0;
+}
+
+.relay-log .hint {
+  margin: 8px 12px;
+}

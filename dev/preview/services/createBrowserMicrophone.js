@@ -30,20 +30,25 @@ export const createBrowserMicrophone = ({hardware, scheduler, isAllowed}) => {
     }
   };
 
-  const stop = async () => {
+  const stopMicrophone = async () => {
     const previousCapture = capture;
     capture = Promise.resolve(null);
     const stopCapture = await previousCapture;
     stopCapture?.();
   };
 
-  const start = async () => {
+  const startMicrophone = async () => {
     if (!isAllowed()) {
       throw createNativeError('MICROPHONE_DENIED');
     }
-    capture = stop().then(openSource);
+    capture = stopMicrophone().then(openSource);
     await capture;
   };
 
-  return {start, stop, on: events.on.bind(events), handleProcessDeath: stop};
+  return {
+    start: startMicrophone,
+    stop: stopMicrophone,
+    on: events.on.bind(events),
+    handleProcessDeath: stopMicrophone,
+  };
 };

@@ -14,7 +14,7 @@ const AlarmTestRow = () => {
       icon="notifications-active"
       title={t('sos.alarmTest.title')}
       subtitle={t('sos.alarmTest.subtitle')}
-      trailing={
+      action={
         <PillButton
           label={t(isRinging ? 'sos.alarmTest.stop' : 'sos.alarmTest.start')}
           accessibilityHint={t('sos.alarmTest.title')}
