@@ -1,7 +1,7 @@
 import {createDeadlineTimer} from '../../utils/createDeadlineTimer';
 
 export const STALL_TIMEOUT_MS = 250;
-export const CONFIRM_TIMEOUT_MS = 500;
+const CONFIRM_TIMEOUT_MS = 400;
 const CONFIRM_INTERVAL_MS = 150;
 const MAX_RESUME_INTERVAL_MS = 2000;
 const MAX_RESUME_COUNT = 16;
@@ -68,11 +68,12 @@ export const createLiveRepair = ({clock, mesh, onStall, onUnconfirmed}) => {
     }
   };
 
-  const getRecentPackets = () => {
+  const getRecentPackets = firstNumber => {
     const oldestMs = clock.getMonotonicMs() - RESEND_WINDOW_MS;
     return recentPackets
       .filter(({atMs}) => atMs >= oldestMs)
-      .map(({packet}) => packet);
+      .map(({packet}) => packet)
+      .filter(({stream}) => stream.sequenceNumber >= firstNumber);
   };
 
   /** Returns true if a confirmation is due, and counts it as sent. */
@@ -102,7 +103,7 @@ export const createLiveRepair = ({clock, mesh, onStall, onUnconfirmed}) => {
     getRecentPackets,
     takeConfirmation,
     expectConfirmation,
-    recordConfirmation: confirmTimer.cancel,
+    cancelConfirmTimer: confirmTimer.cancel,
     isStalled: () =>
       !isEnded && clock.getMonotonicMs() - lastPacketAtMs > STALL_TIMEOUT_MS,
     stopTimers,

@@ -23,6 +23,7 @@ export const createStreamForwarder = (
   const lastResendTimes = new Map();
   let usesTree = dstId === BROADCAST_ID;
   let upstreamId = null;
+  let firstUnconfirmedNumber = 0;
 
   const sendControl = (linkPeerId, kind, value = 0) =>
     mesh.sendFrame(
@@ -83,10 +84,10 @@ export const createStreamForwarder = (
   };
 
   // The resent copies also go upstream, which makes the source change over.
-  const changeToTree = () => {
+  const changeToTree = (firstNumber = firstUnconfirmedNumber) => {
     usesTree = true;
-    repair.recordConfirmation();
-    repair.getRecentPackets().forEach(packet => sendOnTree(packet));
+    repair.cancelConfirmTimer();
+    repair.getRecentPackets(firstNumber).forEach(packet => sendOnTree(packet));
   };
 
   const repair = isLive
@@ -118,7 +119,7 @@ export const createStreamForwarder = (
     }
   };
 
-  const followFloodFlag = isFlooded => {
+  const followFloodFlag = ({packet, isFlooded}) => {
     if (!isLive || usesTree || !isFlooded) {
       return;
     }
@@ -126,7 +127,7 @@ export const createStreamForwarder = (
     if (repair.isStalled()) {
       usesTree = true;
     } else {
-      changeToTree();
+      changeToTree(packet.stream.sequenceNumber);
     }
   };
 
@@ -139,27 +140,32 @@ export const createStreamForwarder = (
 
   const handleFirstCopy = (copy, isLast) => {
     const {packet, linkPeerId, isFlooded} = copy;
-    followFloodFlag(isFlooded);
+    followFloodFlag(copy);
     upstreamId = linkPeerId;
     sequenceWindow.recordPacket(packet.stream.sequenceNumber, packet.ttl);
     tree.recordFirstCopy(linkPeerId, packet.ttl);
     repair?.recordArrival({isLast, shouldDetectStall: usesTree});
     forwardPacket(copy);
     if (!isFlooded && repair?.takeConfirmation()) {
-      sendControl(linkPeerId, ControlKind.CONFIRM);
+      sendControl(
+        linkPeerId,
+        ControlKind.CONFIRM,
+        sequenceWindow.getNextNumber(),
+      );
     }
   };
 
   const handleShorterPath = copy => {
-    const {packet, linkPeerId, isFlooded} = copy;
-    followFloodFlag(isFlooded);
+    const {packet, linkPeerId} = copy;
+    followFloodFlag(copy);
     sequenceWindow.recordPacket(packet.stream.sequenceNumber, packet.ttl);
     tree.recordShorterPath(linkPeerId, packet.ttl);
     forwardPacket(copy);
   };
 
-  const handleDuplicate = ({linkPeerId, isFlooded}) => {
-    followFloodFlag(isFlooded);
+  const handleDuplicate = copy => {
+    const {linkPeerId, isFlooded} = copy;
+    followFloodFlag(copy);
     if (isFlooded && !repair?.isStalled()) {
       tree.recordDuplicate(linkPeerId);
     }
@@ -172,8 +178,7 @@ export const createStreamForwarder = (
     if (isLive && nowMs - lastResendMs >= RESEND_INTERVAL_MS) {
       lastResendTimes.set(linkPeerId, nowMs);
       repair
-        .getRecentPackets()
-        .filter(packet => packet.stream.sequenceNumber >= firstNumber)
+        .getRecentPackets(firstNumber)
         .forEach(packet => writePacket(linkPeerId, packet, {isFlooded: true}));
     }
   };
@@ -185,7 +190,8 @@ export const createStreamForwarder = (
       case ControlKind.RESUME:
         return handleResume(linkPeerId, value);
       case ControlKind.CONFIRM:
-        return repair?.recordConfirmation();
+        firstUnconfirmedNumber = value;
+        return repair?.cancelConfirmTimer();
       default:
         return congestion.reportCongestion();
     }

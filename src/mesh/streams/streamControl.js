@@ -17,7 +17,7 @@ export const ControlKind = {
   PRUNE: 0,
   /** Undo a prune, and resend from sequence number `value`. */
   RESUME: 1,
-  /** The routed stream arrives here. */
+  /** The routed stream arrived here up to, but without, number `value`. */
   CONFIRM: 2,
   /** A link downstream is too slow for the stream. */
   CONGESTED: 3,
