@@ -25,6 +25,7 @@ test.each([
   ['API_NOT_CONNECTED', 'NO_PLAY_SERVICES'],
   ['MISSING_PERMISSION', 'NEARBY_DENIED'],
   ['MISSING_SETTING_LOCATION_MUST_BE_ON', 'LOCATION_OFF'],
+  ['MISSING_PERMISSION_ACCESS_FINE_LOCATION', 'LOCATION_OFF'],
   ['STATUS_RADIO_ERROR', 'START_FAILED'],
 ])('reports the Nearby status %s as %s', async (status, code) => {
   const node = await createOfflineNode();

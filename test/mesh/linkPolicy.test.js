@@ -40,12 +40,10 @@ const selectPeerToClose = (topology, candidate, silentId) =>
   selectLinkToClose({
     topology,
     distantPairs: findDistantPairs(topology),
-    links: topology.graph
-      .get(topology.ownId)
-      .map(peerId => ({
-        peerId,
-        missedHeartbeatCount: peerId === silentId ? 2 : 1,
-      })),
+    links: topology.graph.get(topology.ownId).map(peerId => ({
+      peerId,
+      missedHeartbeatCount: peerId === silentId ? 2 : 1,
+    })),
     candidate,
   })?.peerId;
 
@@ -54,12 +52,18 @@ describe('assessEndpoint', () => {
     expect(assessToken(createTopology('a', 'abc'), 'z')).toEqual(UNJOINED);
   });
 
-  test('sees no gain while every pair is within 7 links', () => {
-    expect(assessToken(createTopology('a', 'abcdefgh'), 'd')).toMatchObject({
+  test('sees no gain while every pair is within 6 links', () => {
+    expect(assessToken(createTopology('a', 'abcdefg'), 'd')).toMatchObject({
       distance: 3,
       linkCount: 2,
       gainedPairCount: 0,
     });
+  });
+
+  test('sees a gain in shortening a path of exactly 7 links', () => {
+    expect(
+      assessToken(createTopology('a', 'abcdefgh'), 'd').gainedPairCount,
+    ).toBe(2);
   });
 
   test('sees the same gain from both ends of a shortcut between two others', () => {

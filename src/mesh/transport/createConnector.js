@@ -40,6 +40,7 @@ export const createConnector = ({
     links,
     getTopology,
     getDistantPairs,
+    isHeld,
   });
   const requests = new Map();
   let plan = null;

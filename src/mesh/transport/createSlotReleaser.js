@@ -19,19 +19,21 @@ export const createSlotReleaser = ({
   links,
   getTopology,
   getDistantPairs,
+  isHeld,
 }) => {
   const servedTokens = createLruCache(MAX_ENDPOINT_COUNT);
   const takeReleaseToken = createRateLimiter(clock, RELEASE_RATE_LIMIT);
   let waiting = null;
   let reservedUntilMs = -Infinity;
 
-  // An endpoint not seen since it lost its path has probably left.
+  // An endpoint not seen since it lost its path has probably left, and a swap
+  // that only shortens paths is not worth a gap in talk.
   const deservesSlot = candidate => {
     const {token, seenAtMs, joinedAtMs} = candidate.endpoint;
     return (
       isNeeded(candidate) &&
       !servedTokens.get(token) &&
-      (candidate.distance < Infinity || seenAtMs > joinedAtMs)
+      (candidate.peerId === null ? seenAtMs > joinedAtMs : !isHeld())
     );
   };
 

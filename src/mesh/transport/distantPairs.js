@@ -4,49 +4,64 @@ import {findPaths, getLinkCount} from '../presence/graph';
 // A search from every phone of a large mesh would stall live voice.
 const MAX_START_COUNT = 32;
 
-const isTooLong = linkCount => linkCount > MAX_PATH_LINK_COUNT;
-
 /** This phone and those farthest from it, which is where long paths end. */
 const listStartIds = ({ownId, paths}) => [
   ownId,
   ...[...paths.keys()].slice(1).slice(1 - MAX_START_COUNT),
 ];
 
-const findPairsFrom = (graph, startIds) =>
-  startIds.flatMap(startId => {
+const findLongPaths = (graph, startIds) =>
+  startIds.flatMap(firstId => {
     const pairs = [];
-    findPaths(graph, startId).forEach(({linkCount}, id) => {
-      if (isTooLong(linkCount)) {
-        pairs.push([startId, id]);
+    findPaths(graph, firstId).forEach(({linkCount}, secondId) => {
+      if (linkCount >= MAX_PATH_LINK_COUNT) {
+        pairs.push({firstId, secondId, linkCount});
       }
     });
     return pairs;
   });
 
-/** Returns pairs of ids whose shortest path needs more than 6 relays. */
-export const findDistantPairs = topology =>
-  isTooLong(2 * topology.farthestLinkCount)
-    ? findPairsFrom(topology.graph, listStartIds(topology))
-    : [];
+const isOutOfReach = ({linkCount}) => linkCount > MAX_PATH_LINK_COUNT;
 
-/** Returns how many of `distantPairs` a link to `peerId` would bring in reach. */
+/**
+ * Returns the pairs of phones that are more than 7 links apart. If a small mesh
+ * has none, it returns those at exactly 7, which any detour would separate.
+ */
+export const findDistantPairs = topology => {
+  const {graph, paths, farthestLinkCount} = topology;
+  if (2 * farthestLinkCount < MAX_PATH_LINK_COUNT) {
+    return [];
+  }
+  const pairs = findLongPaths(graph, listStartIds(topology));
+  return paths.size > MAX_START_COUNT || pairs.some(isOutOfReach)
+    ? pairs.filter(isOutOfReach)
+    : pairs;
+};
+
+/** Returns how many of `distantPairs` a link to `peerId` would shorten to within reach. */
 export const countGainedPairs = ({graph, paths}, distantPairs, peerId) => {
   if (distantPairs.length === 0) {
     return 0;
   }
   const peerPaths = findPaths(graph, peerId);
-  const isJoined = (nearId, farId) =>
-    !isTooLong(
-      getLinkCount(paths, nearId) + 1 + getLinkCount(peerPaths, farId),
+  const countLinks = (nearId, farId) =>
+    getLinkCount(paths, nearId) + 1 + getLinkCount(peerPaths, farId);
+  return distantPairs.filter(({firstId, secondId, linkCount}) => {
+    const newLinkCount = Math.min(
+      countLinks(firstId, secondId),
+      countLinks(secondId, firstId),
     );
-  return distantPairs.filter(
-    ([firstId, secondId]) =>
-      isJoined(firstId, secondId) || isJoined(secondId, firstId),
-  ).length;
+    return newLinkCount < linkCount && newLinkCount <= MAX_PATH_LINK_COUNT;
+  }).length;
 };
 
-/** Returns the number of distant pairs left if a link moved to another peer. */
-export const countPairsAfterSwap = (topology, closedPeerId, openedPeerId) => {
+/** Returns by how many the distant pairs would shrink if a link moved to another peer. */
+export const countSwapGain = (
+  topology,
+  distantPairs,
+  closedPeerId,
+  openedPeerId,
+) => {
   const {graph, ownId} = topology;
   const listWithout = (id, removedId) =>
     graph.get(id).filter(otherId => otherId !== removedId);
@@ -54,5 +69,10 @@ export const countPairsAfterSwap = (topology, closedPeerId, openedPeerId) => {
     .set(ownId, [...listWithout(ownId, closedPeerId), openedPeerId])
     .set(closedPeerId, listWithout(closedPeerId, ownId))
     .set(openedPeerId, [...graph.get(openedPeerId), ownId]);
-  return findPairsFrom(swappedGraph, listStartIds(topology)).length;
+  const pairs = findLongPaths(swappedGraph, listStartIds(topology));
+  const outOfReachCount = pairs.filter(isOutOfReach).length;
+  if (distantPairs.some(isOutOfReach)) {
+    return distantPairs.length - outOfReachCount;
+  }
+  return outOfReachCount > 0 ? 0 : distantPairs.length - pairs.length;
 };

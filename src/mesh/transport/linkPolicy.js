@@ -1,6 +1,6 @@
 import {MAX_LINK_COUNT} from '../packetTypes';
 import {findPaths, getLinkCount} from '../presence/graph';
-import {countGainedPairs, countPairsAfterSwap} from './distantPairs';
+import {countGainedPairs, countSwapGain} from './distantPairs';
 
 /** The last slot is kept for links that shorten the mesh or join another. */
 const PREFERRED_LINK_COUNT = MAX_LINK_COUNT - 1;
@@ -127,7 +127,8 @@ export const selectLinkToClose = ({
     ? findLowest(redundantLinks, getDetour, Infinity)
     : findLowest(
         redundantLinks,
-        link => countPairsAfterSwap(topology, link.peerId, candidate.peerId),
-        distantPairs.length,
+        link =>
+          -countSwapGain(topology, distantPairs, link.peerId, candidate.peerId),
+        0,
       );
 };

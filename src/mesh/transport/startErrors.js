@@ -2,8 +2,9 @@ import {AppError} from '../../utils/AppError';
 
 const ERROR_CODES_BY_STATUS = [
   [/API_NOT_CONNECTED/, 'NO_PLAY_SERVICES'],
+  // Some Play services versions ask for location even where Android does not.
+  [/LOCATION/, 'LOCATION_OFF'],
   [/MISSING_PERMISSION/, 'NEARBY_DENIED'],
-  [/LOCATION_MUST_BE_ON/, 'LOCATION_OFF'],
 ];
 
 /** Returns the error that the user sees for a failure to start Nearby. */
