@@ -9,19 +9,25 @@ const exceedsWidth = (inner, outer) =>
   inner.right > outer.right + TOLERANCE_PX;
 
 // A glyph box can be taller than its line, so only a lost half line counts.
-const exceedsHeight = (inner, outer, lineHeight) =>
-  inner.top < outer.top - lineHeight / 2 ||
-  inner.bottom > outer.bottom + lineHeight / 2;
+const exceedsHeight = (inner, outer) =>
+  inner.top < outer.top - inner.height / 2 ||
+  inner.bottom > outer.bottom + inner.height / 2;
 
 const isTruncating = style =>
   style.textOverflow === 'ellipsis' || style.webkitLineClamp !== 'none';
 
+// The space at the end of a wrapped line hangs outside its box, so only words count.
+const getWordBoxes = textNode =>
+  [...textNode.data.matchAll(/\S+/g)].flatMap(({0: word, index}) => {
+    const range = document.createRange();
+    range.setStart(textNode, index);
+    range.setEnd(textNode, index + word.length);
+    return [...range.getClientRects()];
+  });
+
 /** Walks outward from the text to the first box that cuts it off. */
 const getProblemKind = textNode => {
-  const range = document.createRange();
-  range.selectNodeContents(textNode);
-  const textBox = range.getBoundingClientRect();
-  const lineHeight = range.getClientRects()[0]?.height ?? 0;
+  const wordBoxes = getWordBoxes(textNode);
   let scrollsX = false;
   let scrollsY = false;
   for (let box = textNode.parentElement; box; box = box.parentElement) {
@@ -29,9 +35,11 @@ const getProblemKind = textNode => {
     const bounds = box.getBoundingClientRect();
     scrollsX ||= isScrollable(style.overflowX);
     scrollsY ||= isScrollable(style.overflowY);
-    const isCutOff =
-      (!scrollsX && exceedsWidth(textBox, bounds)) ||
-      (!scrollsY && exceedsHeight(textBox, bounds, lineHeight));
+    const isCutOff = wordBoxes.some(
+      wordBox =>
+        (!scrollsX && exceedsWidth(wordBox, bounds)) ||
+        (!scrollsY && exceedsHeight(wordBox, bounds)),
+    );
     if (isCutOff && style.overflow !== 'visible') {
       return isTruncating(style) ? 'ellipsized' : 'clipped';
     }

@@ -92,7 +92,7 @@ const Row = styled.View`
   padding-top: 2px;
   padding-bottom: 2px;
   padding-start: ${({$isOwn}) => ($isOwn ? 52 : 12)}px;
-  padding-end: ${({$isOwn}) => ($isOwn ? 12 : 36)}px;
+  padding-end: ${({$isOwn}) => ($isOwn ? 12 : 28)}px;
   background-color: ${({theme, $isHighlighted}) =>
     $isHighlighted ? theme.colors.accentContainer : 'transparent'};
 `;
