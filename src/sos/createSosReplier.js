@@ -5,6 +5,11 @@ import {SOS_REPLY_SUBTYPE} from './sosPayloads';
 
 const REPEAT_RATE = {burstCount: 1, countPerSecond: 1 / 30};
 
+// A stored packet spreads to every phone, which in a crowd would square the
+// traffic. Receipts from beyond the sender's neighbors only follow the route.
+const shouldStoreReply = (answerVersion, route) =>
+  answerVersion > 0 || route === null || route.hops === 0;
+
 /**
  * Tells the sender of an SOS that it arrived, and whether help is on the way.
  * Each regular update is answered again, which repairs a lost reply.
@@ -20,20 +25,23 @@ export const createSosReplier = (
     isFlooded,
   ) => {
     const {name, color} = getSenderDetails();
+    const isStored = shouldStoreReply(answerVersion, mesh.getRoute(senderId));
     const packet = mesh.createPacket({
       type: PacketType.ACK,
       subtype: SOS_REPLY_SUBTYPE,
       dstId: senderId,
       payload: encodeJson({sosId, name, color, isOnWay}),
-      storage: {
-        storageClass: StorageClass.RECEIPT,
-        slotId: sosId,
-        version: answerVersion,
-      },
+      storage: isStored
+        ? {
+            storageClass: StorageClass.RECEIPT,
+            slotId: sosId,
+            version: answerVersion,
+          }
+        : null,
     });
     await Promise.all([
       mesh.sendPacket(packet, {priority: Priority.SOS, isFlooded}),
-      packetStore.addPacket(packet),
+      isStored && packetStore.addPacket(packet),
     ]);
   };
 

@@ -137,11 +137,11 @@ export const createSosSender = (
 
   const handleReply = ({packet, payload}) => {
     const reply = decodeJson(REPLY_PAYLOAD_SCHEMA, payload);
-    if (!own?.isActive || reply?.sosId !== own.sosId || !packet.storage) {
+    if (!own?.isActive || reply?.sosId !== own.sosId) {
       return;
     }
     const {name, color, isOnWay} = reply;
-    const {version} = packet.storage;
+    const version = packet.storage?.version ?? 0;
     const receiver = {id: packet.srcId, name, color, isOnWay, version};
     const previous = own.receivers.find(({id}) => id === receiver.id);
     const receivers = addReceiver(own.receivers, receiver);

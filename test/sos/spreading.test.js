@@ -26,6 +26,21 @@ test('crosses 6 relays, and every phone acknowledges it', async () => {
   expect(getOwnSos(phones[0]).receivers).toHaveLength(7);
 });
 
+test('repeats a receipt that was lost on its way', async () => {
+  const {network, phones} = await createChain([...'ABC']);
+  const [sender, , receiver] = phones;
+  receiver.runtime.context.sos.onAlarm(() =>
+    receiver.moveTo(OUT_OF_RANGE_M, 0),
+  );
+  await deliverSos(network, sender);
+  expect(getOwnSos(sender).receivers).toHaveLength(1);
+
+  receiver.moveTo(80, 0);
+  await network.advanceTime(MINUTE_MS + 1000);
+
+  expect(getOwnSos(sender).receivers).toHaveLength(2);
+});
+
 test('alarms once when it arrives by several paths', async () => {
   const {network, phones} = await createChain(
     [...'ABCD'].map(name => ({name, x: 0})),
