@@ -11,6 +11,7 @@ const voiceSlice = createSlice({
     talkStartedAt: null,
     isLatched: false,
     wasOverruled: false,
+    isUnheard: false,
     blockerId: null,
     incoming: null,
     isIncomingAudible: false,

@@ -26,8 +26,8 @@ export const createCues = ({services: {sounds, vibrator}, logger}, isQuiet) => {
         playSound('talk_start');
       }
     },
-    /** While someone is heard, a sound would mask their words. */
-    signalWaiting: () => vibrate(DENIED_PATTERN_MS),
+    /** While someone is speaking, a sound would mask their words. */
+    signalWarning: () => vibrate(DENIED_PATTERN_MS),
     signalDenied: () => {
       vibrate(DENIED_PATTERN_MS);
       playSound('talk_denied');

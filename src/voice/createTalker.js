@@ -23,6 +23,7 @@ export const createTalker = (parts, {floor, onChange}) => {
     press.transmitter.finish(ending).catch(logger.logErrorIn('voice'));
     press.transmitter = null;
     press.startedAt = null;
+    press.isUnheard = false;
   };
 
   /** Ends the press at once. */
@@ -34,7 +35,7 @@ export const createTalker = (parts, {floor, onChange}) => {
     stopWaiting();
     if (press.transmitter) {
       const {beep} = getOptions();
-      if (press.startedAt !== null) {
+      if (press.startedAt !== null && !press.isUnheard) {
         cues.playRogerBeep(beep);
       }
       stopTransmitting({beep});
@@ -44,17 +45,21 @@ export const createTalker = (parts, {floor, onChange}) => {
     press = null;
   };
 
-  const tailTimer = createDeadlineTimer(clock, () => {
-    endPress();
-    onChange();
-  });
-
   const failPress = errorCode => {
     endPress();
     cues.signalDenied();
     events.emit('talkFailed', errorCode);
     onChange();
   };
+
+  const tailTimer = createDeadlineTimer(clock, () => {
+    if (press.isUnheard) {
+      failPress('TALK_UNHEARD');
+    } else {
+      endPress();
+      onChange();
+    }
+  });
 
   const beginPress = (recipientId, preRoll) => {
     if (press?.claim.recipientId === recipientId) {
@@ -69,6 +74,7 @@ export const createTalker = (parts, {floor, onChange}) => {
       startedAt: null,
       hasWaited: false,
       wasOverruled: false,
+      isUnheard: false,
     };
   };
 
@@ -85,12 +91,22 @@ export const createTalker = (parts, {floor, onChange}) => {
       return;
     }
     Object.assign(press, {hasWaited: true, preRoll: []});
-    cues.signalWaiting();
+    cues.signalWarning();
     floor.sendRequest(press.claim);
     press.stopRequests = startInterval(clock, REQUEST_INTERVAL_MS, () => {
       floor.sendRequest(press.claim);
       onChange();
     });
+  };
+
+  const updateReception = isReceived => {
+    if (press.isUnheard === isReceived) {
+      press.isUnheard = !isReceived;
+      if (press.isUnheard) {
+        cues.signalWarning();
+      }
+      onChange();
+    }
   };
 
   const startTransmitting = () => {
@@ -110,6 +126,7 @@ export const createTalker = (parts, {floor, onChange}) => {
         cues.signalStart(press);
         onChange();
       }),
+      onReception: whileCurrent(updateReception),
       onLimit: whileCurrent(() => failPress('TALK_LIMIT')),
       onError: whileCurrent(failPress),
     });

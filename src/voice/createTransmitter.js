@@ -2,13 +2,17 @@ import {BROADCAST_ID, PacketType, Priority} from '../mesh/packetTypes';
 import {createEncodedCapture} from './createEncodedCapture';
 import {encodeAudio, MAX_FRAME_COUNT, VoiceSubtype} from './voicePackets';
 
+// Nearby keeps a link that is out of range open for 30 s, and drops its packets.
+const UNHEARD_TIMEOUT_MS = 1000;
+
 /**
  * Sends the microphone as one stream, from now until `finish`.
  * @param claim `{speakerId, recipientId, counter}`; a null recipient is all.
+ * @param onReception Called for each frame; false while no neighbor confirms.
  */
 export const createTransmitter = (
   parts,
-  {claim, preRoll, onFirstFrame, onLimit, onError},
+  {claim, preRoll, onFirstFrame, onReception, onLimit, onError},
 ) => {
   const {streams, services, logger, bitrate, events} = parts;
   const {speakerId, recipientId, counter} = claim;
@@ -54,6 +58,7 @@ export const createTransmitter = (
     if (bundle.frames.length >= bitrate.getMode().framesPerPacket) {
       sendBundle();
     }
+    onReception(stream.getUnconfirmedMs() < UNHEARD_TIMEOUT_MS);
   };
 
   const capture = createEncodedCapture(parts, {

@@ -150,6 +150,7 @@ export const createWalkie = (parts, {canPlay, onUpdate}) => {
       talkStatus: getTalkStatus(),
       talkStartedAt: press?.startedAt ?? null,
       wasOverruled: press?.wasOverruled ?? false,
+      isUnheard: press?.isUnheard ?? false,
       blockerId,
       incoming: heard,
       isIncomingAudible: heard !== null && isAudible(heard),

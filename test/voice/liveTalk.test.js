@@ -128,6 +128,32 @@ test('refuses a press with nobody in range', async () => {
   expect(getNoticeKey(phone)).toBe('errors.TALK_UNREACHABLE');
 });
 
+test.each(['group', 'one-to-one'])(
+  'says so when %s talk goes into a link that died silently',
+  async kind => {
+    const {network, speaker, listener} = await createPair();
+    listener.moveTo(OUT_OF_RANGE_M, 0);
+
+    await talkFor(network, speaker, 1500, kind === 'group' ? null : listener);
+
+    expect(getNoticeKey(speaker)).toBe('errors.TALK_UNHEARD');
+    expect(speaker.fakes.sounds.playedNames).toEqual(['talk_denied']);
+  },
+);
+
+test('withdraws the warning when a listener is back in range', async () => {
+  const {network, speaker, listener} = await createPair();
+  await pressTalk(speaker);
+  listener.moveTo(OUT_OF_RANGE_M, 0);
+  await network.advanceTime(1500);
+  expect(getVoice(speaker).isUnheard).toBe(true);
+
+  listener.moveTo(40, 0);
+  await network.advanceTime(300);
+
+  expect(getVoice(speaker).isUnheard).toBe(false);
+});
+
 test('joins a transmission midway', async () => {
   const {network, speaker} = await createPair();
   await pressTalk(speaker);

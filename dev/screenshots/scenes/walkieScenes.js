@@ -12,6 +12,8 @@ import {
 } from '../../../src/redux/voiceThunks';
 import {SAMPLE_PASSPHRASE} from '../sampleCast';
 
+const FAR_AWAY_M = 10000;
+
 const openWalkie = (stage, params) =>
   stage.openRoute('Home', {screen: 'Walkie', params});
 
@@ -98,6 +100,10 @@ export default {
     await openWalkie(stage);
     await stage.advanceTime(2000);
   },
+  unheard: createWalkieScene(async (stage, {rin}) => {
+    rin.moveTo(FAR_AWAY_M, 0);
+    await startTalk(stage, rin);
+  }),
   receiving: createWalkieScene((stage, {noor}) => startTalk(stage, noor)),
   waiting: createWalkieScene(async (stage, {rin, noor}) => {
     await startTalk(stage, noor);

@@ -24,6 +24,7 @@ export const createStreamForwarder = (
   let usesTree = dstId === BROADCAST_ID;
   let upstreamId = null;
   let firstUnconfirmedNumber = 0;
+  let confirmedAtMs = null;
 
   const sendControl = (linkPeerId, kind, value = 0) =>
     mesh.sendFrame(
@@ -134,6 +135,7 @@ export const createStreamForwarder = (
   const sendOwnPacket = (packet, {isLast, ...options}) => {
     sequenceWindow.recordPacket(packet.stream.sequenceNumber, MAX_TTL);
     tree.recordFirstCopy(null, MAX_TTL);
+    confirmedAtMs ??= clock.getMonotonicMs();
     repair?.recordArrival({isLast, shouldDetectStall: false});
     return sendPacket(packet, options);
   };
@@ -146,7 +148,8 @@ export const createStreamForwarder = (
     tree.recordFirstCopy(linkPeerId, packet.ttl);
     repair?.recordArrival({isLast, shouldDetectStall: usesTree});
     forwardPacket(copy);
-    if (!isFlooded && repair?.takeConfirmation()) {
+    const isExpected = !isFlooded || linkPeerId === srcId;
+    if (isExpected && repair?.takeConfirmation()) {
       sendControl(
         linkPeerId,
         ControlKind.CONFIRM,
@@ -191,6 +194,7 @@ export const createStreamForwarder = (
         return handleResume(linkPeerId, value);
       case ControlKind.CONFIRM:
         firstUnconfirmedNumber = value;
+        confirmedAtMs = clock.getMonotonicMs();
         return repair?.cancelConfirmTimer();
       default:
         return congestion.reportCongestion();
@@ -207,6 +211,8 @@ export const createStreamForwarder = (
     srcId,
     dstId,
     getBestTtl: sequenceWindow.getBestTtl,
+    getUnconfirmedMs: () =>
+      confirmedAtMs === null ? 0 : clock.getMonotonicMs() - confirmedAtMs,
     sendOwnPacket,
     handleFirstCopy,
     handleShorterPath,

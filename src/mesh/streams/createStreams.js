@@ -37,8 +37,9 @@ export const createStreams = context => {
     });
 
   /**
-   * Returns `{id, send, close}`. `send(payload, {priority, isFlooded, isLast})`
-   * resolves to true once a link has written the packet.
+   * `send(payload, {priority, isFlooded, isLast})` of the result resolves to true
+   * once a link has written the packet. `getUnconfirmedMs()` is the time since a
+   * neighbor last confirmed a live stream.
    * @param onCongestion Called while a link is too slow for a live stream.
    */
   const openStream = ({type, subtype, dstId, onCongestion}) => {
@@ -67,7 +68,7 @@ export const createStreams = context => {
       isClosed = true;
     };
 
-    return {id, send, close};
+    return {id, send, close, getUnconfirmedMs: forwarder.getUnconfirmedMs};
   };
 
   const deliverPacket = async packet => {

@@ -17,7 +17,7 @@ export const ControlKind = {
   PRUNE: 0,
   /** Undo a prune, and resend from sequence number `value`. */
   RESUME: 1,
-  /** The routed stream arrived here up to, but without, number `value`. */
+  /** The packets below sequence number `value` arrived here. */
   CONFIRM: 2,
   /** A link downstream is too slow for the stream. */
   CONGESTED: 3,

@@ -8,6 +8,7 @@ const VARIANTS = {
   header: {tone: 'onHeader'},
   outlined: {tone: 'text', fill: 'surface', border: 'divider'},
   filled: {tone: 'onPrimary', fill: 'primary'},
+  inverse: {tone: 'primary', fill: 'onPrimary'},
   tonal: {tone: 'accent', fill: 'accentContainer'},
 };
 

@@ -15,7 +15,7 @@ const POSITION_INTERVAL_MS = 100;
 
 const VARIANTS = {
   surface: {button: 'filled', bars: 'accent', text: 'secondaryText'},
-  primary: {button: 'tonal', bars: 'onPrimary', text: 'onPrimary'},
+  primary: {button: 'inverse', bars: 'onPrimary', text: 'onPrimary'},
 };
 
 /**

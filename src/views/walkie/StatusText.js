@@ -11,13 +11,14 @@ const StatusText = ({view}) => {
   const {t} = useTranslation();
   const {title, detail} = describeStatus(t, view);
   const isTalking = view.status === 'talking';
+  const talkTone = view.isUnheard ? 'danger' : 'success';
   const countdown = useCountdown(useElapsedMs(view.talkStartedAt), MAX_TALK_MS);
 
   return (
     <Column accessible>
       <AppText
         variant="heading"
-        tone={isTalking ? 'success' : 'text'}
+        tone={isTalking ? talkTone : 'text'}
         maxScale={1.3}
         isCentered
       >

@@ -17,6 +17,7 @@ import {useTalkHandlers} from './useTalkHandlers';
 const VARIANTS = {
   ready: {fill: 'primary', tone: 'onPrimary', halo: 'accent'},
   live: {fill: 'successFill', tone: 'onPrimary', halo: 'success'},
+  unheard: {fill: 'dangerContainer', tone: 'danger', halo: 'danger'},
   fix: {fill: 'surface', tone: 'accent', halo: 'accent'},
   neutral: {fill: 'surfaceVariant', tone: 'text', halo: 'outline'},
 };
@@ -32,7 +33,7 @@ const TalkButton = ({view, haloSize}) => {
   const speaker = usePerson(view.incoming?.speakerId);
   const elapsedMs = useElapsedMs(view.talkStartedAt);
   const handlers = useTalkHandlers(view);
-  const scale = useTransitionValue(variant === 'live' ? PRESSED_SCALE : 1);
+  const scale = useTransitionValue(view.isPressed ? PRESSED_SCALE : 1);
   const diameter = Math.round(haloSize * HALO_CORE_RATIO);
   const isCompact = diameter < COMPACT_DIAMETER_DP;
   const iconSize = Math.round(diameter * (isCompact ? 0.26 : 0.3));

@@ -39,7 +39,8 @@ const VoiceRecorderBar = ({conversationId, onClose}) => {
   const isCovered = useIsCovered();
   const isPlaying = useSelector(selectIsDraftPlaying);
   const {status, errorCode, recordedMs} = useRecorder({onLost: onClose});
-  const countdown = useCountdown(recordedMs, useSelector(selectMaxMessageMs));
+  const limitMs = useSelector(selectMaxMessageMs);
+  const {isEnding} = useCountdown(recordedMs, limitMs);
   const [meterWidth, setMeterWidth] = useState(0);
   const [isSending, setIsSending] = useState(false);
   const isStopped = status === 'stopped';
@@ -75,12 +76,14 @@ const VoiceRecorderBar = ({conversationId, onClose}) => {
           )}
           <Time
             variant="secondary"
-            tone={countdown.isEnding && !isStopped ? 'danger' : 'text'}
+            tone={isEnding && !isStopped ? 'danger' : 'text'}
             maxScale={1.15}
             numberOfLines={1}
             isTabular
           >
-            {isStopped ? formatDuration(recordedMs) : countdown.text}
+            {(isStopped ? [recordedMs] : [recordedMs, limitMs])
+              .map(formatDuration)
+              .join(' / ')}
           </Time>
           <Meter
             onLayout={({nativeEvent}) =>

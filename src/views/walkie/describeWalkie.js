@@ -24,6 +24,13 @@ const describeFree = (t, {targetName: name, listenerCount: count}) =>
         detail: t('walkie.status.listenerCount', {count}),
       };
 
+const describeTalk = (t, {isUnheard, targetName: name}) => {
+  if (isUnheard) {
+    return t('walkie.status.unheard');
+  }
+  return t(`walkie.status.${name ? 'talkingTo' : 'talkingToAll'}`, {name});
+};
+
 const describeWait = (t, {targetName, blockerName: name}) =>
   targetName
     ? {
@@ -34,14 +41,10 @@ const describeWait = (t, {targetName, blockerName: name}) =>
 
 /** Returns the `{title, detail}` above the talk button. */
 export const describeStatus = (t, view) => {
-  const {status, targetName, incoming} = view;
+  const {status, incoming} = view;
   switch (status) {
     case 'talking':
-      return {
-        title: targetName
-          ? t('walkie.status.talkingTo', {name: targetName})
-          : t('walkie.status.talkingToAll'),
-      };
+      return {title: describeTalk(t, view)};
     case 'waiting':
       return describeWait(t, view);
     case 'receiving':
@@ -122,7 +125,7 @@ export const describeButton = (t, view) => {
       );
     case 'talking':
       return describeButtonAs(
-        'live',
+        view.isUnheard ? 'unheard' : 'live',
         null,
         t(`walkie.button.${getFinishKey(view)}`),
       );

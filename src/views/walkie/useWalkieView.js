@@ -23,6 +23,7 @@ const selectWalkieView = state => {
     talkStartedAt: voice.talkStartedAt,
     wasOverruled: voice.wasOverruled,
     isVoxListening: voice.isVoxListening,
+    isUnheard: voice.isUnheard,
     isLatched: voice.isLatched,
     isVoxPress: voice.isVoxPress,
   };

@@ -208,7 +208,7 @@ describe('a voice message', () => {
     await app.pressControl(app.phone.runtime.context.i18n.t('composer.record'));
     await advanceTime(1010);
 
-    expect(app.getByText('0:01 of 0:30')).toBeOnTheScreen();
+    expect(app.getByText('0:01 / 0:30')).toBeOnTheScreen();
     expect(
       app.getAllByLabelText('Send voice message', {
         includeHiddenElements: true,
