@@ -29,6 +29,16 @@ const createGroup = async (names = ['A', 'B', 'C']) => {
   };
 };
 
+const sendWhileMemberIsAway = async () => {
+  const {network, phones, waitOn} = await createGroup();
+  const [sender, neighbor, member] = phones;
+  member.moveTo(OUT_OF_RANGE_M, 0);
+  await network.advanceTime(40000);
+  const message = await sendFile(sender, null, FILE);
+  await waitOn(neighbor, message);
+  return {sender, neighbor, member, message, waitOn};
+};
+
 test('every member gets the file, and it crosses each link once', async () => {
   const {network, phones} = await createGroup(['A', 'B', 'C', 'D']);
   const getSentBytes = () => network.radio.getTotals().totalBytesSent;
@@ -46,12 +56,7 @@ test('every member gets the file, and it crosses each link once', async () => {
 });
 
 test('a member who returns gets the file from a neighbor after its sender left', async () => {
-  const {network, phones, waitOn} = await createGroup();
-  const [sender, neighbor, member] = phones;
-  member.moveTo(OUT_OF_RANGE_M, 0);
-  await network.advanceTime(40000);
-  const message = await sendFile(sender, null, FILE);
-  await waitOn(neighbor, message);
+  const {sender, member, message, waitOn} = await sendWhileMemberIsAway();
   await sender.dispatch(goOffline());
 
   member.moveTo(80, 0);
@@ -82,12 +87,7 @@ test.each([
 );
 
 test('a file that a neighbor altered is fetched again from its sender', async () => {
-  const {network, phones, waitOn} = await createGroup();
-  const [sender, neighbor, member] = phones;
-  member.moveTo(OUT_OF_RANGE_M, 0);
-  await network.advanceTime(40000);
-  const message = await sendFile(sender, null, FILE);
-  await waitOn(neighbor, message);
+  const {neighbor, member, message, waitOn} = await sendWhileMemberIsAway();
   const [path] = listMediaFiles(neighbor);
   await neighbor.fakes.files.writeBytes(path, Uint8Array.of(0xff), 0);
 
