@@ -35,7 +35,6 @@ export const FrameType = {
   PRESENCE_RECORDS: 7,
   STORE_SYNC: 8,
   STREAM_CONTROL: 9,
-  TRANSFER: 10,
 };
 
 /** The send queue writes the lowest number first. */

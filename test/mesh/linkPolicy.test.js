@@ -3,6 +3,7 @@ import {findDistantPairs} from '../../src/mesh/transport/distantPairs';
 import {
   assessEndpoint,
   compareCandidates,
+  isFullFor,
   selectLinkToClose,
   shouldAcceptLink,
   shouldRequestLink,
@@ -14,7 +15,12 @@ const UNJOINED = {
   linkCount: 0,
   gainedPairCount: Infinity,
 };
-const NEAR = {distance: 2, linkCount: 1, gainedPairCount: 0};
+const NEAR = {
+  distance: 2,
+  linkCount: 1,
+  gainedPairCount: 0,
+  endpoint: {failureCount: 0},
+};
 const FAR = {...NEAR, distance: 4};
 
 /** Each path is a string of one-letter ids, which are also the tokens. */
@@ -95,18 +101,20 @@ test.each([
   [
     'a far endpoint for a reserved slot',
     FAR,
-    {linkCount: 3, isSlotReserved: true},
+    {linkCount: 3, optionalLinkLimit: 3},
     false,
   ],
   [
     'an unjoined endpoint for a reserved slot',
     UNJOINED,
-    {linkCount: 3, isSlotReserved: true},
+    {linkCount: 3, optionalLinkLimit: 3},
     true,
   ],
   ['an unjoined endpoint when full', UNJOINED, {linkCount: 4}, false],
 ])('decides on requesting %s', (_, candidate, slots, expected) => {
-  expect(shouldRequestLink(candidate, slots)).toBe(expected);
+  expect(shouldRequestLink(candidate, {optionalLinkLimit: 4, ...slots})).toBe(
+    expected,
+  );
 });
 
 test.each([
@@ -115,19 +123,43 @@ test.each([
   [
     'a far phone for a reserved slot',
     FAR,
-    {linkCount: 3, isSlotReserved: true},
+    {linkCount: 3, optionalLinkLimit: 3},
     false,
   ],
   [
     'an unjoined phone for a reserved slot',
     UNJOINED,
-    {linkCount: 3, isSlotReserved: true},
+    {linkCount: 3, optionalLinkLimit: 3},
     true,
   ],
   ['an unjoined phone when full', UNJOINED, {linkCount: 4}, false],
 ])('decides on accepting %s', (_, candidate, slots, expected) => {
-  expect(shouldAcceptLink(candidate, slots)).toBe(expected);
+  expect(shouldAcceptLink(candidate, {optionalLinkLimit: 4, ...slots})).toBe(
+    expected,
+  );
 });
+
+test('stops requesting a link that is not needed after four failures', () => {
+  const candidate = {...FAR, endpoint: {failureCount: 4}};
+
+  expect(
+    shouldRequestLink(candidate, {linkCount: 0, optionalLinkLimit: 4}),
+  ).toBe(false);
+});
+
+test.each([
+  [4, 0, true],
+  [3, 0, false],
+  [3, 3, true],
+  [2, 3, false],
+])(
+  'with %i links and %i failed requests, isFullFor an unjoined endpoint is %s',
+  (linkCount, failureCount, expected) => {
+    expect(isFullFor({...UNJOINED, endpoint: {failureCount}}, linkCount)).toBe(
+      expected,
+    );
+  },
+);
 
 test('orders candidates by gain, then distance, then failures', () => {
   const ordered = [

@@ -46,6 +46,17 @@ test('joins 15 phones on a radio that allows only three links', async () => {
   expect(areAllReachable(nodes)).toBe(true);
 });
 
+test('lets a newcomer in when every radio is full at three links', async () => {
+  const {nodes, addNode, waitUntil} = await createSettledMesh(
+    Array(4).fill({}),
+    {radio: {maxLinkCount: 3}},
+  );
+
+  await addNode();
+
+  expect(await waitUntil(() => areAllReachable(nodes))).toBeLessThan(45000);
+});
+
 test.each([
   ['Nearby reports the loss', {}],
   ['Nearby never reports the loss', {lossDetectionMs: 3600000}],
@@ -130,6 +141,21 @@ test('takes a restarted peer back on a full phone', async () => {
   await nodes[1].restart();
 
   expect(await waitUntil(() => areAllReachable(nodes))).toBeLessThan(40000);
+});
+
+test('gives up no link for a neighbor that has left', async () => {
+  const {nodes, advanceTime} = await createSettledMesh(Array(12).fill({}));
+  const closedPeerIds = new Set();
+  nodes
+    .slice(1)
+    .forEach(node =>
+      node.mesh.on('linkClosed', peerId => closedPeerIds.add(peerId)),
+    );
+
+  nodes[0].moveTo(FAR_AWAY_M, 0);
+  await advanceTime(120000);
+
+  expect([...closedPeerIds]).toEqual([nodes[0].id]);
 });
 
 test('gives up no bridge for a newcomer', async () => {

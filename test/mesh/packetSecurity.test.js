@@ -209,7 +209,7 @@ describe('a source that floods without pause', () => {
 test('keeps relaying after arbitrary frames of every type', async () => {
   const {faulty, receiver, victim, advanceTime} = await createFaultyChain();
   const frameArbitrary = fc.tuple(
-    fc.nat(FrameType.TRANSFER + 1),
+    fc.nat(FrameType.STREAM_CONTROL + 1),
     fc.uint8Array({maxLength: 250, size: 'max'}),
   );
   for (const [frameType, bytes] of fc.sample(frameArbitrary, {

@@ -156,25 +156,27 @@ describe('a faulty neighbor', () => {
     expect(nodes[1].mesh.getRoute(thirdIdentity.id)).toBeNull();
   });
 
-  test('gets a limited answer to repeated summaries', async () => {
-    const {
-      nodes: [faulty, receiver],
-      advanceTime,
-    } = await createMeshChain(3);
-    const handleRecords = jest.fn();
-    faulty.mesh.onFrame(FrameType.PRESENCE_RECORDS, handleRecords);
+  test.each([
+    ['summaries', FrameType.PRESENCE_SUMMARY, FrameType.PRESENCE_RECORDS],
+    ['heartbeats', FrameType.HEARTBEAT, FrameType.PRESENCE_SUMMARY],
+  ])(
+    'gets a limited answer to repeated %s',
+    async (_, frameType, answerType) => {
+      const {
+        nodes: [faulty, receiver],
+        advanceTime,
+      } = await createMeshChain(3);
+      const handleAnswer = jest.fn();
+      faulty.mesh.onFrame(answerType, handleAnswer);
 
-    for (let index = 0; index < 50; index += 1) {
-      faulty.mesh.sendFrame(
-        receiver.id,
-        FrameType.PRESENCE_SUMMARY,
-        new Uint8Array(0),
-      );
-      await advanceTime(100);
-    }
+      for (let index = 0; index < 50; index += 1) {
+        faulty.mesh.sendFrame(receiver.id, frameType, new Uint8Array(0));
+        await advanceTime(100);
+      }
 
-    expect(handleRecords.mock.calls.length).toBeLessThanOrEqual(3);
-  });
+      expect(handleAnswer.mock.calls.length).toBeLessThanOrEqual(3);
+    },
+  );
 });
 
 test('keeps the records of joined phones when the table overflows', () => {

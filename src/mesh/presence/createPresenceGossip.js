@@ -9,7 +9,7 @@ import {
 } from './presenceCodec';
 
 const MAX_RECORDS_PER_FRAME = 6;
-// A summary can ask for the whole table, so answers are rate-limited.
+// A heartbeat can ask for a summary, and a summary for the whole table.
 const SUMMARY_RATE_LIMIT = {burstCount: 3, countPerSecond: 0.1};
 const RECORD_RATE_LIMIT = {
   burstCount: 2 * MAX_RECORD_COUNT,
@@ -25,18 +25,21 @@ export const createPresenceGossip = ({
   onRecord,
 }) => {
   const neighbors = new Map();
-  const takeSummaryToken = createRateLimiter(clock, SUMMARY_RATE_LIMIT);
+
   const takeRecordTokens = createRateLimiter(clock, RECORD_RATE_LIMIT);
 
   const sendFrame = (peerId, frameType, bytes) =>
     transport.sendFrame(peerId, frameType, bytes, {priority: Priority.SYNC});
 
-  const sendSummary = peerId =>
-    sendFrame(
-      peerId,
-      FrameType.PRESENCE_SUMMARY,
-      encodeSummary(getJoinedRecords()),
-    );
+  const sendSummary = peerId => {
+    if (neighbors.get(peerId).takeSummaryToken('sent')) {
+      sendFrame(
+        peerId,
+        FrameType.PRESENCE_SUMMARY,
+        encodeSummary(getJoinedRecords()),
+      );
+    }
+  };
 
   const listMissingRecords = ({knownSequences}) =>
     getJoinedRecords().filter(
@@ -73,7 +76,8 @@ export const createPresenceGossip = ({
 
   const receiveSummary = (bytes, peerId) => {
     const neighbor = neighbors.get(peerId);
-    const entries = takeSummaryToken(neighbor) && decodeSummary(bytes);
+    const entries =
+      neighbor.takeSummaryToken('received') && decodeSummary(bytes);
     if (entries) {
       neighbor.knownSequences = new Map(entries.slice(0, MAX_RECORD_COUNT));
       neighbor.hasSummary = true;
@@ -107,6 +111,7 @@ export const createPresenceGossip = ({
     neighbors.set(peerId, {
       peerId,
       knownSequences: new Map(),
+      takeSummaryToken: createRateLimiter(clock, SUMMARY_RATE_LIMIT),
       hasSummary: false,
       isBehind: false,
       isSending: false,

@@ -1,10 +1,12 @@
 import {MAX_LINK_COUNT} from '../packetTypes';
 import {createDistantPairCache} from './createDistantPairCache';
 import {createEndpointTable} from './createEndpointTable';
+import {createLinkRequests} from './createLinkRequests';
 import {createSlotReleaser} from './createSlotReleaser';
 import {
   assessEndpoint,
   compareCandidates,
+  isFullFor,
   isNeeded,
   shouldAcceptLink,
   shouldRequestLink,
@@ -14,35 +16,35 @@ const PLAN_DELAY_MS = 300;
 const MAX_REQUEST_COUNT = 2;
 // Anyone can replay an advertisement, connect, and then stall the handshake.
 const MAX_HANDSHAKE_COUNT = 2;
-const REQUEST_TIMEOUT_MS = 30000;
 const STABLE_LINK_MS = 10000;
 // After a link opens, its presence records show who is already reachable.
 const PRESENCE_WAIT_MS = 1000;
 
 /** Applies the link policy: requests, accepts and gives up links. */
-export const createConnector = ({
-  services: {clock, nearby, random},
-  ownToken,
-  endpointInfo,
-  isPowerSaving,
-  links,
-  getTopology,
-  isHeld,
-}) => {
+export const createConnector = options => {
+  const {services, ownToken, links, getTopology, isHeld} = options;
+  const {clock, random} = services;
   const endpoints = createEndpointTable({clock, random, ownToken});
   const {getDistantPairs, getQuietAtMs} = createDistantPairCache(
     clock,
     getTopology,
   );
-  const slotReleaser = createSlotReleaser({
+  const {updateCandidates, getOptionalLinkLimit} = createSlotReleaser({
     clock,
     random,
     links,
     getTopology,
     getDistantPairs,
     isHeld,
+    onRelease: endpoints.clearFailures,
   });
-  const requests = new Map();
+  const requests = createLinkRequests({
+    ...options,
+    onFailure: endpoint => {
+      endpoints.recordFailure(endpoint);
+      schedulePlan();
+    },
+  });
   let plan = null;
   let isStopped = false;
 
@@ -54,71 +56,61 @@ export const createConnector = ({
     }
   };
 
-  const hasReservedSlot = () =>
-    slotReleaser.isSlotReserved() && links.listLinks().length < MAX_LINK_COUNT;
-
-  const endRequest = token => {
-    requests.get(token)?.release();
-    requests.delete(token);
-  };
-
-  // A request ends when its connection is initiated, fails or times out.
-  const requestLink = endpoint => {
-    const failRequest = () => {
-      if (requests.get(endpoint.token) === request) {
-        endRequest(endpoint.token);
-        endpoints.recordFailure(endpoint);
-        schedulePlan();
-      }
-    };
-    const cancelTimeout = clock.startTimer(REQUEST_TIMEOUT_MS, failRequest);
-    const releaseWakeLock = clock.acquireWakeLock();
-    const request = {
-      release: () => {
-        cancelTimeout();
-        releaseWakeLock();
-      },
-    };
-    requests.set(endpoint.token, request);
-    nearby
-      .requestConnection(endpoint.endpointId, endpointInfo, {
-        isLowPower: isPowerSaving,
-      })
-      .catch(failRequest);
+  // A phone that made room uses it at once, without waiting for quiet.
+  const getActionablePairs = nowMs => {
+    const linkLimit = getOptionalLinkLimit();
+    const hasMadeRoom =
+      linkLimit < MAX_LINK_COUNT && links.listLinks().length <= linkLimit;
+    if (nowMs >= getQuietAtMs() || hasMadeRoom) {
+      return getDistantPairs();
+    }
+    schedulePlan(getQuietAtMs());
+    return [];
   };
 
   const listCandidates = nowMs => {
     const linkedTokens = links.listLinks().map(link => link.token);
-    const isWaitingForQuiet = nowMs < getQuietAtMs() && !hasReservedSlot();
-    const distantPairs = isWaitingForQuiet ? [] : getDistantPairs();
-    const candidates = [];
-    for (const endpoint of endpoints.listEndpoints()) {
-      if (
-        !linkedTokens.includes(endpoint.token) &&
-        !requests.has(endpoint.token)
-      ) {
-        const candidate = {
-          endpoint,
-          ...assessEndpoint(getTopology(), distantPairs, endpoint.token),
-        };
-        if (candidate.distance < Infinity) {
-          endpoint.joinedAtMs = nowMs;
-        }
-        candidates.push(candidate);
-      }
-    }
-    return candidates.sort(compareCandidates);
+    const unlinked = endpoints
+      .listEndpoints()
+      .filter(({token}) => !linkedTokens.includes(token));
+    const distantPairs = unlinked.length > 0 ? getActionablePairs(nowMs) : [];
+    return unlinked
+      .map(endpoint => ({
+        endpoint,
+        ...assessEndpoint(getTopology(), distantPairs, endpoint.token),
+      }))
+      .sort(compareCandidates);
   };
 
   // Links that are merely useful open one at a time, and not during talk.
-  const canRequestLink = candidate =>
-    (isNeeded(candidate)
-      ? requests.size < MAX_REQUEST_COUNT
-      : requests.size === 0 && !isHeld()) &&
-    shouldRequestLink(candidate, {
-      linkCount: links.listLinks().length + requests.size,
-      isSlotReserved: hasReservedSlot(),
-    });
+  const canRequestLink = candidate => {
+    const pendingCount = requests.getPendingCount();
+    return (
+      !requests.isPending(candidate.endpoint.token) &&
+      (isNeeded(candidate)
+        ? pendingCount < MAX_REQUEST_COUNT
+        : pendingCount === 0 && !isHeld()) &&
+      shouldRequestLink(candidate, {
+        linkCount: links.listLinks().length + pendingCount,
+        optionalLinkLimit: getOptionalLinkLimit(),
+      })
+    );
+  };
+
+  const considerCandidate = (candidate, nowMs) => {
+    const {endpoint, peerId} = candidate;
+    if (peerId !== null) {
+      endpoint.joinedAtMs = nowMs;
+    }
+    if (!canRequestLink(candidate)) {
+      return;
+    }
+    if (endpoint.retryAtMs <= nowMs) {
+      requests.requestLink(endpoint);
+    } else {
+      schedulePlan(endpoint.retryAtMs);
+    }
+  };
 
   const planLinks = () => {
     plan = null;
@@ -132,21 +124,11 @@ export const createConnector = ({
       return;
     }
     const candidates = listCandidates(nowMs);
-    for (const candidate of candidates) {
-      if (canRequestLink(candidate)) {
-        const {endpoint} = candidate;
-        if (endpoint.retryAtMs <= nowMs) {
-          requestLink(endpoint);
-        } else {
-          schedulePlan(endpoint.retryAtMs);
-        }
-      }
-    }
-    if (nowMs < getQuietAtMs()) {
-      schedulePlan(getQuietAtMs());
-    }
-    const isFull = openLinks.length >= MAX_LINK_COUNT;
-    schedulePlan(slotReleaser.updateCandidates(isFull ? candidates : []));
+    candidates.forEach(candidate => considerCandidate(candidate, nowMs));
+    const excluded = candidates.filter(candidate =>
+      isFullFor(candidate, openLinks.length),
+    );
+    schedulePlan(updateCandidates(excluded));
   };
 
   const canAcceptConnection = (isIncoming, token) => {
@@ -155,12 +137,14 @@ export const createConnector = ({
       return linkCount < MAX_LINK_COUNT;
     }
     const handshakeCount = linkCount - links.listOpenLinks().length;
-    const isSlotReserved = hasReservedSlot();
     return (
       handshakeCount < MAX_HANDSHAKE_COUNT &&
       shouldAcceptLink(
         assessEndpoint(getTopology(), getDistantPairs(), token),
-        {linkCount, isSlotReserved},
+        {
+          linkCount,
+          optionalLinkLimit: getOptionalLinkLimit(),
+        },
       )
     );
   };
@@ -168,7 +152,7 @@ export const createConnector = ({
   /** Answers `connectionInitiated`. `token` is null for a foreign advertiser. */
   const answerConnection = (connection, token) => {
     links.removeLink(connection.endpointId);
-    endRequest(token);
+    requests.endRequest(token);
     if (token !== null && canAcceptConnection(connection.isIncoming, token)) {
       links.acceptConnection(connection, token);
     } else {
@@ -193,7 +177,7 @@ export const createConnector = ({
   const stop = () => {
     isStopped = true;
     plan?.cancel();
-    [...requests.keys()].forEach(endRequest);
+    requests.endAllRequests();
   };
 
   return {

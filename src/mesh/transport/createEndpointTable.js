@@ -37,15 +37,19 @@ export const createEndpointTable = ({clock, random, ownToken}) => {
     return endpoint;
   };
 
+  const clearFailures = endpoint => {
+    endpoint.failureCount = 0;
+    endpoint.retryAtMs = Math.min(
+      endpoint.retryAtMs,
+      clock.getMonotonicMs() + getInitiatorDelayMs(endpoint.token),
+    );
+  };
+
   const recordSighting = sighting => {
     const nowMs = clock.getMonotonicMs();
     const endpoint = keepEndpoint(sighting);
     if (nowMs - endpoint.seenAtMs > ABSENCE_MS) {
-      endpoint.failureCount = 0;
-      endpoint.retryAtMs = Math.min(
-        endpoint.retryAtMs,
-        nowMs + getInitiatorDelayMs(endpoint.token),
-      );
+      clearFailures(endpoint);
     }
     endpoint.seenAtMs = nowMs;
   };
@@ -63,6 +67,7 @@ export const createEndpointTable = ({clock, random, ownToken}) => {
   /** Nearby does not report an endpoint again after a disconnect, so it is kept. */
   const recordClosedLink = (link, wasStable) => {
     const endpoint = keepEndpoint(link);
+    endpoint.joinedAtMs = clock.getMonotonicMs();
     if (wasStable) {
       endpoint.failureCount = 0;
     }
@@ -84,6 +89,7 @@ export const createEndpointTable = ({clock, random, ownToken}) => {
   return {
     recordSighting,
     recordFailure,
+    clearFailures,
     recordClosedLink,
     recordLoss: lostId =>
       removeEndpoints(({endpointId}) => endpointId === lostId),

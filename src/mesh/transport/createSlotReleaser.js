@@ -1,6 +1,7 @@
 import {createLruCache} from '../../utils/createLruCache';
 import {createRateLimiter} from '../createRateLimiter';
 
+import {MAX_LINK_COUNT} from '../packetTypes';
 import {MAX_ENDPOINT_COUNT} from './createEndpointTable';
 import {getReleaseWaitRange, isNeeded, selectLinkToClose} from './linkPolicy';
 
@@ -20,11 +21,12 @@ export const createSlotReleaser = ({
   getTopology,
   getDistantPairs,
   isHeld,
+  onRelease,
 }) => {
   const servedTokens = createLruCache(MAX_ENDPOINT_COUNT);
   const takeReleaseToken = createRateLimiter(clock, RELEASE_RATE_LIMIT);
   let waiting = null;
-  let reservedUntilMs = -Infinity;
+  let reservation = {untilMs: -Infinity};
 
   // An endpoint not seen since it lost its path has probably left, and a swap
   // that only shortens paths is not worth a gap in talk.
@@ -48,8 +50,12 @@ export const createSlotReleaser = ({
       servedTokens.set(candidate.endpoint.token, candidate.peerId !== null);
     } else if (takeReleaseToken('release')) {
       servedTokens.set(candidate.endpoint.token, true);
-      reservedUntilMs = nowMs + RESERVATION_MS;
       links.closeLink(link);
+      reservation = {
+        untilMs: nowMs + RESERVATION_MS,
+        linkLimit: links.listOpenLinks().length,
+      };
+      onRelease(candidate.endpoint);
     }
   };
 
@@ -76,7 +82,7 @@ export const createSlotReleaser = ({
   };
 
   /**
-   * Takes the candidates of a full phone, best first, or none if it has room.
+   * Takes the candidates for which this phone has no room, best first.
    * Returns the time at which to call again, or Infinity.
    */
   const updateCandidates = candidates => {
@@ -97,6 +103,9 @@ export const createSlotReleaser = ({
 
   return {
     updateCandidates,
-    isSlotReserved: () => clock.getMonotonicMs() < reservedUntilMs,
+    getOptionalLinkLimit: () =>
+      clock.getMonotonicMs() < reservation.untilMs
+        ? reservation.linkLimit
+        : MAX_LINK_COUNT,
   };
 };

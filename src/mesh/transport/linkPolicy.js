@@ -5,6 +5,8 @@ import {countGainedPairs, countSwapGain} from './distantPairs';
 /** The last slot is kept for links that shorten the mesh or join another. */
 const PREFERRED_LINK_COUNT = MAX_LINK_COUNT - 1;
 const MIN_LAST_SLOT_DISTANCE = 4;
+const MAX_OPTIONAL_FAILURE_COUNT = 4;
+const FULL_RADIO_FAILURE_COUNT = 3;
 const SILENT_HEARTBEAT_COUNT = 2;
 const UNJOINED_WAIT_RANGE_MS = [3000, 12000];
 const SWAP_STEP_MS = 1200;
@@ -33,36 +35,50 @@ export const assessEndpoint = (topology, distantPairs, token) => {
       };
 };
 
-/** Returns true if a link would make some phone reachable. */
+/** Returns true if a link would join a phone or shorten a distant pair. */
 export const isNeeded = ({gainedPairCount}) => gainedPairCount > 0;
 
-/** Returns true if a phone with `linkCount` links should request one more. */
-export const shouldRequestLink = (candidate, {linkCount, isSlotReserved}) => {
+/**
+ * Returns true if a phone with `linkCount` links should request one more.
+ * `optionalLinkLimit` is below 4 while a slot is reserved for needed links.
+ */
+export const shouldRequestLink = (
+  candidate,
+  {linkCount, optionalLinkLimit},
+) => {
   const busiestLinkCount = Math.max(linkCount, candidate.linkCount);
   if (busiestLinkCount >= MAX_LINK_COUNT) {
     return false;
   }
-  if (isNeeded(candidate)) {
-    return true;
-  }
-  if (isSlotReserved && linkCount >= PREFERRED_LINK_COUNT) {
-    return false;
-  }
   return (
-    busiestLinkCount < PREFERRED_LINK_COUNT ||
-    candidate.distance >= MIN_LAST_SLOT_DISTANCE
+    isNeeded(candidate) ||
+    (linkCount < optionalLinkLimit &&
+      candidate.endpoint.failureCount < MAX_OPTIONAL_FAILURE_COUNT &&
+      (busiestLinkCount < PREFERRED_LINK_COUNT ||
+        candidate.distance >= MIN_LAST_SLOT_DISTANCE))
   );
 };
 
 /**
- * The requester may see a gain that this phone cannot, so the last slot is
- * granted one link earlier than it is requested.
+ * The requester's view of the mesh may be newer or older, so the last slot is
+ * granted at one link less than the distance at which it is requested.
  */
-export const shouldAcceptLink = (candidate, {linkCount, isSlotReserved}) =>
-  linkCount < PREFERRED_LINK_COUNT ||
-  (linkCount < MAX_LINK_COUNT &&
-    (isNeeded(candidate) ||
-      (!isSlotReserved && candidate.distance >= MIN_LAST_SLOT_DISTANCE - 1)));
+export const shouldAcceptLink = (candidate, {linkCount, optionalLinkLimit}) =>
+  isNeeded(candidate)
+    ? linkCount < MAX_LINK_COUNT
+    : linkCount < optionalLinkLimit &&
+      (linkCount < PREFERRED_LINK_COUNT ||
+        candidate.distance >= MIN_LAST_SLOT_DISTANCE - 1);
+
+/**
+ * Returns true if a phone with `linkCount` open links has no room for
+ * `candidate`. Some radios hold only three links, which shows as failures.
+ */
+export const isFullFor = (candidate, linkCount) =>
+  linkCount >= MAX_LINK_COUNT ||
+  (linkCount >= PREFERRED_LINK_COUNT &&
+    candidate.peerId === null &&
+    candidate.endpoint.failureCount >= FULL_RADIO_FAILURE_COUNT);
 
 // Subtraction would give NaN for two infinite values.
 const compareDescending = (first, second) =>
