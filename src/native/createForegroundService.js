@@ -1,6 +1,7 @@
 import notifee, {AndroidForegroundServiceType} from '@notifee/react-native';
 import {createTaskQueue} from '../utils/createTaskQueue';
 import {waitForDelay} from '../utils/time';
+import {isScanLocationAccess} from './createPermissions';
 import {createNotification} from './notificationContent';
 import {reportUncaughtError} from './reportUncaughtError';
 
@@ -16,6 +17,10 @@ const LOCATION_TYPES = [
 // Notifee stops asynchronously, and a late stop would end the next service too.
 const RESTART_DELAY_MS = 1000;
 
+// A service without the location type has no location access in the background.
+const needsLocationType = ({usesLocation}) =>
+  usesLocation || isScanLocationAccess();
+
 /** Returns the `notifier.setOngoing` function. */
 export const createForegroundService = ({clock, permissions, system}) => {
   const runInOrder = createTaskQueue();
@@ -26,9 +31,10 @@ export const createForegroundService = ({clock, permissions, system}) => {
 
   // Android throws inside the service, which ends the process, if the location
   // type is requested from the background or without the permission.
-  const chooseServiceTypes = async usesLocation => {
+  const chooseServiceTypes = async () => {
     const needsLocation =
-      usesLocation && (await permissions.getStatus('location')) === 'granted';
+      needsLocationType(content) &&
+      (await permissions.getStatus('location')) === 'granted';
     if (!system.isForeground()) {
       return serviceTypes;
     }
@@ -45,8 +51,8 @@ export const createForegroundService = ({clock, permissions, system}) => {
   const showService = async newContent => {
     await waitForRestart();
     content = newContent;
-    const {title, body, usesLocation} = content;
-    const foregroundServiceTypes = await chooseServiceTypes(usesLocation);
+    const {title, body} = content;
+    const foregroundServiceTypes = await chooseServiceTypes();
     const notification = createNotification('ongoing', title, body, {});
     await notifee.displayNotification({
       ...notification,
@@ -71,7 +77,7 @@ export const createForegroundService = ({clock, permissions, system}) => {
   };
 
   const applyDeferredTypes = () =>
-    content?.usesLocation && serviceTypes !== LOCATION_TYPES
+    content && needsLocationType(content) && serviceTypes !== LOCATION_TYPES
       ? showService(content)
       : null;
 

@@ -5,6 +5,7 @@ import {createBiometrics} from './createBiometrics';
 import {createClock} from './createClock';
 import {createCompass} from './createCompass';
 import {createFiles} from './createFiles';
+import {createHeadsetLink} from './createHeadsetLink';
 import {createImageResizer} from './createImageResizer';
 import {createKeychain} from './createKeychain';
 import {createLocation} from './createLocation';
@@ -32,23 +33,23 @@ export const createNativeServices = () => {
   const random = createRandom();
   const files = createFiles();
   const permissions = createPermissions();
-  const player = createPlayer({clock});
+  const headsetLink = createHeadsetLink({clock});
   return {
     system,
     clock,
     random,
     files,
     permissions,
-    player,
     crypto: quickCrypto,
     keyValueStore: createAsyncStorage(DATABASE_NAME),
     keychain: createKeychain(),
     nearby: createNearby(),
-    microphone: createMicrophone({player}),
+    microphone: createMicrophone({headsetLink}),
+    player: createPlayer({clock, headsetLink}),
     opus: createOpus(),
     sounds: createSounds(),
     vibrator: createVibrator({clock}),
-    talkButtons: createTalkButtons(),
+    talkButtons: createTalkButtons({headsetLink}),
     notifier: createNotifier({clock, permissions, system}),
     location: createLocation({clock, system}),
     compass: createCompass(),

@@ -23,16 +23,19 @@ const BLUETOOTH_PERMISSIONS = [
   ANDROID.BLUETOOTH_SCAN,
 ];
 
-const getNearbyPermissions = apiLevel => [
-  ...(apiLevel >= ANDROID_12 ? BLUETOOTH_PERMISSIONS : []),
-  ...(apiLevel >= ANDROID_13
-    ? [ANDROID.NEARBY_WIFI_DEVICES]
-    : LOCATION_PERMISSIONS),
+/** Before Android 13, scanning for nearby phones counts as location access. */
+export const isScanLocationAccess = () => Platform.Version < ANDROID_13;
+
+const getNearbyPermissions = () => [
+  ...(Platform.Version >= ANDROID_12 ? BLUETOOTH_PERMISSIONS : []),
+  ...(isScanLocationAccess()
+    ? LOCATION_PERMISSIONS
+    : [ANDROID.NEARBY_WIFI_DEVICES]),
 ];
 
 const getAndroidPermissions = name =>
   ({
-    nearby: getNearbyPermissions(Platform.Version),
+    nearby: getNearbyPermissions(),
     location: LOCATION_PERMISSIONS,
     microphone: [ANDROID.RECORD_AUDIO],
     camera: [ANDROID.CAMERA],

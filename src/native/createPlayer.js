@@ -1,27 +1,17 @@
 import {createNanoEvents} from 'nanoevents';
 import {DeviceEventEmitter, NativeModules} from 'react-native';
-import {fromByteArray} from 'react-native-quick-base64';
+import {getRoute} from './audioOutputs';
+import {createVoiceOutput} from './createVoiceOutput';
 import {reportUncaughtError} from './reportUncaughtError';
 
-const {EarshotAudioRoute, EarshotPlayer} = NativeModules;
+const {EarshotAudioRoute} = NativeModules;
 
 const CALL_POLL_INTERVAL_MS = 2000;
 
-// The values of Android's AudioDeviceInfo.TYPE_* constants.
-const BLUETOOTH_TYPES = Object.values({sco: 7, a2dp: 8, bleHeadset: 26});
-const WIRED_TYPES = Object.values({headset: 3, headphones: 4, usbHeadset: 22});
-
-const getRoute = outputTypes => {
-  const hasOutput = types => types.some(type => outputTypes.includes(type));
-  if (hasOutput(WIRED_TYPES)) {
-    return 'wired';
-  }
-  return hasOutput(BLUETOOTH_TYPES) ? 'bluetooth' : 'speaker';
-};
-
 /** The `player` service. */
-export const createPlayer = ({clock}) => {
+export const createPlayer = ({clock, headsetLink}) => {
   const events = createNanoEvents();
+  const output = createVoiceOutput(headsetLink);
   let lastState = {};
   let isFocusLost = false;
   let cancelPoll = null;
@@ -62,18 +52,9 @@ export const createPlayer = ({clock}) => {
   );
   DeviceEventEmitter.addListener('EarshotPlayer.focusLost', () => {
     isFocusLost = true;
-    EarshotPlayer.stop(false);
+    output.stop();
     refreshAudioState();
   });
 
-  return {
-    on: events.on.bind(events),
-    getAudioState,
-    start: ({isBoosted = false} = {}) => EarshotPlayer.start(isBoosted),
-    playFrames: frames =>
-      EarshotPlayer.playFrames(
-        frames.map(frame => frame && fromByteArray(frame)),
-      ),
-    stop: ({shouldDrain = false} = {}) => EarshotPlayer.stop(shouldDrain),
-  };
+  return {on: events.on.bind(events), getAudioState, ...output};
 };

@@ -15,7 +15,7 @@ const getButtonAction = ({isVolumeKey, isDown, repeatCount}) => {
 };
 
 /** The `talkButtons` service. */
-export const createTalkButtons = () => {
+export const createTalkButtons = ({headsetLink}) => {
   const events = createNanoEvents();
   DeviceEventEmitter.addListener('EarshotTalkButtons.key', keyEvent => {
     const action = getButtonAction(keyEvent);
@@ -23,6 +23,7 @@ export const createTalkButtons = () => {
       events.emit('button', {action});
     }
   });
+  headsetLink.on('hungUp', () => events.emit('button', {action: 'hangUp'}));
   return {
     on: events.on.bind(events),
     setEnabled: isEnabled => EarshotTalkButtons.setEnabled(isEnabled),

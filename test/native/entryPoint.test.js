@@ -1,8 +1,9 @@
 import {readProjectFile} from '../../dev/androidCheck/projectFiles';
 import {installAndroid} from './support/installAndroid';
 
-// With an empty Jest cache, the first test compiles the whole app.
-jest.setTimeout(240000);
+// Compiles the whole app while this file loads, where no timeout applies.
+require('../../App');
+require('../../src/runtime/createRuntime');
 
 /** Evaluates index.js, and returns the runtime that it gives to App. */
 const launchApp = async android => {

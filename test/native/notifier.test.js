@@ -1,4 +1,4 @@
-import {startServices} from './support/installAndroid';
+import {installAndroid, startServices} from './support/installAndroid';
 
 const CONNECTED_DEVICE_AND_PLAYBACK = [16, 2];
 const WITH_LOCATION = [...CONNECTED_DEVICE_AND_PLAYBACK, 8];
@@ -102,6 +102,22 @@ describe('foreground service', () => {
     await advanceTime(100);
     expect(displayNotification).toHaveBeenCalledTimes(2);
   });
+
+  test.each([
+    [32, WITH_LOCATION],
+    [33, CONNECTED_DEVICE_AND_PLAYBACK],
+  ])(
+    'has the types that scanning needs on API %i',
+    async (apiLevel, expected) => {
+      const {notifier, native} = await startServices(
+        installAndroid({apiLevel}),
+      );
+
+      await notifier.setOngoing(true, ONGOING);
+
+      expect(getServiceTypes(native)).toEqual(expected);
+    },
+  );
 
   test('omits the location type without the permission', async () => {
     const {notifier, native} = await startServices();

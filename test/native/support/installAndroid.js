@@ -43,6 +43,7 @@ const setKotlinDefaults = (spies, scheduler, emitEvent) => {
   });
   spies.EarshotAudioRoute.getState.mockReturnValue({
     isCallMode: false,
+    isHeadsetLinkOpen: false,
     outputTypes: [],
   });
   spies.EarshotRadio.getState.mockReturnValue({
@@ -120,3 +121,8 @@ export const startServices = async (android = installAndroid()) => {
   await android.flushPromises();
   return {...android, ...services, services};
 };
+
+// With an empty Jest cache, compiling the libraries can exceed a test's timeout.
+// No timeout applies while a test file loads.
+installAndroid();
+require('../../../src/native/createNativeServices');
