@@ -15,12 +15,26 @@ const createFakeLocation = ({clock, permissions, system}) => {
     return system.deviceState.isLocationOn ? null : 'LOCATION_OFF';
   };
 
-  const reportPosition = onFix => {
-    if (location.position && !getErrorCode()) {
-      const measuredAtMs = clock.getWallClockMs();
-      location.lastFix = {...location.position, measuredAtMs};
-      onFix(location.lastFix);
-    }
+  // Like the phone's, a watch reports an error once and resumes by itself.
+  const createPoller = (onFix, onError) => {
+    let lastErrorCode = null;
+    const checkError = () => {
+      const errorCode = getErrorCode();
+      const isNew = errorCode !== null && errorCode !== lastErrorCode;
+      lastErrorCode = errorCode;
+      if (isNew) {
+        onError(createNativeError(errorCode));
+      }
+    };
+    const pollPosition = () => {
+      checkError();
+      if (location.position && !lastErrorCode) {
+        const measuredAtMs = clock.getWallClockMs();
+        location.lastFix = {...location.position, measuredAtMs};
+        onFix(location.lastFix);
+      }
+    };
+    return {checkError, pollPosition};
   };
 
   const location = {
@@ -29,15 +43,12 @@ const createFakeLocation = ({clock, permissions, system}) => {
     watchers: new Set(),
     getLastFix: async () => (getErrorCode() ? null : location.lastFix),
     watchPosition: (onFix, onError) => {
-      const errorCode = getErrorCode();
-      if (errorCode) {
-        return clock.startTimer(0, () => onError(createNativeError(errorCode)));
-      }
-      const stopInterval = startInterval(clock, FIX_INTERVAL_MS, () =>
-        reportPosition(onFix),
-      );
+      const {checkError, pollPosition} = createPoller(onFix, onError);
+      const cancelCheck = clock.startTimer(0, checkError);
+      const stopInterval = startInterval(clock, FIX_INTERVAL_MS, pollPosition);
       location.watchers.add(stopInterval);
       return () => {
+        cancelCheck();
         stopInterval();
         location.watchers.delete(stopInterval);
       };

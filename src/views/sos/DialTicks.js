@@ -1,39 +1,65 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import Svg, {Line} from 'react-native-svg';
+import Svg, {Path} from 'react-native-svg';
 import styled from 'styled-components/native';
 
+import {getAngleDifference} from '../../sos/geometry';
 import AppText from '../kit/AppText';
 
 const TICK_STEP_DEG = 5;
 const MAJOR_TICK_STEP_DEG = 30;
-// The ticks around north give way to its letter.
 const TICK_ANGLES_DEG = Array.from(
-  {length: 360 / TICK_STEP_DEG - 3},
-  (_, index) => (index + 2) * TICK_STEP_DEG,
+  {length: 360 / TICK_STEP_DEG},
+  (_, index) => index * TICK_STEP_DEG,
 );
+const OUTER_RADIUS = 49;
+
+const isMajorTick = angleDeg => angleDeg % MAJOR_TICK_STEP_DEG === 0;
+
+const isAtNorth = angleDeg =>
+  Math.abs(getAngleDifference(0, angleDeg)) <= TICK_STEP_DEG;
+
+const formatPoint = (angleDeg, radius) => {
+  const radians = (angleDeg * Math.PI) / 180;
+  const x = radius * Math.sin(radians);
+  const y = -radius * Math.cos(radians);
+  return `${x.toFixed(2)} ${y.toFixed(2)}`;
+};
+
+const createTickPath = (anglesDeg, innerRadius) =>
+  anglesDeg
+    .map(
+      angleDeg =>
+        `M${formatPoint(angleDeg, OUTER_RADIUS)}L${formatPoint(
+          angleDeg,
+          innerRadius,
+        )}`,
+    )
+    .join('');
 
 /** The ring of a compass with north at the top. */
 const DialTicks = ({size, color, hasNorth}) => {
   const {t} = useTranslation();
+  // The ticks around north give way to its letter.
+  const anglesDeg = TICK_ANGLES_DEG.filter(
+    angleDeg => !(hasNorth && isAtNorth(angleDeg)),
+  );
   return (
     <>
       <Svg width={size} height={size} viewBox="-50 -50 100 100">
-        {[...TICK_ANGLES_DEG, ...(hasNorth ? [] : [-5, 0, 5])].map(angleDeg => {
-          const isMajor = angleDeg % MAJOR_TICK_STEP_DEG === 0;
-          return (
-            <Line
-              key={angleDeg}
-              y1={-49}
-              y2={isMajor ? -44 : -46.5}
-              stroke={color}
-              strokeWidth={isMajor ? 0.9 : 0.45}
-              strokeLinecap="round"
-              opacity={isMajor ? 1 : 0.5}
-              transform={`rotate(${angleDeg})`}
-            />
-          );
-        })}
+        <Path
+          d={createTickPath(anglesDeg, 46.5)}
+          stroke={color}
+          strokeWidth={0.45}
+          strokeLinecap="round"
+          opacity={0.5}
+        />
+        <Path
+          d={createTickPath(anglesDeg.filter(isMajorTick), 44)}
+          stroke={color}
+          strokeWidth={0.9}
+          strokeLinecap="round"
+        />
       </Svg>
       {hasNorth && (
         <NorthLetter
