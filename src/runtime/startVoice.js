@@ -8,10 +8,11 @@ import {createVoice} from '../voice/createVoice';
 import {openVoiceArchive} from '../voice/openVoiceArchive';
 import {watchState} from './watchState';
 
-const THUNKS_BY_BUTTON_ACTION = {
-  press: startTalking,
-  release: stopTalking,
-  toggle: toggleTalking,
+// A Bluetooth headset whose microphone is open reports its button as `hangUp`.
+const HEADSET_THUNKS = {toggle: toggleTalking, hangUp: stopTalking};
+const BUTTON_THUNKS_BY_MODE = {
+  hold: {...HEADSET_THUNKS, press: startTalking, release: stopTalking},
+  toggle: {...HEADSET_THUNKS, press: toggleTalking},
 };
 
 const selectIsVisible = ({app}) => app.isForeground && !app.isLocked;
@@ -59,14 +60,13 @@ const startTalkButtons = ({services: {talkButtons}, store}) => {
     talkButtons.setEnabled,
   );
   talkButtons.on('button', async ({action}) => {
-    const isToggleMode = store.getState().settings.pttMode === 'toggle';
-    if (isToggleMode && action === 'release') {
+    const {pttMode} = store.getState().settings;
+    const createThunk = BUTTON_THUNKS_BY_MODE[pttMode][action];
+    if (!createThunk) {
       return;
     }
     try {
-      await store.dispatch(
-        THUNKS_BY_BUTTON_ACTION[isToggleMode ? 'toggle' : action](),
-      );
+      await store.dispatch(createThunk());
     } catch (error) {
       showError(store, error.code ?? 'UNKNOWN');
     }

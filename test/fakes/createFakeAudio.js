@@ -32,7 +32,7 @@ const createFakeVibrator = () => {
     isAlarmOn: false,
     vibrate: (patternMs, {isAlarm = false} = {}) => {
       vibrator.calls.push(patternMs);
-      vibrator.isAlarmOn = isAlarm;
+      vibrator.isAlarmOn ||= isAlarm;
     },
     cancel: () => {
       vibrator.isAlarmOn = false;

@@ -72,6 +72,21 @@ test.each([
   expect(getHeardFrames(listener, speaker).length).toBeGreaterThan(heardCount);
 });
 
+test('plays the next transmission after a roger beep failed to play', async () => {
+  const {network, phones} = await createNamedChain(2);
+  const [speaker, listener] = phones;
+  listener.fakes.sounds.playSound = () =>
+    Promise.reject(new Error('No player'));
+
+  await talkFor(network, speaker, 500);
+  await talkFor(network, speaker, 500);
+
+  expect(getVoice(listener).history).toMatchObject([
+    {isMissed: false},
+    {isMissed: false},
+  ]);
+});
+
 test('refuses a press during a call', async () => {
   const {phones} = await createNamedChain(2);
   setInCall(phones[0], true);

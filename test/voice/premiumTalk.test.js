@@ -128,6 +128,8 @@ describe('talk buttons', () => {
   test.each([
     ['hold', ['press', 'release'], ['talking', 'idle']],
     ['hold', ['toggle', 'toggle'], ['talking', 'idle']],
+    ['hold', ['toggle', 'hangUp'], ['talking', 'idle']],
+    ['toggle', ['toggle', 'hangUp', 'hangUp'], ['talking', 'idle', 'idle']],
     ['toggle', ['press', 'release', 'press'], ['talking', 'talking', 'idle']],
   ])('in %s mode, %j gives %j', async (pttMode, actions, statuses) => {
     const walkie = await openWalkie({areTalkButtonsOn: true, pttMode});
