@@ -100,9 +100,14 @@ export default {
   },
   'group-unread': async stage => {
     const {aiko} = await stage.addCast(['aiko']);
-    for (let number = 1; number <= 25; number++) {
+    await stage.showApp();
+    for (let number = 1; number <= 30; number++) {
       await stage.sendText(aiko, null, `Passing marker ${number}`);
+      if (number === 12) {
+        await stage.openRoute('Home', {screen: 'Chats'});
+      }
     }
+    await stage.openRoute('Home', {screen: 'Group'});
   },
   direct: async stage => {
     const {rin, aiko} = await openDirectChat(stage);

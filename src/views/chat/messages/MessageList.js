@@ -15,23 +15,21 @@ import {useRunThunk} from '../../hooks/useRunThunk';
 import IconButton from '../../kit/IconButton';
 import {buildMessageRows} from './buildMessageRows';
 import MessageRow from './MessageRow';
+import {useIsAtEnd} from './useIsAtEnd';
 import {useNewValue} from './useNewValue';
 
 // Distances from an end of the list, in list heights.
 const AUTOSCROLL_THRESHOLD = 0.25;
 const PAGING_THRESHOLD = 1;
+// The default delay would make a burst of messages look like scrolling up.
+const VIEWABILITY_CONFIG = {minimumViewTime: 0};
 const CONTENT_STYLE = {paddingBottom: 4};
-
-const LATEST_MESSAGE_COUNT = 2;
 
 // The offset leaves the end of the previous message in view, as context.
 const getInitialScrollProps = index =>
   index === -1
     ? {}
     : {initialScrollIndex: index, initialScrollIndexParams: {viewOffset: -72}};
-
-const isAmongLatest = (messages, messageId) =>
-  messages.slice(-LATEST_MESSAGE_COUNT).some(({id}) => id === messageId);
 
 /**
  * The loaded page of a conversation. It starts at `initialMessageId`, or else
@@ -62,10 +60,8 @@ const MessageList = ({
   const [initialIndex] = useState(() =>
     messages.findIndex(message => message.id === initialMessageId),
   );
-  const [lastVisibleId, setLastVisibleId] = useState(null);
-  const isScrolledUp =
-    hasNewer ||
-    (Boolean(lastVisibleId) && !isAmongLatest(messages, lastVisibleId));
+  const {isAtEnd, trackViewableItems} = useIsAtEnd(messages);
+  const isScrolledUp = hasNewer || !isAtEnd;
   // "Today" becomes "Yesterday" while the chat is open.
   useNow(MINUTE_MS);
 
@@ -115,9 +111,8 @@ const MessageList = ({
         onStartReachedThreshold={PAGING_THRESHOLD}
         onEndReached={() => runThunk(loadNewerMessages(conversationId))}
         onEndReachedThreshold={PAGING_THRESHOLD}
-        onViewableItemsChanged={({viewableItems}) =>
-          setLastVisibleId(viewableItems.at(-1)?.key)
-        }
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={trackViewableItems}
         contentContainerStyle={CONTENT_STYLE}
         keyboardShouldPersistTaps="handled"
       />
