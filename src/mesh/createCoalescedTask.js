@@ -1,16 +1,16 @@
 /**
- * Runs `runTask` once for any number of `schedule` calls, after the delay of
+ * Runs `runTask` once for any number of `scheduleRun` calls, after the delay of
  * the first. The CPU stays awake until then.
  */
 export const createCoalescedTask = (clock, runTask) => {
   let releaseTimer = null;
 
-  const cancel = () => {
+  const cancelRun = () => {
     releaseTimer?.();
     releaseTimer = null;
   };
 
-  const schedule = delayMs => {
+  const scheduleRun = delayMs => {
     if (releaseTimer) {
       return;
     }
@@ -29,5 +29,5 @@ export const createCoalescedTask = (clock, runTask) => {
     };
   };
 
-  return {schedule, cancel};
+  return {scheduleRun, cancelRun};
 };

@@ -141,7 +141,7 @@ export const createMesh = context => {
   };
 
   const closeChannel = () => {
-    presence.stop();
+    presence.stopPresence();
     presence = null;
     packetCrypto = null;
     setTopology(emptyTopology);

@@ -19,14 +19,25 @@ export const createSeenCache = clock => {
       : null;
   };
 
+  // The map is in order of expiry.
+  const dropOldEntries = nowMs => {
+    for (const [key, {expiresAtMs}] of entries) {
+      if (entries.size <= MAX_SEEN_ID_COUNT && expiresAtMs > nowMs) {
+        return;
+      }
+      entries.delete(key);
+    }
+  };
+
   const recordPacket = packet => {
     const key = getKey(packet);
-    const expiresAtMs = clock.getMonotonicMs() + SEEN_ID_LIFETIME_MS;
+    const nowMs = clock.getMonotonicMs();
     entries.delete(key);
-    entries.set(key, {ttl: packet.ttl, expiresAtMs});
-    if (entries.size > MAX_SEEN_ID_COUNT) {
-      entries.delete(entries.keys().next().value);
-    }
+    entries.set(key, {
+      ttl: packet.ttl,
+      expiresAtMs: nowMs + SEEN_ID_LIFETIME_MS,
+    });
+    dropOldEntries(nowMs);
   };
 
   return {getSeenTtl, recordPacket};

@@ -61,6 +61,18 @@ test('advertises and discovers with BLE only in power saving', async () => {
   });
 });
 
+test('advertises again after Play services ended it without notice', async () => {
+  const {
+    nodes: [{fakes}],
+    advanceTime,
+  } = await createMeshChain(1);
+
+  await fakes.nearby.stopAdvertising();
+  await advanceTime(20000);
+
+  expect(fakes.nearby.device.advertisement).not.toBeNull();
+});
+
 test('limits its scans while phones keep coming and going', async () => {
   const network = await createMeshChain(3);
   const {nearby} = network.nodes[0].fakes;

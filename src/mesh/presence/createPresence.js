@@ -28,7 +28,7 @@ export const createPresence = ({
   let nextPublishAtMs = 0;
 
   const refreshTopology = () => {
-    refreshTask.cancel();
+    refreshTask.cancelRun();
     topology = computeTopology(table.records, ownId, transport.getPeerIds());
     if (table.trimRecords(topology.paths)) {
       gossip.forgetDroppedRecords();
@@ -72,15 +72,17 @@ export const createPresence = ({
     table,
     getJoinedRecords: () => topology.joinedRecords,
     onRecord: () =>
-      refreshTask.schedule(getRefreshDelayMs(topology.paths.size)),
+      refreshTask.scheduleRun(getRefreshDelayMs(topology.paths.size)),
   });
 
   const schedulePublish = () =>
-    publishTask.schedule(Math.max(0, nextPublishAtMs - clock.getMonotonicMs()));
+    publishTask.scheduleRun(
+      Math.max(0, nextPublishAtMs - clock.getMonotonicMs()),
+    );
 
   const addNeighbor = peerId => {
     gossip.addNeighbor(peerId);
-    refreshTask.schedule(0);
+    refreshTask.scheduleRun(0);
     schedulePublish();
   };
 
@@ -98,9 +100,9 @@ export const createPresence = ({
     }
   };
 
-  const stop = () => {
-    refreshTask.cancel();
-    publishTask.cancel();
+  const stopPresence = () => {
+    refreshTask.cancelRun();
+    publishTask.cancelRun();
   };
 
   return {
@@ -110,6 +112,6 @@ export const createPresence = ({
     requestRecords: gossip.sendSummary,
     schedulePublish,
     getPublicKey: peerId => table.records.get(peerId)?.publicKey,
-    stop,
+    stopPresence,
   };
 };

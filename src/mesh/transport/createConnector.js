@@ -174,7 +174,7 @@ export const createConnector = options => {
     schedulePlan();
   };
 
-  const stop = () => {
+  const stopConnecting = () => {
     isStopped = true;
     plan?.cancel();
     requests.endAllRequests();
@@ -186,6 +186,6 @@ export const createConnector = options => {
     recordLoss: endpoints.recordLoss,
     recordClosedLink,
     schedulePlan,
-    stop,
+    stopConnecting,
   };
 };

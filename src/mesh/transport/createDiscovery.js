@@ -14,6 +14,7 @@ export const createDiscovery = ({
   isPowerSaving,
   hasLinks,
   isHeld,
+  startAdvertising,
 }) => {
   const takeScanToken = createRateLimiter(clock, EXTRA_SCAN_RATE_LIMIT);
   const runInOrder = createTaskQueue();
@@ -40,6 +41,14 @@ export const createDiscovery = ({
     return runInOrder(() => nearby.stopDiscovery()).catch(logFailure);
   };
 
+  // A restart of Play services ends advertising without a callback.
+  const renewAdvertising = () =>
+    runInOrder(startAdvertising).catch(error => {
+      if (error.code !== 'STATUS_ALREADY_ADVERTISING') {
+        logFailure(error);
+      }
+    });
+
   const updateScan = () => {
     if (!isRunning) {
       return;
@@ -64,6 +73,9 @@ export const createDiscovery = ({
       stopScan();
     } else if (!isScanning && nowMs >= nextScanAtMs) {
       startScan().catch(logFailure);
+      if (!hasLinks()) {
+        renewAdvertising();
+      }
     }
     cancelTimer?.();
     const dueAtMs = isScanning ? scanStartedAtMs + scanMs : nextScanAtMs;
@@ -85,18 +97,18 @@ export const createDiscovery = ({
   };
 
   /** Rejects if Nearby refuses the first scan. */
-  const start = async () => {
+  const startScanning = async () => {
     scanCompletedAtMs = clock.getMonotonicMs();
     await startScan();
     isRunning = true;
     scanEagerly();
   };
 
-  const stop = () => {
+  const stopScanning = () => {
     isRunning = false;
     cancelTimer?.();
     return stopScan();
   };
 
-  return {start, stop, updateScan, scanEagerly, requestScan};
+  return {startScanning, stopScanning, updateScan, scanEagerly, requestScan};
 };

@@ -21,6 +21,7 @@ export const createEndpointTable = ({clock, random, ownToken}) => {
     const endpoint = endpoints.get(token) ?? {
       token,
       failureCount: 0,
+      hasFailedHandshake: false,
       retryAtMs: nowMs + getInitiatorDelayMs(token),
       seenAtMs: -Infinity,
       joinedAtMs: -Infinity,
@@ -38,6 +39,7 @@ export const createEndpointTable = ({clock, random, ownToken}) => {
   };
 
   const clearFailures = endpoint => {
+    endpoint.hasFailedHandshake = false;
     endpoint.failureCount = 0;
     endpoint.retryAtMs = Math.min(
       endpoint.retryAtMs,
@@ -67,7 +69,10 @@ export const createEndpointTable = ({clock, random, ownToken}) => {
   /** Nearby does not report an endpoint again after a disconnect, so it is kept. */
   const recordClosedLink = (link, wasStable) => {
     const endpoint = keepEndpoint(link);
-    endpoint.joinedAtMs = clock.getMonotonicMs();
+    endpoint.hasFailedHandshake = link.isConnected && link.peerId === null;
+    if (link.peerId !== null) {
+      endpoint.joinedAtMs = clock.getMonotonicMs();
+    }
     if (wasStable) {
       endpoint.failureCount = 0;
     }

@@ -60,10 +60,9 @@ export const createNearbySession = options => {
     endpointInfo,
     links,
   });
-  const discovery = createDiscovery({
-    ...options,
-    hasLinks,
-  });
+  const startAdvertising = () =>
+    nearby.startAdvertising(endpointInfo, {isLowPower: isPowerSaving});
+  const discovery = createDiscovery({...options, hasLinks, startAdvertising});
   const heartbeats = startHeartbeats({
     clock,
     links,
@@ -101,18 +100,18 @@ export const createNearbySession = options => {
       }),
   );
 
-  const start = async () => {
+  const startSession = async () => {
     // Play services can outlive the app's process, with its old session.
     await nearby.stopAllEndpoints();
-    await nearby.startAdvertising(endpointInfo, {isLowPower: isPowerSaving});
-    await discovery.start();
+    await startAdvertising();
+    await discovery.startScanning();
   };
 
-  const stop = async () => {
+  const stopSession = async () => {
     unsubscribers.forEach(unsubscribe => unsubscribe());
-    heartbeats.stop();
-    connector.stop();
-    const discoveryStopped = discovery.stop();
+    heartbeats.stopHeartbeats();
+    connector.stopConnecting();
+    const discoveryStopped = discovery.stopScanning();
     links.listLinks().forEach(link => links.removeLink(link.endpointId));
     await discoveryStopped;
     // Nearby rejects these when the radios or the permission are already gone.
@@ -122,5 +121,5 @@ export const createNearbySession = options => {
     ]);
   };
 
-  return {start, stop, ownToken, links, connector, discovery};
+  return {startSession, stopSession, ownToken, links, connector, discovery};
 };

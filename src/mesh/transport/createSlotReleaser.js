@@ -31,9 +31,11 @@ export const createSlotReleaser = ({
   // An endpoint not seen since it lost its path has probably left, and a swap
   // that only shortens paths is not worth a gap in talk.
   const deservesSlot = candidate => {
-    const {token, seenAtMs, joinedAtMs} = candidate.endpoint;
+    const {token, seenAtMs, joinedAtMs, hasFailedHandshake} =
+      candidate.endpoint;
     return (
       isNeeded(candidate) &&
+      !hasFailedHandshake &&
       !servedTokens.get(token) &&
       (candidate.peerId === null ? seenAtMs > joinedAtMs : !isHeld())
     );

@@ -45,7 +45,7 @@ export const createTransport = ({
   const stop = async () => {
     const stoppedSession = session;
     session = null;
-    await stoppedSession?.stop();
+    await stoppedSession?.stopSession();
   };
 
   /** Rejects with an AppError whose code says what the user can fix. */
@@ -71,7 +71,7 @@ export const createTransport = ({
         isHeld: () => holds.size > 0,
         onFrame: receiveFrame,
       });
-      await session.start();
+      await session.startSession();
     } catch (error) {
       await stop();
       throw createStartError(error);

@@ -49,8 +49,8 @@ export const startHeartbeats = ({
     }
   };
 
-  const stop = startInterval(clock, HEARTBEAT_INTERVAL_MS, () =>
+  const stopHeartbeats = startInterval(clock, HEARTBEAT_INTERVAL_MS, () =>
     links.listOpenLinks().forEach(checkLink),
   );
-  return {receiveHeartbeat, stop};
+  return {receiveHeartbeat, stopHeartbeats};
 };
