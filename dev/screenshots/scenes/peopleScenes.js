@@ -7,7 +7,7 @@ import {MINUTE_MS} from '../../../src/utils/time';
 import {SAMPLE_CAST} from '../sampleCast';
 
 const DIRECT_PEER_COUNT = 3;
-const CROWD_NAMES = [
+const PEER_NAMES = [
   'Amara',
   'Bao',
   'Chidi',
@@ -36,8 +36,8 @@ const openNearby = async stage => {
   await stage.openRoute('Nearby');
 };
 
-/** Running a crowd's phones would take minutes, so only its records are made. */
-const openCrowd = async (stage, peerCount) => {
+/** Running this many phones would take minutes, so only peer records are made. */
+const openNearbyWithPeers = async (stage, peerCount) => {
   const {rin, aiko} = await stage.addCast(['aiko']);
   const template = selectPeerById(rin.getState(), aiko.id);
   const peers = [template];
@@ -48,7 +48,7 @@ const openCrowd = async (stage, peerCount) => {
     peers.push({
       ...template,
       id,
-      name: CROWD_NAMES[index % CROWD_NAMES.length],
+      name: PEER_NAMES[index % PEER_NAMES.length],
       color: (index * 5) % PROFILE_COLOR_COUNT,
       hops: parent ? parent.hops + 1 : 0,
       parentId: parent?.id ?? null,
@@ -71,8 +71,8 @@ export default {
     await openNearby(stage);
     await stage.longPress('Mateo');
   },
-  'nearby-20': stage => openCrowd(stage, 20),
-  'nearby-100': stage => openCrowd(stage, 100),
+  'nearby-20': stage => openNearbyWithPeers(stage, 20),
+  'nearby-100': stage => openNearbyWithPeers(stage, 100),
   'nearby-long-names': async stage => {
     const {rin} = await stage.addCast([]);
     await stage.addPhone({

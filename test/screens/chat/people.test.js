@@ -47,14 +47,14 @@ test('tells two people with one name apart', async () => {
   expect(new Set(labels).size).toBe(2);
 });
 
-test('filters a crowd by name, ignoring accents', async () => {
+test('filters 100 people by name, ignoring accents', async () => {
   const app = await renderNearby();
-  const crowd = Array.from({length: 99}, (_, index) => ({
+  const peers = Array.from({length: 99}, (_, index) => ({
     ...getAiko(app),
     id: `peer-${index}`,
     name: index === 98 ? 'Zoë' : `Hiker ${index}`,
   }));
-  await app.dispatch(peersChanged(crowd));
+  await app.dispatch(peersChanged(peers));
 
   await app.typeText('Find a person', 'zoe');
 
