@@ -31,7 +31,7 @@ export const createHeadsetLink = ({clock}) => {
 
   const setStatus = newStatus => {
     if (newStatus !== 'opening') {
-      openTimer.cancel();
+      openTimer.clearDeadline();
     }
     if (newStatus !== status) {
       status = newStatus;
@@ -74,7 +74,7 @@ export const createHeadsetLink = ({clock}) => {
     if (clock.getMonotonicMs() - requestedAtMs < MIN_HANG_UP_DELAY_MS) {
       return;
     }
-    idleTimer.cancel();
+    idleTimer.clearDeadline();
     if (isLinkNeeded()) {
       setTimerDelay(retryTimer, RETRY_DELAY_MS);
     }

@@ -7,7 +7,7 @@ export const createDeadlineTimer = (clock, onDeadline) => {
   let timerDueMs = Infinity;
   let cancelTimer = null;
 
-  const cancel = () => {
+  const clearDeadline = () => {
     cancelTimer?.();
     cancelTimer = null;
     deadlineMs = Infinity;
@@ -17,7 +17,7 @@ export const createDeadlineTimer = (clock, onDeadline) => {
   const handleTimer = () => {
     const postponedMs = deadlineMs > timerDueMs ? deadlineMs : null;
     cancelTimer = null;
-    cancel();
+    clearDeadline();
     if (postponedMs === null) {
       onDeadline();
     } else {
@@ -36,5 +36,5 @@ export const createDeadlineTimer = (clock, onDeadline) => {
     }
   };
 
-  return {setDeadline, cancel, isPending: () => deadlineMs !== Infinity};
+  return {setDeadline, clearDeadline, isPending: () => deadlineMs !== Infinity};
 };

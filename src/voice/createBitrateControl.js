@@ -1,7 +1,7 @@
 import {MINUTE_MS} from '../utils/time';
 
 /** From the best sound to the fewest bytes. */
-export const AUDIO_MODES = [
+const AUDIO_MODES = [
   {bitsPerSecond: 16000, framesPerPacket: 3},
   {bitsPerSecond: 12000, framesPerPacket: 5},
   {bitsPerSecond: 8000, framesPerPacket: 6},

@@ -21,7 +21,7 @@ export const createClipPlayer = (
   const stopPlayback = ({shouldDrain}) => {
     if (playback) {
       clip.positionMs = getPositionMs();
-      timer.cancel();
+      timer.clearDeadline();
       player.stop({shouldDrain});
       playback.releaseWakeLock();
       playback = null;

@@ -16,20 +16,21 @@ export const createCues = ({services: {sounds, vibrator}, logger}, isQuiet) => {
     }
   };
 
-  const vibrate = patternMs => vibrator.vibrate(patternMs, {isAlarm: false});
+  const playPattern = patternMs =>
+    vibrator.vibrate(patternMs, {isAlarm: false});
 
   return {
     /** A press that starts at once gets no sound, which would mask a word. */
     signalStart: ({hasWaited}) => {
-      vibrate(START_PATTERN_MS);
+      playPattern(START_PATTERN_MS);
       if (hasWaited) {
         playSound('talk_start');
       }
     },
     /** While someone is speaking, a sound would mask their words. */
-    signalWarning: () => vibrate(DENIED_PATTERN_MS),
+    signalWarning: () => playPattern(DENIED_PATTERN_MS),
     signalDenied: () => {
-      vibrate(DENIED_PATTERN_MS);
+      playPattern(DENIED_PATTERN_MS);
       playSound('talk_denied');
     },
     playRogerBeep: beep => playSound(ROGER_BEEP_NAMES[beep]),

@@ -135,6 +135,6 @@ export const createJitterBuffer = ({clock, delayMs, playFrames, onDrained}) => {
       isEnded = true;
       updatePlayout();
     },
-    stopPlayout: timer.cancel,
+    stopPlayout: timer.clearDeadline,
   };
 };

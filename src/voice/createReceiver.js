@@ -24,7 +24,7 @@ export const createReceiver = (
     const {transmission, silenceTimer, releaseWakeLock} =
       entries.get(speakerId);
     entries.delete(speakerId);
-    silenceTimer.cancel();
+    silenceTimer.clearDeadline();
     events.emit('transmissionEnded', transmission, ending);
     onEnd(transmission, ending);
     releaseWakeLock();

@@ -35,7 +35,7 @@ export const createSharedMicrophone = ({services, logger}) => {
         await microphone.start().catch(failConsumers);
       } else if (consumers.size === 0 && isOpen) {
         isOpen = false;
-        frameTimer.cancel();
+        frameTimer.clearDeadline();
         await microphone.stop();
       }
     }).catch(logger.logErrorIn('voice'));

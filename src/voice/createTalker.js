@@ -20,7 +20,9 @@ export const createTalker = (parts, {floor, onChange}) => {
   };
 
   const stopTransmitting = ending => {
-    press.transmitter.finish(ending).catch(logger.logErrorIn('voice'));
+    press.transmitter
+      .finishTransmission(ending)
+      .catch(logger.logErrorIn('voice'));
     press.transmitter = null;
     press.startedAt = null;
     press.isUnheard = false;
@@ -31,7 +33,7 @@ export const createTalker = (parts, {floor, onChange}) => {
     if (!press) {
       return;
     }
-    tailTimer.cancel();
+    tailTimer.clearDeadline();
     stopWaiting();
     if (press.transmitter) {
       const {beep} = getOptions();
@@ -63,7 +65,7 @@ export const createTalker = (parts, {floor, onChange}) => {
 
   const beginPress = (recipientId, preRoll) => {
     if (press?.claim.recipientId === recipientId) {
-      tailTimer.cancel();
+      tailTimer.clearDeadline();
       return;
     }
     endPress();

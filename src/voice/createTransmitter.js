@@ -6,7 +6,7 @@ import {encodeAudio, MAX_FRAME_COUNT, VoiceSubtype} from './voicePackets';
 const UNHEARD_TIMEOUT_MS = 1000;
 
 /**
- * Sends the microphone as one stream, from now until `finish`.
+ * Sends the microphone as one stream, from now until `finishTransmission`.
  * @param claim `{speakerId, recipientId, counter}`; a null recipient is all.
  * @param onReception Called for each frame; false while no neighbor confirms.
  */
@@ -71,7 +71,7 @@ export const createTransmitter = (
   });
 
   /** Closes the microphone, and sends the rest with `{beep, isYielded}`. */
-  const finish = async ending => {
+  const finishTransmission = async ending => {
     await capture.stopCapture();
     if (hasAudio()) {
       sendBundle(ending);
@@ -81,5 +81,5 @@ export const createTransmitter = (
     releaseWakeLock();
   };
 
-  return {finish};
+  return {finishTransmission};
 };

@@ -7,8 +7,8 @@ const THRESHOLD_LEVELS = {
   high: convertDecibelsToLevel(-40),
 };
 
-export const PRE_ROLL_MS = 300;
-export const HANG_MS = 1200;
+const PRE_ROLL_MS = 300;
+const HANG_MS = 1200;
 const ATTACK_MS = 60;
 // Covers the roger beep and the room's echo.
 const PLAYBACK_HOLDOFF_MS = 700;

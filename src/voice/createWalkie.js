@@ -69,11 +69,12 @@ export const createWalkie = (parts, {canPlay, onUpdate}) => {
   };
 
   const updateAttended = () => {
-    const choose = transmissions =>
+    const chooseAmong = transmissions =>
       chooseTransmission({transmissions, current: attended, isMuted});
     attended = isTransmitting()
       ? null
-      : choose(getContenders()) ?? choose(receiver.getTransmissions());
+      : chooseAmong(getContenders()) ??
+        chooseAmong(receiver.getTransmissions());
     livePlayer.selectTransmission(attended, isAudible);
     if (attended && isGroupClaim(attended)) {
       floor.recordHolder(attended);

@@ -7,7 +7,7 @@ export const VoiceSubtype = {AUDIO: 0, FLOOR: 1};
 export const FloorSignal = {REQUEST: 0, CANCEL: 1, BUSY: 2, FREE: 3};
 
 export const MAX_FRAME_COUNT = MAX_TALK_MS / FRAME_MS;
-export const AUDIO_HEADER_BYTES = 8;
+const AUDIO_HEADER_BYTES = 8;
 const MAX_FRAMES_PER_PACKET = 8;
 const MAX_FRAME_BYTES = 40;
 const FLOOR_SIGNAL_BYTES = 5;

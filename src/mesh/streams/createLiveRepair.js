@@ -57,7 +57,7 @@ export const createLiveRepair = ({clock, mesh, onStall, onUnconfirmed}) => {
     if (shouldDetectStall && !isEnded) {
       stallTimer.setDeadline(lastPacketAtMs + STALL_TIMEOUT_MS);
     } else {
-      stallTimer.cancel();
+      stallTimer.clearDeadline();
     }
   };
 
@@ -93,7 +93,9 @@ export const createLiveRepair = ({clock, mesh, onStall, onUnconfirmed}) => {
   };
 
   const stopTimers = () => {
-    [stallTimer, confirmTimer, idleTimer].forEach(timer => timer.cancel());
+    [stallTimer, confirmTimer, idleTimer].forEach(timer =>
+      timer.clearDeadline(),
+    );
     releaseResources();
   };
 
@@ -103,7 +105,7 @@ export const createLiveRepair = ({clock, mesh, onStall, onUnconfirmed}) => {
     getRecentPackets,
     takeConfirmation,
     expectConfirmation,
-    cancelConfirmTimer: confirmTimer.cancel,
+    cancelConfirmTimer: confirmTimer.clearDeadline,
     isStalled: () =>
       !isEnded && clock.getMonotonicMs() - lastPacketAtMs > STALL_TIMEOUT_MS,
     stopTimers,

@@ -1,4 +1,4 @@
-export const MAX_SOURCE_COUNT = 128;
+const MAX_SOURCE_COUNT = 128;
 export const MAX_STREAMS_PER_SOURCE = 64;
 
 // A Map iterates in insertion order, so its first key is the least recent.

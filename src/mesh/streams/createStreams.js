@@ -49,7 +49,7 @@ export const createStreams = context => {
     let nextSequenceNumber = 0;
     let isClosed = false;
 
-    const send = async (payload, {isLast = false, ...options} = {}) => {
+    const sendPayload = async (payload, {isLast = false, ...options} = {}) => {
       if (isClosed || !mesh.isOnline()) {
         return false;
       }
@@ -64,11 +64,16 @@ export const createStreams = context => {
       return forwarder.sendOwnPacket(packet, {isLast, ...options});
     };
 
-    const close = () => {
+    const closeStream = () => {
       isClosed = true;
     };
 
-    return {id, send, close, getUnconfirmedMs: forwarder.getUnconfirmedMs};
+    return {
+      id,
+      send: sendPayload,
+      close: closeStream,
+      getUnconfirmedMs: forwarder.getUnconfirmedMs,
+    };
   };
 
   const deliverPacket = async packet => {

@@ -1,3 +1,5 @@
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {useCallback} from 'react';
 import {useSelector} from 'react-redux';
 
 import {pauseClip, playClip, seekClip} from '../../redux/voiceClipThunks';
@@ -10,6 +12,20 @@ export const useClip = path => {
     ({voice}) => Boolean(path) && voice.clipId === path,
   );
   const isPlaying = useSelector(({voice}) => isOpen && voice.isClipPlaying);
+  const navigation = useNavigation();
+
+  // Leaving the screen pauses; a row that scrolls out of its list does not.
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        if (!navigation.isFocused()) {
+          runThunk(pauseClip());
+        }
+      },
+      [navigation, runThunk],
+    ),
+  );
+
   return {
     isOpen,
     isPlaying,

@@ -150,6 +150,15 @@ describe('recordings', () => {
     expect(app.phone.fakes.player.isStarted).toBe(true);
   });
 
+  test('pauses a replay when its screen is left', async () => {
+    const {app} = await openRecordedWalkie();
+    await app.pressControl('Replay B · 0:02');
+
+    await app.pressControl('Chats');
+
+    expect(app.phone.fakes.player.isStarted).toBe(false);
+  });
+
   test('deletes a recording after a confirmation', async () => {
     const {app} = await openRecordedWalkie();
     await app.pressControl('Recent');
