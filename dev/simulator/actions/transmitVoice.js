@@ -12,6 +12,11 @@ import {
 } from '../fieldSchemas';
 import {getPercentile} from '../statistics';
 
+// Frames this recent may still be on their way when the scenario ends.
+const IN_FLIGHT_MS = 1000;
+
+const lastPressByPhone = new WeakMap();
+
 /**
  * Summarizes entries of a fake player's `getPlayedFrames`. Audio that never
  * resumed counts as a gap until `lastCapturedAtMs`.
@@ -33,50 +38,48 @@ export const summarizePlayout = (playedFrames, lastCapturedAtMs) => {
   };
 };
 
-// Collects the frames that `phone` sends until its press has ended.
-const watchSentFrames = (simulation, phone) => {
-  const {voice} = phone.runtime.context;
-  const sent = {firstAtMs: null, captureTimes: new Set()};
-  const transmissionIds = new Set();
-  let isCurrentPress = true;
-  voice.on('audio', ({id, speakerId}, {frames}) => {
-    if (speakerId === phone.id && (isCurrentPress || transmissionIds.has(id))) {
-      transmissionIds.add(id);
-      sent.firstAtMs ??= simulation.getNowMs();
-      frames.forEach(frame =>
-        sent.captureTimes.add(readFrameStamp(frame).capturedAtMs),
-      );
+/**
+ * Records a press of `phone`. A frame belongs to the last press that began
+ * before its capture; `sentTimes` maps its capture time to its send time.
+ */
+const beginPress = (simulation, phone) => {
+  const startMs = simulation.getNowMs();
+  const press = {endMs: Infinity, sentTimes: new Map()};
+  const previous = lastPressByPhone.get(phone);
+  if (previous) {
+    previous.endMs = startMs;
+  }
+  lastPressByPhone.set(phone, press);
+  phone.runtime.context.voice.on('audio', ({speakerId}, {frames}) => {
+    if (speakerId === phone.id) {
+      frames
+        .map(frame => readFrameStamp(frame).capturedAtMs)
+        .filter(timeMs => timeMs >= startMs && timeMs < press.endMs)
+        .forEach(timeMs => press.sentTimes.set(timeMs, simulation.getNowMs()));
     }
   });
-  // The last packet follows the end of the press by a few microtasks.
-  voice.on('stateChanged', ({talkStatus}) => {
-    if (talkStatus === 'idle') {
-      simulation.network.scheduler.startTimer(0, () => {
-        isCurrentPress = false;
-      });
-    }
-  });
-  return sent;
+  return press;
 };
 
-const summarizeReceivers = (simulation, phone, captureTimes) =>
-  simulation
+const summarizeReceivers = (simulation, phone, sentTimes) => {
+  const lastDueMs = Math.min(
+    Math.max(...sentTimes.keys()),
+    simulation.getNowMs() - IN_FLIGHT_MS,
+  );
+  const isOfPress = ({encoderId, capturedAtMs}) =>
+    encoderId === phone.fakes.opus.encoderId && sentTimes.has(capturedAtMs);
+  return simulation
     .getOtherPhones(phone)
     .map(({name, fakes}) => [
       name,
-      fakes.player
-        .getPlayedFrames()
-        .filter(
-          ({encoderId, capturedAtMs}) =>
-            encoderId === phone.fakes.opus.encoderId &&
-            captureTimes.has(capturedAtMs),
-        ),
+      fakes.player.getPlayedFrames().filter(isOfPress),
     ])
     .filter(([, playedFrames]) => playedFrames.length > 0)
     .map(([name, playedFrames]) => [
       name,
-      summarizePlayout(playedFrames, Math.max(...captureTimes)),
+      summarizePlayout(playedFrames, lastDueMs),
     ]);
+};
 
 export default {
   fields: {
@@ -85,30 +88,30 @@ export default {
     durationMs: POSITIVE_SCHEMA,
   },
   startAction: async ({simulation, event, phone, recipient}) => {
+    const press = beginPress(simulation, phone);
+    simulation.network.scheduler.startTimer(event.durationMs, () => {
+      if (lastPressByPhone.get(phone) === press) {
+        phone.dispatch(stopTalking());
+      }
+    });
     phone.dispatch(selectTalkTarget(recipient?.id ?? null));
-    simulation.network.scheduler.startTimer(event.durationMs, () =>
-      phone.dispatch(stopTalking()),
-    );
-    const press = phone.dispatch(startTalking());
-    const isRefused = phone.getState().voice.talkStatus === 'idle';
-    const sent = isRefused
-      ? {firstAtMs: null, captureTimes: new Set()}
-      : watchSentFrames(simulation, phone);
     // The app refuses a press during an SOS alarm; nothing is sent then.
-    await press.catch(error => {
+    await phone.dispatch(startTalking()).catch(error => {
       if (error.code !== 'VOICE_SUSPENDED') {
         throw error;
       }
     });
-    return () => ({
-      startDelayMs:
-        sent.firstAtMs === null
-          ? null
-          : Math.round(sent.firstAtMs - event.atMs),
-      sentFrameCount: sent.captureTimes.size,
-      receivers: Object.fromEntries(
-        summarizeReceivers(simulation, phone, sent.captureTimes),
-      ),
-    });
+    return () => {
+      const {sentTimes} = press;
+      const [firstSentAtMs] = sentTimes.values();
+      return {
+        startDelayMs:
+          sentTimes.size === 0 ? null : Math.round(firstSentAtMs - event.atMs),
+        sentFrameCount: sentTimes.size,
+        receivers: Object.fromEntries(
+          summarizeReceivers(simulation, phone, sentTimes),
+        ),
+      };
+    };
   },
 };
