@@ -1,3 +1,4 @@
+import {createCoalescedTask} from '../mesh/createCoalescedTask';
 import {PacketType} from '../mesh/packetTypes';
 import {SECOND_MS} from '../utils/time';
 import {createMessagePacket} from './createMessagePacket';
@@ -10,80 +11,90 @@ const CARRY_DELAY_MS = SECOND_MS;
 
 /**
  * Hands waiting direct messages for unreachable people to the packet store, so
- * that other phones carry them.
+ * that other phones carry them, and withdraws the copies that no longer wait.
  * @param waitingById The outbox's live Map of waiting messages.
  */
 export const createCarriedCopies = (dependencies, waitingById) => {
   const {clock, logger, mesh, packetStore, session} = dependencies;
   const logError = logger.logErrorIn('carriedCopies');
-  // By message id: the {channelId, storage} of the latest copy.
+  // By message id: the {channelId, version} of the latest copy.
   const copies = new Map();
-  let isScheduled = false;
 
-  const getMissingHeader = message => {
-    const {id, peerId} = message;
-    if (!peerId || mesh.isBlocked(peerId) || canReachPeer(mesh, peerId)) {
-      return undefined;
-    }
-    const storage = getStorageHeader(message, clock.getWallClockMs());
-    const copy = copies.get(id);
+  const getHeader = message =>
+    getStorageHeader(message, clock.getWallClockMs());
+
+  const isCarriable = ({peerId}) =>
+    peerId !== null &&
+    hasLink(mesh) &&
+    !mesh.isBlocked(peerId) &&
+    !canReachPeer(mesh, peerId);
+
+  const needsCopy = message => {
+    const storage = isCarriable(message) && getHeader(message);
+    const copy = copies.get(message.id);
     const isCurrent =
       copy?.channelId === session.getChannel().id &&
-      copy.storage.version === storage?.version;
-    return isCurrent ? undefined : storage;
+      copy.version === storage?.version;
+    return Boolean(storage) && !isCurrent;
   };
 
   const storeCopy = message => {
-    const storage = getMissingHeader(message);
-    copies.set(message.id, {channelId: session.getChannel().id, storage});
+    const storage = getHeader(message);
+    const channelId = session.getChannel().id;
+    copies.set(message.id, {channelId, version: storage.version});
     return packetStore.addPacket(
       createMessagePacket(dependencies, message, storage),
     );
   };
 
-  const isUncarried = message => hasLink(mesh) && getMissingHeader(message);
+  const canWithdraw = ({channelId}) =>
+    mesh.isOnline() && channelId === session.getChannel().id;
+
+  const storeWithdrawal = entry =>
+    packetStore.addPacket(
+      mesh.createPacket({
+        type: PacketType.MSG,
+        subtype: Subtype.WITHDRAWAL,
+        dstId: entry.dstId,
+        payload: new Uint8Array(0),
+        storage: getWithdrawalHeader(entry),
+      }),
+    );
 
   // One at a time, because signing hundreds at once would block the event loop.
-  const storeCopies = async () => {
+  const updateCopies = async () => {
     for (const message of waitingById.values()) {
-      if (isUncarried(message)) {
+      if (needsCopy(message)) {
         await storeCopy(message);
+      }
+    }
+    for (const entry of packetStore.listRemovedOwnCopies()) {
+      if (canWithdraw(entry)) {
+        await storeWithdrawal(entry);
       }
     }
   };
 
-  const scheduleCopies = () => {
-    if (!isScheduled && [...waitingById.values()].some(isUncarried)) {
-      isScheduled = true;
-      clock.startTimer(CARRY_DELAY_MS, () => {
-        isScheduled = false;
-        storeCopies().catch(logError);
-      });
+  const updateTask = createCoalescedTask(clock, () =>
+    updateCopies().catch(logError),
+  );
+
+  const scheduleUpdate = () => {
+    if (
+      [...waitingById.values()].some(needsCopy) ||
+      packetStore.listRemovedOwnCopies().some(canWithdraw)
+    ) {
+      updateTask.schedule(CARRY_DELAY_MS);
     }
   };
 
-  /** Forgets the copy of an acknowledged message. */
-  const releaseCopy = ({id, senderId, wireId}) => {
-    if (copies.delete(id)) {
+  /** Removes the copies of a message that was acknowledged or cancelled. */
+  const removeCopies = ({id, peerId, senderId, wireId}) => {
+    if (peerId) {
+      copies.delete(id);
       packetStore.removePacket(senderId, wireId).catch(logError);
     }
   };
 
-  /** Replaces the copy of a cancelled message, wherever the store syncs to. */
-  const withdrawCopy = ({id, peerId}) => {
-    const copy = copies.get(id);
-    copies.delete(id);
-    if (mesh.isOnline() && copy?.channelId === session.getChannel().id) {
-      const packet = mesh.createPacket({
-        type: PacketType.MSG,
-        subtype: Subtype.WITHDRAWAL,
-        dstId: peerId,
-        payload: new Uint8Array(0),
-        storage: getWithdrawalHeader(copy.storage),
-      });
-      packetStore.addPacket(packet).catch(logError);
-    }
-  };
-
-  return {releaseCopy, scheduleCopies, withdrawCopy};
+  return {removeCopies, scheduleUpdate};
 };

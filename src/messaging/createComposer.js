@@ -141,9 +141,11 @@ export const createComposer = dependencies => {
       const draft = text.trim() ? text.slice(0, MAX_DRAFT_CODE_UNITS) : '';
       const {updatedAt, draft: savedDraft} = editor.conversation;
       if (draft !== savedDraft) {
+        const nowMs = clock.getWallClockMs();
         editor.updateConversation({
           draft,
-          updatedAt: updatedAt || clock.getWallClockMs(),
+          draftSavedAt: nowMs,
+          updatedAt: updatedAt || nowMs,
         });
       }
     });

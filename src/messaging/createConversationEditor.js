@@ -7,6 +7,7 @@ import {
   scanAllMessages,
   setMessage,
 } from '../storage/messageStorage';
+import {getOldestReceivedAt} from './message';
 import {compareOrderKeys, getOrderKeyMessageId} from './messageOrder';
 
 const MAX_UNSEEN_ID_COUNT = 500;
@@ -68,7 +69,7 @@ export const createConversationEditor = (transaction, conversation) => {
   ) => {
     const {lamport, unreadCount, unreadEpoch, firstUnreadKey} =
       editor.conversation;
-    await index.insertKey(message.orderKey, message.receivedAt);
+    await index.insertKey(message.orderKey, getOldestReceivedAt(message));
     updateConversation({
       lamport: Math.max(lamport, message.lamport),
       updatedAt: message.receivedAt,
@@ -122,6 +123,11 @@ export const createConversationEditor = (transaction, conversation) => {
     );
   };
 
+  const removeQuote = async message => {
+    await index.insertKey(message.orderKey, message.receivedAt);
+    saveMessage({...message, replyTo: null});
+  };
+
   const addUnseenId = wireId => {
     const {unseenWireIds} = editor.conversation;
     if (!unseenWireIds.includes(wireId)) {
@@ -146,7 +152,7 @@ export const createConversationEditor = (transaction, conversation) => {
     let {lamport, updatedAt, unreadEpoch} = editor.conversation;
     await scanAllMessages(transaction, message => {
       if (message.conversationId === conversation.id) {
-        entries.push([message.orderKey, message.receivedAt]);
+        entries.push([message.orderKey, getOldestReceivedAt(message)]);
         lamport = Math.max(lamport, message.lamport);
         updatedAt = Math.max(updatedAt, message.receivedAt);
         unreadEpoch = Math.max(unreadEpoch, message.unreadEpoch);
@@ -178,6 +184,7 @@ export const createConversationEditor = (transaction, conversation) => {
     readMessages: readIndexedMessages,
     rebuildConversation,
     removeMessages,
+    removeQuote,
     saveMessage,
     updateConversation,
   };

@@ -30,63 +30,91 @@ export const createHistoryCleaner = ({
     await packetStore.removePacket(message.senderId, message.wireId);
   };
 
-  /** Resolves true if `readKeys(editor)` gave anything to delete. */
-  const deleteBatch = async (conversationId, readKeys) => {
-    const deletedMessages = await history.editConversation(
-      conversationId,
-      async editor => {
-        const orderKeys = await readKeys(editor);
-        if (orderKeys.length === 0) {
-          return null;
-        }
-        const messages = await editor.readMessages(orderKeys);
-        await Promise.all(messages.map(removeAttachments));
-        await editor.removeMessages(orderKeys, messages);
-        return messages;
-      },
-    );
-    deletedMessages?.forEach(onMessageDeleted);
-    return deletedMessages !== null;
+  const eraseMessages = async (editor, orderKeys, messages) => {
+    if (orderKeys.length > 0) {
+      await Promise.all(messages.map(removeAttachments));
+      await editor.removeMessages(orderKeys, messages);
+    }
+    return messages;
   };
 
-  const deleteAllBatches = async (conversationId, readKeys) => {
-    let hasMore = true;
-    while (hasMore) {
-      hasMore = await deleteBatch(conversationId, readKeys);
+  // A recent reply to an expired message loses only its quote.
+  const eraseExpiredText = async (editor, orderKeys, messages, cutoffMs) => {
+    const replies = messages.filter(({receivedAt}) => receivedAt >= cutoffMs);
+    const replyKeys = replies.map(reply => reply.orderKey);
+    for (const reply of replies) {
+      await editor.removeQuote(reply);
+    }
+    return eraseMessages(
+      editor,
+      orderKeys.filter(key => !replyKeys.includes(key)),
+      messages.filter(message => !replies.includes(message)),
+    );
+  };
+
+  /**
+   * Runs `eraseBatch(editor, orderKeys, messages)`, which resolves the deleted
+   * messages, until `readKeys(editor)` gives no more.
+   */
+  const deleteInBatches = async (id, readKeys, eraseBatch = eraseMessages) => {
+    let deletedMessages = [];
+    while (deletedMessages) {
+      deletedMessages = await history.editConversation(id, async editor => {
+        const orderKeys = await readKeys(editor);
+        return orderKeys.length > 0
+          ? eraseBatch(editor, orderKeys, await editor.readMessages(orderKeys))
+          : null;
+      });
+      deletedMessages?.forEach(onMessageDeleted);
     }
   };
 
   const deleteExport = () => files.deletePath(getExportDirectory(files));
 
   const deleteMessage = async (conversationId, id) => {
-    await deleteBatch(conversationId, async editor => {
+    await deleteInBatches(conversationId, async editor => {
       const message = await editor.readMessage(id);
       return message ? [message.orderKey] : [];
     });
+    await deleteExport();
   };
 
   const deleteConversation = async id => {
-    await deleteAllBatches(id, readFirstKeys);
+    await deleteInBatches(id, readFirstKeys);
     await history.editConversation(id, editor =>
       editor.updateConversation({draft: '', waitingIds: []}),
     );
     await deleteExport();
   };
 
-  /** Deletes every message that this phone stored before `cutoffMs`. */
+  const deleteExpiredDraft = (id, cutoffMs) =>
+    history.editConversation(id, editor => {
+      const {draft, draftSavedAt} = editor.conversation;
+      if (draft && draftSavedAt < cutoffMs) {
+        editor.updateConversation({draft: ''});
+      }
+    });
+
+  /** Deletes the messages, quotes and drafts stored before `cutoffMs`. */
   const deleteExpiredMessages = async cutoffMs => {
     for (const {id} of history.listConversations()) {
-      await deleteAllBatches(id, editor =>
-        editor.index.readExpiredKeys(cutoffMs, BATCH_SIZE),
+      await deleteInBatches(
+        id,
+        editor => editor.index.readExpiredKeys(cutoffMs, BATCH_SIZE),
+        (editor, orderKeys, messages) =>
+          eraseExpiredText(editor, orderKeys, messages, cutoffMs),
       );
+      await deleteExpiredDraft(id, cutoffMs);
     }
   };
 
   const moveBatch = async (source, target) => {
     const orderKeys = await readFirstKeys(source);
     if (orderKeys.length === 0) {
-      const {draft} = source.conversation;
-      target.updateConversation({draft: target.conversation.draft || draft});
+      const {draft, draftSavedAt} = source.conversation;
+      if (!target.conversation.draft) {
+        target.updateConversation({draft, draftSavedAt});
+      }
       source.updateConversation({draft: ''});
       return false;
     }

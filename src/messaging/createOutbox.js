@@ -99,6 +99,7 @@ export const createOutbox = dependencies => {
     cancelExpiryTimersById.get(id)?.();
     cancelExpiryTimersById.delete(id);
     queue.removeItem(conversationId, id);
+    carriedCopies.removeCopies(message);
   };
 
   const reportChange = () => {
@@ -106,7 +107,7 @@ export const createOutbox = dependencies => {
       'waitingChanged',
       listMessages().sort((first, second) => first.queuedAt - second.queuedAt),
     );
-    carriedCopies.scheduleCopies();
+    carriedCopies.scheduleUpdate();
   };
 
   const handleHistoryChange = ({savedMessages, removedIds}) => {
@@ -115,12 +116,11 @@ export const createOutbox = dependencies => {
       ({id, isWaiting}) => !isWaiting && messagesById.has(id),
     );
     const cancelled = removedIds.flatMap(id => messagesById.get(id) ?? []);
+    const ended = [...settled, ...cancelled];
     // Latest first: freeing a slot must not send a message that is dropped too.
-    [...settled, ...cancelled].reverse().forEach(dropMessage);
-    settled.forEach(carriedCopies.releaseCopy);
-    cancelled.forEach(carriedCopies.withdrawCopy);
+    ended.reverse().forEach(dropMessage);
     waiting.forEach(putMessage);
-    if (waiting.length + settled.length + cancelled.length > 0) {
+    if (waiting.length + ended.length > 0) {
       reportChange();
     }
   };
@@ -132,7 +132,7 @@ export const createOutbox = dependencies => {
         ({status, conversationId: id}) => status === 'sent' && !canSend(id),
       )
       .forEach(message => refreshStatus(message, false).catch(logError));
-    carriedCopies.scheduleCopies();
+    carriedCopies.scheduleUpdate();
   };
 
   /** Starts with the messages that were waiting when the app last ran. */

@@ -44,13 +44,25 @@ export const createMessage = ({ownId, ...fields}) => {
 };
 
 /** Returns what a reply keeps of the message that it quotes. */
-export const createQuote = ({id, wireId, senderId, kind, body}) => ({
+export const createQuote = ({
+  id,
+  wireId,
+  senderId,
+  kind,
+  body,
+  receivedAt,
+}) => ({
   id,
   wireId,
   senderId,
   kind,
   body: getExcerpt(body),
+  receivedAt,
 });
+
+/** Returns when this phone stored the oldest text of `message`, quote included. */
+export const getOldestReceivedAt = ({receivedAt, replyTo}) =>
+  Math.min(receivedAt, replyTo?.receivedAt ?? Infinity);
 
 /**
  * Returns the changes that a signed receipt from `peerId` makes to `message`,

@@ -78,6 +78,12 @@ const getContent = ({kind, body, lat, lon, accuracyM, fixAgeMs, media}) => {
     : {kind, media};
 };
 
+// An age outside the range means that the clock was corrected in between.
+const getAgeMs = (createdAt, wallClockMs) => {
+  const ageMs = wallClockMs - createdAt;
+  return ageMs >= 0 && ageMs <= MAX_AGE_MS ? ageMs : 0;
+};
+
 /** Returns the payload of one attempt to send an own `message`. */
 export const encodeMessagePayload = (message, {name, color}, wallClockMs) => {
   const {wireId, lamport, createdAt, replyTo} = message;
@@ -85,7 +91,7 @@ export const encodeMessagePayload = (message, {name, color}, wallClockMs) => {
     id: wireId,
     lamport,
     sentAt: createdAt,
-    ageMs: Math.min(Math.max(0, wallClockMs - createdAt), MAX_AGE_MS),
+    ageMs: getAgeMs(createdAt, wallClockMs),
     sender: {name, color},
     content: getContent(message),
     ...(replyTo && {

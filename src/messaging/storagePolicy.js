@@ -36,7 +36,7 @@ export const getStorageHeader = (message, wallClockMs) => {
     : undefined;
 };
 
-/** Returns the header of the empty packet that replaces a cancelled copy. */
+/** Returns the header of the empty packet that replaces a removed copy. */
 export const getWithdrawalHeader = ({slotId, version}) => ({
   storageClass: StorageClass.RECEIPT,
   slotId,

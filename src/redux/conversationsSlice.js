@@ -134,6 +134,11 @@ export const selectDirectUnreadCount = createSelector(
   summaries => summaries.reduce((sum, {unreadCount}) => sum + unreadCount, 0),
 );
 
+export const selectUnreadConversationIds = state =>
+  Object.values(selectSummaries(state))
+    .filter(({unreadCount}) => unreadCount > 0)
+    .map(({id}) => id);
+
 export const selectGroupConversationId = state =>
   getGroupConversationId(state.connection.channel.id);
 

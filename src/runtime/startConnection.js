@@ -29,12 +29,13 @@ export const startConnection = context => {
   const runInBackground = runTask =>
     runInOrder(runTask).catch(logger.logErrorIn('connection'));
 
-  // A full disk must not keep the user offline, or online.
-  const saveOnlineChoice = online =>
-    dispatch(updateSettings({online})).catch(error => {
-      logger.logError('connection', error);
-      dispatch(settingsChanged({online}));
-    });
+  // The choice applies at once, however slow or full the disk is.
+  const saveOnlineChoice = online => {
+    dispatch(settingsChanged({online}));
+    return dispatch(updateSettings({online})).catch(
+      logger.logErrorIn('connection'),
+    );
+  };
 
   const reportFailure = errorCode => {
     const isInterrupted = getState().settings.online;

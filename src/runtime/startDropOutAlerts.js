@@ -2,6 +2,7 @@ import {formatCoordinates} from '../messaging/formatCoordinates';
 import {watchDropOuts} from '../messaging/watchDropOuts';
 import {selectPeerLabel} from '../redux/peersSlice';
 import {createFormatters} from '../utils/format';
+import {watchLockEnabled} from './watchLockEnabled';
 
 const getNotificationId = peerId => `dropOut-${peerId}`;
 
@@ -43,12 +44,15 @@ export const startDropOutAlerts = (context, peers, session) => {
     peers.updatePeer(peer.id, {alertedLastSeen: peer.lastSeen}).catch(logError);
   };
 
-  const withdrawAlert = peer => {
-    if (peer.isReachable && peer.alertedLastSeen !== null) {
-      notifier.cancel(getNotificationId(peer.id)).catch(logError);
+  const cancelAlert = ({id, alertedLastSeen}) => {
+    if (alertedLastSeen !== null) {
+      notifier.cancel(getNotificationId(id)).catch(logError);
     }
   };
 
   watchDropOuts({clock, mesh, peers, session, onDropOut: showAlert});
-  peers.on('changed', changedPeers => changedPeers.forEach(withdrawAlert));
+  peers.on('changed', changedPeers =>
+    changedPeers.filter(peer => peer.isReachable).forEach(cancelAlert),
+  );
+  watchLockEnabled(store, () => peers.listPeers().forEach(cancelAlert));
 };

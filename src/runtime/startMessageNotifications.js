@@ -2,17 +2,17 @@ import {createRateLimiter} from '../mesh/createRateLimiter';
 import {
   selectConversation,
   selectIsBeingRead,
+  selectUnreadConversationIds,
 } from '../redux/conversationsSlice';
 import {describeMessage} from '../redux/describeMessage';
 import {selectPeerById, selectPeerLabel} from '../redux/peersSlice';
 import {SECOND_MS} from '../utils/time';
-import {watchState} from './watchState';
+import {watchLockEnabled} from './watchLockEnabled';
 
 // A history sync can bring hundreds of messages at once, and Android drops an
 // app's notifications above 5 a second.
 const MIN_UPDATE_INTERVAL_MS = SECOND_MS;
 const SOUND_RATE_LIMIT = {burstCount: 1, countPerSecond: 1 / 5};
-const STORAGE_ALERT_RATE_LIMIT = {burstCount: 1, countPerSecond: 1 / 3600};
 
 const getRoute = ({peerId}) =>
   peerId
@@ -44,10 +44,6 @@ export const startMessageNotifications = (context, messaging) => {
   const nextUpdates = new Map();
   const shownMessageIds = new Map();
   const takeSoundToken = createRateLimiter(clock, SOUND_RATE_LIMIT);
-  const takeStorageAlertToken = createRateLimiter(
-    clock,
-    STORAGE_ALERT_RATE_LIMIT,
-  );
 
   const showUpdate = ({message, isAudible}) => {
     const id = message.conversationId;
@@ -91,30 +87,6 @@ export const startMessageNotifications = (context, messaging) => {
     notifier.cancel(id).catch(logError);
   };
 
-  const handleFailure = message => {
-    if (!selectIsBeingRead(store.getState(), message.conversationId)) {
-      const id = `failed-${message.conversationId}`;
-      const title = i18n.t('messages.failedTitle');
-      notifier
-        .show('message', title, i18n.t('messages.failedBody'), {
-          id,
-          route: getRoute(message),
-        })
-        .catch(logError);
-    }
-  };
-
-  const handleReceiveFailure = error => {
-    if (error.code === 'STORAGE_FULL' && takeStorageAlertToken('storage')) {
-      const title = i18n.t('messages.storageFullTitle');
-      notifier
-        .show('alert', title, i18n.t('errors.STORAGE_FULL'), {
-          id: 'storageFull',
-        })
-        .catch(logError);
-    }
-  };
-
   // A notification outlives the process, so an unknown one counts as shown.
   const mayShowDeletedText = (id, removedIds) =>
     removedIds.length > 0 &&
@@ -123,18 +95,13 @@ export const startMessageNotifications = (context, messaging) => {
       removedIds.includes(nextUpdates.get(id)?.message.id));
 
   messaging.on('messageReceived', handleMessage);
-  messaging.on('messageFailed', handleFailure);
-  messaging.on('receiveFailed', handleReceiveFailure);
   messaging.on('conversationRead', cancelNotification);
   messaging.on('conversationChanged', ({summary: {id}, removedIds}) => {
     if (mayShowDeletedText(id, removedIds)) {
       cancelNotification(id);
     }
   });
-  watchState(
-    store,
-    state => state.settings.lock,
-    isLockOn =>
-      isLockOn && [...shownMessageIds.keys()].forEach(cancelNotification),
+  watchLockEnabled(store, () =>
+    selectUnreadConversationIds(store.getState()).forEach(cancelNotification),
   );
 };

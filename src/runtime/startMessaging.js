@@ -10,6 +10,7 @@ import {
 import {loadLatestMessages} from '../redux/conversationThunks';
 import {loadPhrases} from '../redux/phraseThunks';
 import {DAY_MS, HOUR_MS, startInterval} from '../utils/time';
+import {startFailureNotifications} from './startFailureNotifications';
 import {startLateMessageNotices} from './startLateMessageNotices';
 import {startMessageNotifications} from './startMessageNotifications';
 import {watchState} from './watchState';
@@ -83,6 +84,7 @@ export const startMessaging = async context => {
   await messaging.startMessaging();
   await store.dispatch(loadPhrases());
   startMessageNotifications(context, messaging);
+  startFailureNotifications(context, messaging);
   startLateMessageNotices(context, messaging);
   startReadTracking(store, messaging);
   startAutoDelete(context, messaging);

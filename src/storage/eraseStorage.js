@@ -3,22 +3,7 @@ import {CHANNELS_SECRET_NAME} from './channelStorage';
 
 const ERASE_REQUEST_KEY = 'eraseRequest';
 
-/**
- * Marks all data for erasure at the next launch, when nothing else writes. The
- * mark goes last, so an interrupted erasure starts again.
- */
-export const requestErasure = ({keyValueStore}) =>
-  keyValueStore.setMany({[ERASE_REQUEST_KEY]: 'true'});
-
-export const eraseIfRequested = async ({
-  keyValueStore,
-  keychain,
-  files,
-  notifier,
-}) => {
-  if ((await keyValueStore.getItem(ERASE_REQUEST_KEY)) === null) {
-    return;
-  }
+const eraseData = async ({keyValueStore, keychain, files, notifier}) => {
   await notifier.cancelAll();
   for (const directory of [files.documentDirectory, files.cacheDirectory]) {
     await files.deletePath(directory);
@@ -27,4 +12,27 @@ export const eraseIfRequested = async ({
   await keychain.deleteSecret(CHANNELS_SECRET_NAME);
   await keychain.deleteSecret(IDENTITY_SECRET_NAME);
   await keyValueStore.clear();
+};
+
+/**
+ * Marks all data for erasure at the next launch, when nothing else writes. The
+ * mark goes last, so an interrupted erasure starts again. A disk too full for
+ * the mark is erased at once.
+ */
+export const requestErasure = async services => {
+  const writeMark = () =>
+    services.keyValueStore.setMany({[ERASE_REQUEST_KEY]: 'true'});
+  try {
+    await writeMark();
+  } catch {
+    await eraseData(services);
+    // The data is already gone; the mark only covers writes made since.
+    await writeMark().catch(() => {});
+  }
+};
+
+export const eraseIfRequested = async services => {
+  if ((await services.keyValueStore.getItem(ERASE_REQUEST_KEY)) !== null) {
+    await eraseData(services);
+  }
 };

@@ -4,7 +4,7 @@ import {AppError} from '../utils/AppError';
 
 const MAX_INDEX_PAGE_SIZE = 128;
 
-// An entry is [orderKey, receivedAt].
+// An entry is [orderKey, receivedAt]. A reply has the time of its quote.
 const PAGE_SCHEMA = v.pipe(
   v.array(v.tuple([v.string(), v.number()])),
   v.nonEmpty(),

@@ -2,7 +2,11 @@ import {
   selectConversation,
   selectDirectConversations,
 } from '../../src/redux/conversationsSlice';
-import {deleteConversation} from '../../src/redux/conversationThunks';
+import {
+  deleteConversation,
+  deleteMessage,
+  saveDraft,
+} from '../../src/redux/conversationThunks';
 import {selectPeerById} from '../../src/redux/peersSlice';
 import {updateSettings} from '../../src/redux/settingsThunks';
 import {DAY_MS, HOUR_MS} from '../../src/utils/time';
@@ -14,11 +18,19 @@ import {
   deliverText,
   getConversationId,
   getMessaging,
+  readAllMessages,
   readBodies,
+  sendTextTo,
 } from './messagingHelpers';
 
 const getStoredText = phone =>
   [...phone.fakes.keyValueStore.entries.values()].join();
+
+const launchWithAutoDelete = async (network, phone) => {
+  await phone.dispatch(updateSettings({autoDeleteDays: 1}));
+  await phone.restart();
+  await network.advanceTime(0);
+};
 
 describe('deleting', () => {
   const addPhoto = async phone => {
@@ -79,10 +91,8 @@ describe('deleting', () => {
     const mediaPath = await addPhoto(phone);
     phone.fakes.clock.shiftWallClock(2 * DAY_MS);
     await addLocalTexts(phone, null, ['recent']);
-    await phone.dispatch(updateSettings({autoDeleteDays: 1}));
 
-    await phone.restart();
-    await network.advanceTime(0);
+    await launchWithAutoDelete(network, phone);
 
     expect(await readBodies(phone)).toEqual(['recent']);
     expect(await phone.fakes.files.getSize(mediaPath)).toBeNull();
@@ -105,11 +115,65 @@ describe('deleting', () => {
     const {network, ana, ben} = await createPair();
     ana.fakes.clock.shiftWallClock(-30 * DAY_MS);
     await deliverText(network, ana, ben, 'hello');
-    await ben.dispatch(updateSettings({autoDeleteDays: 1}));
 
-    await ben.restart();
-    await network.advanceTime(0);
+    await launchWithAutoDelete(network, ben);
 
     expect(await readBodies(ben, ana)).toEqual(['hello']);
   });
+});
+
+describe('auto-delete of a quoted message', () => {
+  const createExpiredQuote = async () => {
+    const {network, ana, ben} = await createPair();
+    const quoted = await deliverText(network, ana, ben, 'secret');
+    ben.fakes.clock.shiftWallClock(20 * HOUR_MS);
+    await deliverText(network, ana, ben, 'reply', quoted.id);
+    ben.fakes.clock.shiftWallClock(5 * HOUR_MS);
+    await launchWithAutoDelete(network, ben);
+    return {network, ana, ben};
+  };
+
+  test('keeps the reply without its excerpt', async () => {
+    const {ana, ben} = await createExpiredQuote();
+
+    expect(await readAllMessages(ben, ana)).toMatchObject([
+      {body: 'reply', replyTo: null},
+    ]);
+  });
+
+  test('deletes the reply once that is old too', async () => {
+    const {network, ana, ben} = await createExpiredQuote();
+    ben.fakes.clock.shiftWallClock(DAY_MS);
+
+    await launchWithAutoDelete(network, ben);
+
+    expect(await readBodies(ben, ana)).toEqual([]);
+  });
+});
+
+test.each([
+  ['removes an old draft', 25, ''],
+  ['keeps a recent draft', 23, 'secret'],
+])('auto-delete %s', async (_, ageHours, expectedDraft) => {
+  const {network, phone} = await createSinglePhone();
+  const id = getConversationId(phone);
+  await phone.dispatch(saveDraft(id, 'secret'));
+  phone.fakes.clock.shiftWallClock(ageHours * HOUR_MS);
+
+  await launchWithAutoDelete(network, phone);
+
+  expect(selectConversation(phone.getState(), id).draft).toBe(expectedDraft);
+});
+
+test('deleting a message also deletes the export that holds it', async () => {
+  const {phone} = await createSinglePhone();
+  const {conversationId, id} = await sendTextTo(phone, null, 'secret');
+  const {path} = await getMessaging(phone).exportConversation(
+    conversationId,
+    () => 'secret',
+  );
+
+  await phone.dispatch(deleteMessage(conversationId, id));
+
+  expect(await phone.fakes.files.getSize(path)).toBeNull();
 });

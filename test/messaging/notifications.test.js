@@ -1,11 +1,17 @@
-import {deleteConversation} from '../../src/redux/conversationThunks';
+import {
+  deleteConversation,
+  retryMessage,
+} from '../../src/redux/conversationThunks';
 import {updatePeer} from '../../src/redux/peerThunks';
 import {setAppLock} from '../../src/redux/settingsThunks';
+import {MINUTE_MS} from '../../src/utils/time';
 import {
   createNumberedBodies,
   createPair,
+  createSinglePhone,
   deliverText,
   getConversationId,
+  moveOutOfRange,
   sendTextTo,
   showConversation,
 } from './messagingHelpers';
@@ -111,4 +117,47 @@ test.each([
   await network.advanceTime(2000);
 
   expect(getVisible(ben)).toEqual([]);
+});
+
+test('turning app lock on removes a notification from before a restart', async () => {
+  const {network, ana, ben} = await createPair();
+  await deliverText(network, ana, ben, 'hello');
+  await ben.restart();
+
+  await ben.dispatch(setAppLock(true));
+
+  expect(getVisible(ben)).toEqual([]);
+});
+
+test('a restart under app lock keeps the notification', async () => {
+  const {network, ana, ben} = await createPair();
+  await ben.dispatch(setAppLock(true));
+  await deliverText(network, ana, ben, 'hello');
+
+  await ben.restart();
+
+  expect(getVisible(ben)).toHaveLength(1);
+});
+
+test('turning app lock on removes a drop-out alert', async () => {
+  const {network, ana, ben} = await createPair();
+  await network.waitUntil(() => ana.runtime.context.peers.getPeer(ben.id));
+  await ana.dispatch(updatePeer(ben.id, {isDropOutAlertOn: true}));
+  await moveOutOfRange(network, ben);
+  await network.waitUntil(() => getVisible(ana).length === 1, 3 * MINUTE_MS);
+
+  await ana.dispatch(setAppLock(true));
+
+  expect(getVisible(ana)).toEqual([]);
+});
+
+test('retrying a failed message removes its notification', async () => {
+  const {network, phone} = await createSinglePhone();
+  const {conversationId, id} = await sendTextTo(phone, null, 'hello');
+  await network.advanceTime(15 * MINUTE_MS);
+  await network.waitUntil(() => getVisible(phone).length === 1);
+
+  await phone.dispatch(retryMessage(conversationId, id));
+
+  expect(getVisible(phone)).toEqual([]);
 });

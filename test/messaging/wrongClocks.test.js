@@ -116,3 +116,16 @@ test('a new location replaces the last one after the own clock was set back', as
 
   expect(peers.getPeer(ben.id).lastLocation.lat).toBe(47);
 });
+
+test('a message written in 1970 and sent after a correction shows its receipt time', async () => {
+  const {network, ana, ben} = await createSeparatedPair();
+  setClockTo1970(ana);
+  const message = await sendTextTo(ana, ben, 'hello');
+  ana.fakes.clock.shiftWallClock(ben.fakes.clock.getWallClockMs());
+
+  ben.moveTo(40, 0);
+  await waitForStatus(network, ana, message, 'delivered');
+
+  const [{createdAt, receivedAt}] = await readAllMessages(ben, ana);
+  expect(createdAt).toBe(receivedAt);
+});

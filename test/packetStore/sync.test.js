@@ -1,80 +1,22 @@
-import {
-  BROADCAST_ID,
-  FrameType,
-  PacketType,
-  Priority,
-  StorageClass,
-} from '../../src/mesh/packetTypes';
+import {FrameType, Priority, StorageClass} from '../../src/mesh/packetTypes';
 import {encodePacket} from '../../src/mesh/packetCodec';
 import {encodeStoredPacket} from '../../src/mesh/packetStore/syncCodec';
-import {changeChannel, goOnline} from '../../src/redux/connectionThunks';
+import {changeChannel} from '../../src/redux/connectionThunks';
 import {updatePeer} from '../../src/redux/peerThunks';
-import {encodeUtf8} from '../../src/utils/bytes';
-import {createUuid} from '../../src/utils/createUuid';
-import {HOUR_MS, MINUTE_MS} from '../../src/utils/time';
+import {HOUR_MS, MINUTE_MS, waitForDelay} from '../../src/utils/time';
 import {
   canReach,
   createChain,
-  createTestNetwork,
   OUT_OF_RANGE_M,
 } from '../support/createTestNetwork';
-
-const TEST_SUBTYPE = 200;
-const SYNC_MS = 5000;
-
-const createStorablePacket = (phone, {dstId = BROADCAST_ID, ...storage} = {}) =>
-  phone.runtime.context.mesh.createPacket({
-    type: PacketType.MSG,
-    subtype: TEST_SUBTYPE,
-    dstId,
-    payload: encodeUtf8('hello'),
-    storage: {
-      storageClass: StorageClass.GROUP,
-      slotId: createUuid(phone.fakes.random),
-      version: 1,
-      ...storage,
-    },
-  });
-
-const storePacket = async (phone, options) => {
-  const packet = createStorablePacket(phone, options);
-  await phone.runtime.context.packetStore.addPacket(packet);
-  return packet;
-};
-
-const recordDeliveries = (phone, onDelivery) => {
-  const deliveries = [];
-  phone.runtime.context.mesh.onPacket(
-    PacketType.MSG,
-    TEST_SUBTYPE,
-    delivery => {
-      onDelivery?.();
-      deliveries.push(delivery);
-    },
-  );
-  return deliveries;
-};
-
-const addNewcomer = async (network, neighbor, options) => {
-  const {x, y} = neighbor.fakes.nearby.device;
-  const newcomer = await network.addPhone({
-    name: 'N',
-    x,
-    y,
-    isOnline: false,
-    ...options,
-  });
-  const deliveries = recordDeliveries(newcomer);
-  await newcomer.dispatch(goOnline());
-  await network.waitUntil(() => canReach(newcomer, neighbor));
-  await network.advanceTime(SYNC_MS);
-  return deliveries;
-};
-
-const createLonePhone = async () => {
-  const network = createTestNetwork();
-  return {network, phone: await network.addPhone({name: 'A'})};
-};
+import {
+  addNewcomer,
+  createLonePhone,
+  createStorablePacket,
+  recordDeliveries,
+  storePacket,
+  SYNC_MS,
+} from './packetStoreHelpers';
 
 const createCarryingChain = async () => {
   const {network, phones} = await createChain(['A', 'B', 'C']);
@@ -280,4 +222,34 @@ test('stops carrying the packets of a peer when it is blocked', async () => {
   await network.advanceTime(MINUTE_MS);
 
   expect(getCarriedCount(carrier)).toBe(0);
+});
+
+test('stores a packet again once its earlier copy has expired', async () => {
+  const {network, phone} = await createLonePhone();
+  const {storage} = await storePacket(phone, {
+    storageClass: StorageClass.PUBLIC_GROUP,
+  });
+  await network.advanceTime(15 * MINUTE_MS);
+
+  await storePacket(phone, storage);
+
+  expect(await addNewcomer(network, phone)).toHaveLength(1);
+});
+
+test('keeps a packet off the channel that was chosen while it was handled', async () => {
+  const {network, phones} = await createChain(['A', 'B']);
+  const [sender, receiver] = phones;
+  const {mesh} = sender.runtime.context;
+  const {clock, keyValueStore} = receiver.fakes;
+  recordDeliveries(receiver, () => waitForDelay(clock, 1000));
+  const packet = createStorablePacket(sender);
+  mesh.sendPacket(packet);
+  await network.advanceTime(500);
+
+  await receiver.dispatch(changeChannel({number: 5, passphrase: 'owl'}));
+  await network.advanceTime(SYNC_MS);
+
+  expect([...keyValueStore.entries.values()].join()).not.toContain(
+    packet.storage.slotId,
+  );
 });

@@ -5,6 +5,7 @@ import {
   createChain,
   createTestNetwork,
 } from '../support/createTestNetwork';
+import {delayWrites} from '../support/delayWrites';
 
 const RADIOS_OFF = {isBluetoothOn: false, isWifiOn: false};
 
@@ -130,4 +131,15 @@ test('goes online from the tile', async () => {
   await network.advanceTime(1000);
 
   expect(phone.fakes.system.isOnline).toBe(true);
+});
+
+test('counts as interrupted if the radios went off while the choice was being saved', async () => {
+  const {network, phone} = await createLonePhone({isOnline: false});
+  delayWrites(phone, 100);
+  phone.dispatch(goOnline());
+  await network.waitUntil(() => getConnection(phone).status === 'online');
+  phone.fakes.nearby.setRadioState(RADIOS_OFF);
+  await network.advanceTime(1000);
+
+  expect(getConnection(phone).isInterrupted).toBe(true);
 });

@@ -89,6 +89,18 @@ describe('erase everything', () => {
     expect(phone.id).not.toBe(previousId);
   });
 
+  test('works on a full disk', async () => {
+    const {network, phone} = await createLonePhone();
+    const {keyValueStore} = phone.fakes;
+    keyValueStore.isFull = true;
+
+    await phone.dispatch(eraseEverything());
+    keyValueStore.isFull = false;
+    await network.advanceTime(1000);
+
+    expect(phone.getState().settings.isOnboarded).toBe(false);
+  });
+
   test('leaves no name, passphrase or file', async () => {
     const {keyValueStore, keychain, files} = (await createErasedPhone()).phone
       .fakes;

@@ -21,6 +21,14 @@ export const openEntryTable = async ({services: {clock}, database, logger}) => {
 
   const findEntries = isMatch => [...entriesByKey.values()].filter(isMatch);
 
+  // Expired entries are deleted hourly, and must not block their slot until then.
+  const getEntry = (channelId, slotHash) => {
+    const entry = entriesByKey.get(getKey(channelId, slotHash));
+    return entry && !isExpired(entry, clock.getMonotonicMs())
+      ? entry
+      : undefined;
+  };
+
   const deleteEntries = async entries => {
     if (entries.length > 0) {
       entries.forEach(entry =>
@@ -56,8 +64,7 @@ export const openEntryTable = async ({services: {clock}, database, logger}) => {
 
   return {
     on: events.on.bind(events),
-    getEntry: (channelId, slotHash) =>
-      entriesByKey.get(getKey(channelId, slotHash)),
+    getEntry,
     findEntries,
     saveEntry,
     deleteEntries,

@@ -1,5 +1,5 @@
 import {HOUR_MS, startInterval} from '../../utils/time';
-import {StorageClass} from '../packetTypes';
+import {BROADCAST_ID, StorageClass} from '../packetTypes';
 import {
   createEntry,
   createTombstone,
@@ -89,10 +89,22 @@ export const openPacketStore = async context => {
     entry.srcId !== identity.id &&
     !isTombstone(entry);
 
-  mesh.on(
-    'storablePacket',
-    packet => hasKnownClass(packet) && storeEntry(createEntryOfAge(packet, {})),
-  );
+  const isRemovedOwnCopy = entry =>
+    entry.srcId === identity.id &&
+    entry.storageClass === StorageClass.DIRECT &&
+    isTombstone(entry) &&
+    !isExpired(entry, clock.getMonotonicMs()) &&
+    !hasArrived(entry);
+
+  // The user can change the channel while the local handler of a packet runs.
+  const isFromOtherChannel = packet =>
+    packet.dstId === BROADCAST_ID && mesh.decryptPacket(packet) === null;
+
+  mesh.on('storablePacket', packet => {
+    if (hasKnownClass(packet) && !isFromOtherChannel(packet)) {
+      storeEntry(createEntryOfAge(packet, {}));
+    }
+  });
   startStoreSync(context, {table, getChannelId, acceptPacket});
   startInterval(clock, HOUR_MS, table.deleteExpiredEntries);
   await table.deleteExpiredEntries();
@@ -111,6 +123,8 @@ export const openPacketStore = async context => {
       );
       await Promise.all(entries.map(createTombstone).map(table.saveEntry));
     },
+    /** Own direct packets that were removed here, but may still be carried. */
+    listRemovedOwnCopies: () => table.findEntries(isRemovedOwnCopy),
     removePacketsFrom: srcId =>
       table.deleteEntries(table.findEntries(entry => entry.srcId === srcId)),
     /** The number of encrypted direct messages held for other people. */

@@ -1,5 +1,6 @@
 import {createTaskQueue} from '../../utils/createTaskQueue';
 import {SECOND_MS} from '../../utils/time';
+import {createCoalescedTask} from '../createCoalescedTask';
 import {decodePacket} from '../packetCodec';
 import {FrameType, Priority} from '../packetTypes';
 import {createSyncSender} from './createSyncSender';
@@ -23,7 +24,9 @@ export const startStoreSync = (
   const links = new Map();
   const runInOrder = createTaskQueue();
   const logFailure = logger.logErrorIn('storeSync');
-  let isOfferScheduled = false;
+  const offerTask = createCoalescedTask(clock, () =>
+    links.forEach(link => link.sender.offerEntries()),
+  );
 
   const getHeldEntry = slotHash => table.getEntry(getChannelId(), slotHash);
 
@@ -55,14 +58,8 @@ export const startStoreSync = (
   };
 
   const scheduleOffers = () => {
-    if (!isOfferScheduled && links.size > 0) {
-      isOfferScheduled = true;
-      const releaseWakeLock = clock.acquireWakeLock();
-      clock.startTimer(OFFER_DELAY_MS, () => {
-        isOfferScheduled = false;
-        links.forEach(link => link.sender.offerEntries());
-        releaseWakeLock();
-      });
+    if (links.size > 0) {
+      offerTask.schedule(OFFER_DELAY_MS);
     }
   };
 
