@@ -13,12 +13,20 @@ export const createSharedMicrophone = ({services, logger}) => {
   const {microphone, clock} = services;
   const consumers = new Set();
   const runInOrder = createTaskQueue();
-  let isOpen = false;
+  let session = null;
+
+  const runTask = task => runInOrder(task).catch(logger.logErrorIn('voice'));
+
+  const stopSession = () => {
+    session = null;
+    frameTimer.clearDeadline();
+    runTask(() => microphone.stop());
+  };
 
   const failConsumers = error => {
     const failedConsumers = [...consumers];
     consumers.clear();
-    updateCapture();
+    stopSession();
     failedConsumers.forEach(({onError}) => onError(getErrorCode(error)));
   };
 
@@ -27,22 +35,24 @@ export const createSharedMicrophone = ({services, logger}) => {
   const expectFrame = () =>
     frameTimer.setDeadline(clock.getMonotonicMs() + FRAME_TIMEOUT_MS);
 
-  const updateCapture = () =>
-    runInOrder(async () => {
-      if (consumers.size > 0 && !isOpen) {
-        isOpen = true;
-        expectFrame();
-        await microphone.start().catch(failConsumers);
-      } else if (consumers.size === 0 && isOpen) {
-        isOpen = false;
-        frameTimer.clearDeadline();
-        await microphone.stop();
+  // Each session restarts the capture, so it gets no audio of the one before.
+  const startSession = () => {
+    const started = {isCapturing: false};
+    session = started;
+    expectFrame();
+    runTask(async () => {
+      if (session === started) {
+        started.isCapturing = true;
+        await microphone
+          .start()
+          .catch(error => session === started && failConsumers(error));
       }
-    }).catch(logger.logErrorIn('voice'));
+    });
+  };
 
   microphone.on('error', failConsumers);
   microphone.on('frame', pcmFrame => {
-    if (isOpen && consumers.size > 0) {
+    if (session?.isCapturing) {
       expectFrame();
       const capture = {pcmFrame, level: measureLevel(pcmFrame)};
       [...consumers].forEach(({onCapture}) => onCapture(capture));
@@ -55,10 +65,13 @@ export const createSharedMicrophone = ({services, logger}) => {
    */
   const openMicrophone = consumer => {
     consumers.add(consumer);
-    updateCapture();
+    if (!session) {
+      startSession();
+    }
     return () => {
-      consumers.delete(consumer);
-      updateCapture();
+      if (consumers.delete(consumer) && consumers.size === 0) {
+        stopSession();
+      }
     };
   };
 
