@@ -1,9 +1,11 @@
 import {createNanoEvents} from 'nanoevents';
 
 import {startInterval} from '../../../src/utils/time';
-import {FRAME_MS} from '../../../src/voice/audioFormat';
+import {FRAME_MS, FRAME_SAMPLE_COUNT} from '../../../src/voice/audioFormat';
 import {createNativeError} from '../../../test/fakes/createNativeError';
 import {createSampleFrame} from './createSampleFrame';
+
+const MAX_QUEUED_FRAME_COUNT = 25;
 
 /** The `microphone` service: the computer's, or a sample if there is none. */
 export const createBrowserMicrophone = ({hardware, scheduler, isAllowed}) => {
@@ -19,11 +21,25 @@ export const createBrowserMicrophone = ({hardware, scheduler, isAllowed}) => {
     );
   };
 
+  // Frames are passed on in the scheduler's time, which lags on a busy computer.
+  const captureMicrophone = async () => {
+    const frames = [];
+    const closeMicrophone = await hardware.openMicrophone(pcmFrame => {
+      frames.push(pcmFrame);
+      frames.splice(0, frames.length - MAX_QUEUED_FRAME_COUNT);
+    });
+    const stopInterval = startInterval(scheduler, FRAME_MS, () =>
+      emitFrame(frames.shift() ?? new Int16Array(FRAME_SAMPLE_COUNT)),
+    );
+    return () => {
+      stopInterval();
+      closeMicrophone();
+    };
+  };
+
   const openSource = async () => {
     try {
-      return hardware.usesSample
-        ? playSample()
-        : await hardware.openMicrophone(emitFrame);
+      return hardware.usesSample ? playSample() : await captureMicrophone();
     } catch {
       hardware.usesSample = true;
       return playSample();

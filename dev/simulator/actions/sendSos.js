@@ -14,6 +14,17 @@ const watchAlarms = (simulation, sosId) => {
   return timesByName;
 };
 
+// A repeated `sendSos` continues the phone's active SOS, and shares its alarms.
+const alarmTimesByPhone = new WeakMap();
+
+const getAlarmTimes = (simulation, phone) => {
+  if (!alarmTimesByPhone.has(phone)) {
+    const {sosId} = phone.getState().sos.own;
+    alarmTimesByPhone.set(phone, watchAlarms(simulation, sosId));
+  }
+  return alarmTimesByPhone.get(phone);
+};
+
 const getStatus = (receivedCount, alarmedPhoneCount) => {
   if (receivedCount > 0) {
     return 'delivered';
@@ -21,19 +32,19 @@ const getStatus = (receivedCount, alarmedPhoneCount) => {
   return alarmedPhoneCount > 0 ? 'sent' : 'queued';
 };
 
-// `copyCount` counts alarms. A phone has one SOS, so a repeat raises none.
+// `copyCount` counts alarms.
 export default {
   fields: {phoneName: PHONE_NAME_SCHEMA},
   startAction: ({simulation, event, phone}) => {
     phone.runtime.context.sos.sendSos();
-    const timesByName = watchAlarms(simulation, phone.getState().sos.own.sosId);
+    const timesByName = getAlarmTimes(simulation, phone);
 
     return () => {
       const receivedCount = phone.getState().sos.own.receivers.length;
       const receivers = [...timesByName].map(([name, timesMs]) => [
         name,
         {
-          latencyMs: Math.round(timesMs[0] - event.atMs),
+          latencyMs: Math.max(0, Math.round(timesMs[0] - event.atMs)),
           copyCount: timesMs.length,
         },
       ]);
