@@ -108,6 +108,7 @@ export const createSourceSelector = ({
     const sources = listSources();
     const isWorking =
       status === 'active' &&
+      hasProgressed &&
       timeoutCount === 0 &&
       sources.some(({peerId}) => peerId === source.peerId);
     if (!isWorking && JSON.stringify(sources) !== roundKey) {

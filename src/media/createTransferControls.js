@@ -1,6 +1,7 @@
 import {HOUR_MS, startInterval} from '../utils/time';
 import {MAX_PENDING_MS} from './downloadLimits';
 import {getMediaId, parseMediaId, StopReason} from './transferFormat';
+import {isDelivered} from './transferStatus';
 
 /** Cancels, retries and expires transfers, for the user and for the other side. */
 export const createTransferControls = dependencies => {
@@ -8,8 +9,12 @@ export const createTransferControls = dependencies => {
   const {storage, downloads, uploads, packetStore, findMessage} = dependencies;
   const logError = logger.logErrorIn('transfers');
 
-  const cancelUpload = async message => {
-    const {conversationId, id} = message;
+  const cancelUpload = async ({conversationId, id}) => {
+    const message = await messaging.getMessage(conversationId, id);
+    // The receipt can arrive between the render and the tap.
+    if (!message || isDelivered(message)) {
+      return;
+    }
     const mediaId = getMediaId(message);
     await messaging.updateMessage(conversationId, id, {
       status: 'failed',
@@ -60,6 +65,18 @@ export const createTransferControls = dependencies => {
     await cancelDownload(message);
   };
 
+  // A key change moves the message, and the old key will never answer again.
+  const stopMovedDownload = async message => {
+    const {conversationId, id} = message;
+    const download = downloads.getDownload(getMediaId(message));
+    if (download && download.message.conversationId !== conversationId) {
+      await downloads.stopDownload(download.mediaId);
+      await messaging.updateMessage(conversationId, id, {
+        mediaError: 'MEDIA_UNAVAILABLE',
+      });
+    }
+  };
+
   const stopDownloadsFrom = peerId =>
     downloads
       .getDownloads()
@@ -85,6 +102,11 @@ export const createTransferControls = dependencies => {
       releaseMessage(message).catch(logError);
     }
   });
+  messaging.on('conversationChanged', ({savedMessages}) =>
+    savedMessages
+      .filter(({media}) => media)
+      .forEach(message => stopMovedDownload(message).catch(logError)),
+  );
   startInterval(services.clock, HOUR_MS, expireDownloads);
 
   return {

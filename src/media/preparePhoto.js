@@ -2,6 +2,7 @@ import {AppError} from '../utils/AppError';
 import {decodeBase64, encodeBase64} from '../utils/bytes';
 import {isJpegWithin, readJpegSize} from './jpegHeader';
 import {MAX_THUMBNAIL_BYTES, THUMBNAIL_SIDE_PX} from './mediaLimits';
+import {readPngSize} from './pngHeader';
 
 const PHOTO_QUALITY = 80;
 const THUMBNAIL_QUALITY = 50;
@@ -10,7 +11,8 @@ const HEADER_BYTES = 512 * 1024;
 const MAX_SOURCE_PIXEL_COUNT = 250e6;
 
 const checkSourceSize = async (files, path) => {
-  const size = readJpegSize(await files.readBytes(path, 0, HEADER_BYTES));
+  const header = await files.readBytes(path, 0, HEADER_BYTES);
+  const size = readJpegSize(header) ?? readPngSize(header);
   if (size && size.width * size.height > MAX_SOURCE_PIXEL_COUNT) {
     throw new AppError(
       'IMAGE_TOO_LARGE',

@@ -1,7 +1,7 @@
 // Downloading again cannot change these.
 const FINAL_ERROR_CODES = ['CANCELLED_BY_SENDER', 'IMAGE_UNREADABLE'];
 
-const isDelivered = ({status, receivedCount}) =>
+export const isDelivered = ({status, receivedCount}) =>
   receivedCount > 0 || status === 'delivered' || status === 'read';
 
 const getErrorCode = (message, transfer) => {

@@ -13,7 +13,7 @@ const startSelector = (sources, respond = () => {}) => {
   const probedIds = [];
   const selector = createSourceSelector({
     clock: createFakeClock({scheduler}),
-    listSources: () => sources,
+    listSources: () => [...sources],
     probeSource: ({peerId}) => {
       probedIds.push(peerId);
       respond(selector);
@@ -73,6 +73,27 @@ test('ends its backoff when a new source appears', async () => {
   selector.handleTopologyChange();
 
   expect(selector.canStart()).toBe(true);
+});
+
+test('leaves a source that has not delivered when a better one appears', () => {
+  const sources = [OTHER];
+  const {selector} = startSelector(sources);
+
+  sources.unshift(UPSTREAM);
+  selector.handleTopologyChange();
+
+  expect(selector.canStart()).toBe(true);
+});
+
+test('keeps a source that delivers when another appears', () => {
+  const sources = [OTHER];
+  const {selector} = startSelector(sources);
+  selector.recordProgress();
+
+  sources.unshift(UPSTREAM);
+  selector.handleTopologyChange();
+
+  expect(selector.isActive()).toBe(true);
 });
 
 test.each([

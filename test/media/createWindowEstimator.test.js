@@ -40,3 +40,25 @@ test('does not grow while chunks queue at a relay', () => {
 test('never exceeds its limit', () => {
   expect(getWindowAfter([[10, 90]])).toBe(MAX_WINDOW_CHUNKS);
 });
+
+test('fits a fast path within its first round trip', () => {
+  let nowMs = 0;
+  const estimator = createWindowEstimator({getMonotonicMs: () => nowMs});
+  estimator.recordRequest(0, 0);
+
+  for (let chunkIndex = 0; chunkIndex < 20; chunkIndex += 1) {
+    nowMs = 400 + 10 * chunkIndex;
+    estimator.recordChunk(chunkIndex);
+  }
+
+  expect(estimator.getWindowSize(3)).toBeGreaterThan(40);
+});
+
+test('shrinks by one acknowledgement interval for each slow round trip', () => {
+  expect(
+    getWindowAfter([
+      [10, 90],
+      [800, 20],
+    ]),
+  ).toBe(MAX_WINDOW_CHUNKS - 4);
+});

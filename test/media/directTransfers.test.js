@@ -1,15 +1,13 @@
 import {CHUNK_BYTES} from '../../src/media/transferFormat';
 import {goOffline, goOnline} from '../../src/redux/connectionThunks';
-import {deleteMessage} from '../../src/redux/conversationThunks';
-import {cancelTransfer, retryTransfer} from '../../src/redux/mediaThunks';
+import {retryTransfer} from '../../src/redux/mediaThunks';
 import {updatePeer} from '../../src/redux/peerThunks';
-import {DAY_MS} from '../../src/utils/time';
 import {canReach, OUT_OF_RANGE_M} from '../support/createTestNetwork';
+import {FILE, startTransfer} from './support/startTransfer';
 import {
   createDataFile,
   createPremiumChain,
   hasReceivedFile,
-  isHalfDone,
   isSettled,
   listMediaFiles,
   readCopy,
@@ -17,36 +15,6 @@ import {
   sendFile,
   waitForStatus,
 } from './support/transferHelpers';
-
-const FILE = createDataFile(150000);
-
-/** Starts a transfer from the first phone to the last, and runs half of it. */
-const startTransfer = async (names = ['A', 'B']) => {
-  const {network, phones} = await createPremiumChain(names);
-  const [sender, recipient] = [phones[0], phones.at(-1)];
-  const message = await sendFile(sender, recipient, FILE);
-  const waitOn = (phone, isExpected = isSettled) =>
-    waitForStatus(network, phone, message, isExpected);
-  const dispatchOn = async (phone, createThunk) =>
-    phone.dispatch(createThunk(await readCopy(phone, message)));
-  const expectDelivery = async () => {
-    await waitOn(sender, ({isComplete}) => isComplete);
-    expect(await hasReceivedFile(recipient, message, FILE)).toBe(true);
-  };
-  await waitOn(recipient, isHalfDone);
-  return {
-    network,
-    phones,
-    sender,
-    recipient,
-    message,
-    waitOn,
-    dispatchOn,
-    expectDelivery,
-  };
-};
-
-const deleteCopy = ({conversationId, id}) => deleteMessage(conversationId, id);
 
 test.each([1, CHUNK_BYTES, CHUNK_BYTES + 1, 9 * CHUNK_BYTES - 1])(
   'delivers a file of %i bytes',
@@ -141,102 +109,6 @@ test('gets around a relay that blocks the sender', async () => {
   await waitForStatus(network, recipient, message, isSettled);
 
   expect(await hasReceivedFile(recipient, message, FILE)).toBe(true);
-});
-
-describe('when the sender cancels', () => {
-  test('the recipient is told, and keeps no partial file', async () => {
-    const {sender, recipient, waitOn, dispatchOn} = await startTransfer();
-
-    await dispatchOn(sender, cancelTransfer);
-
-    expect((await waitOn(recipient)).errorCode).toBe('CANCELLED_BY_SENDER');
-    expect(listMediaFiles(recipient)).toEqual([]);
-  });
-
-  test('a retry delivers the same message', async () => {
-    const {sender, recipient, waitOn, dispatchOn, expectDelivery} =
-      await startTransfer();
-    await dispatchOn(sender, cancelTransfer);
-    await waitOn(recipient);
-
-    await dispatchOn(sender, retryTransfer);
-
-    await expectDelivery();
-  });
-
-  test('a message that was still queued never leaves', async () => {
-    const {network, phones} = await createPremiumChain(['A', 'B']);
-    const [sender, recipient] = phones;
-    await sender.dispatch(goOffline());
-    const message = await sendFile(sender, recipient, FILE);
-
-    await sender.dispatch(cancelTransfer(message));
-    await sender.dispatch(goOnline());
-    await network.advanceTime(60000);
-
-    expect(await readCopy(recipient, message)).toBeNull();
-  });
-});
-
-describe('when the recipient cancels', () => {
-  test('the sender is told', async () => {
-    const {sender, recipient, waitOn, dispatchOn} = await startTransfer();
-
-    await dispatchOn(recipient, cancelTransfer);
-
-    expect((await waitOn(sender)).errorCode).toBe('CANCELLED_BY_RECIPIENT');
-  });
-
-  test('a retry delivers the file', async () => {
-    const {sender, recipient, waitOn, dispatchOn, expectDelivery} =
-      await startTransfer();
-    await dispatchOn(recipient, cancelTransfer);
-    await waitOn(sender);
-
-    await dispatchOn(recipient, retryTransfer);
-
-    await expectDelivery();
-  });
-});
-
-test('deleting an incoming message deletes its partial file', async () => {
-  const {network, recipient, dispatchOn} = await startTransfer();
-
-  await dispatchOn(recipient, deleteCopy);
-  await network.advanceTime(5000);
-
-  expect(listMediaFiles(recipient)).toEqual([]);
-});
-
-test('a file that its sender deleted shows as unavailable', async () => {
-  const {sender, recipient, waitOn, dispatchOn} = await startTransfer();
-
-  await dispatchOn(sender, deleteCopy);
-
-  expect((await waitOn(recipient)).errorCode).toBe('MEDIA_UNAVAILABLE');
-});
-
-test('blocking the sender deletes the partial file', async () => {
-  const {sender, recipient, waitOn} = await startTransfer();
-
-  await recipient.dispatch(updatePeer(sender.id, {blocked: true}));
-  await waitOn(recipient);
-
-  expect(listMediaFiles(recipient)).toEqual([]);
-});
-
-test('a download whose sender stays away for a week frees its space', async () => {
-  const {network, sender, recipient, message} = await startTransfer();
-  await sender.dispatch(goOffline());
-  await recipient.dispatch(goOffline());
-
-  recipient.fakes.clock.shiftWallClock(7 * DAY_MS);
-  await network.advanceTime(DAY_MS / 12);
-
-  expect((await readStatus(recipient, message)).errorCode).toBe(
-    'MEDIA_UNAVAILABLE',
-  );
-  expect(listMediaFiles(recipient)).toEqual([]);
 });
 
 test('a damaged file is refused, and a retry fetches it again', async () => {

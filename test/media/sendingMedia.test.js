@@ -14,6 +14,7 @@ import {createLocationBox, createMp4, LOCATION_TEXT} from './support/mp4Files';
 import {
   containsText,
   createOversizedJpeg,
+  createOversizedPng,
   createPhotoFile,
   GPS_TEXT,
 } from './support/photoFiles';
@@ -146,6 +147,7 @@ test.each([
   ['FILE_EMPTY', pickFile, {bytes: new Uint8Array(0)}],
   ['IMAGE_UNREADABLE', pickPhoto, {bytes: encodeUtf8('not an image')}],
   ['IMAGE_TOO_LARGE', pickPhoto, {bytes: createOversizedJpeg(60000)}],
+  ['IMAGE_TOO_LARGE', pickFile, {bytes: createOversizedPng(60000)}],
   [
     'VIDEO_UNSUPPORTED',
     pickVideo,

@@ -142,3 +142,13 @@ test('a text to a phone that the sender never met is carried there', async () =>
 
   expect(result.events[0].status).toBe('delivered');
 });
+
+test('a seed too large to multiply still gives each phone its own identity', async () => {
+  const {phones} = await runScenario({
+    seed: Number.MAX_SAFE_INTEGER,
+    durationMs: 1,
+    phones: createChainLayout(3),
+  });
+
+  expect(new Set(phones.map(({id}) => id)).size).toBe(3);
+});

@@ -1,3 +1,4 @@
+import {encodeUint} from '../../../src/mesh/binaryFields';
 import {
   concatBytes,
   createDataView,
@@ -51,5 +52,13 @@ export const createOversizedJpeg = sidePx => {
   createDataView(bytes).setUint16(frameOffset + 7, sidePx);
   return bytes;
 };
+
+/** Returns the signature and header chunk of a square PNG. */
+export const createOversizedPng = sidePx =>
+  concatBytes(
+    decodeHex('89504e470d0a1a0a' + '0000000d' + '49484452'),
+    encodeUint(sidePx, 4),
+    encodeUint(sidePx, 4),
+  );
 
 export const containsText = (bytes, text) => Buffer.from(bytes).includes(text);
