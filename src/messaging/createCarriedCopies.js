@@ -84,7 +84,7 @@ export const createCarriedCopies = (dependencies, waitingById) => {
       [...waitingById.values()].some(needsCopy) ||
       packetStore.listRemovedOwnCopies().some(canWithdraw)
     ) {
-      updateTask.schedule(CARRY_DELAY_MS);
+      updateTask.scheduleRun(CARRY_DELAY_MS);
     }
   };
 

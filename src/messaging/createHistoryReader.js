@@ -8,7 +8,7 @@ const EXPORT_FILE_NAME = 'Earshot chat.txt';
 
 export const getExportDirectory = files => `${files.cacheDirectory}/export`;
 
-const readOlder = async (editor, orderKey, count) => {
+const readOlderRange = async (editor, orderKey, count) => {
   const keys = await editor.index.readKeysBefore(orderKey, count + 1);
   const pageKeys = keys.slice(-count);
   return {
@@ -18,7 +18,7 @@ const readOlder = async (editor, orderKey, count) => {
   };
 };
 
-const readNewer = async (editor, orderKey, count) => {
+const readNewerRange = async (editor, orderKey, count) => {
   const keys = await editor.index.readKeysAfter(orderKey, count + 1);
   const pageKeys = keys.slice(0, count);
   return {
@@ -28,15 +28,15 @@ const readNewer = async (editor, orderKey, count) => {
   };
 };
 
-const readLatest = async editor => {
-  const {messages, hasMore} = await readOlder(editor, null, PAGE_SIZE);
+const readLatestPage = async editor => {
+  const {messages, hasMore} = await readOlderRange(editor, null, PAGE_SIZE);
   return {messages, hasOlder: hasMore, hasNewer: false};
 };
 
-const readAround = async (editor, message) => {
-  const newer = await readNewer(editor, message.orderKey, PAGE_SIZE);
+const readPageAround = async (editor, message) => {
+  const newer = await readNewerRange(editor, message.orderKey, PAGE_SIZE);
   const olderCount = Math.max(PAGE_SIZE / 2, PAGE_SIZE - newer.messages.length);
-  const older = await readOlder(editor, message.orderKey, olderCount);
+  const older = await readOlderRange(editor, message.orderKey, olderCount);
   return {
     messages: [...older.messages, message, ...newer.messages],
     hasOlder: older.hasMore,
@@ -71,12 +71,12 @@ export const createHistoryReader = ({history, files}) => {
     history.editConversation(id, async editor => {
       const message =
         aroundMessageId && (await editor.readMessage(aroundMessageId));
-      return message ? readAround(editor, message) : readLatest(editor);
+      return message ? readPageAround(editor, message) : readLatestPage(editor);
     });
 
   const searchConversation = async (id, words, signal) => {
     const matches = [];
-    await visitPages(readOlder, id, messages => {
+    await visitPages(readOlderRange, id, messages => {
       for (const message of messages.reverse()) {
         const text = foldText(getSearchableText(message));
         if (words.every(word => text.includes(word))) {
@@ -105,7 +105,7 @@ export const createHistoryReader = ({history, files}) => {
   const writeExport = async (id, path, formatMessages) => {
     await files.deletePath(getExportDirectory(files));
     await files.createDirectory(getExportDirectory(files));
-    await visitPages(readNewer, id, async messages => {
+    await visitPages(readNewerRange, id, async messages => {
       await files.appendBytes(path, encodeUtf8(formatMessages(messages)));
       return true;
     });
@@ -130,8 +130,10 @@ export const createHistoryReader = ({history, files}) => {
 
   return {
     exportConversation,
-    readNewerMessages: (id, orderKey) => readRange(readNewer, id, orderKey),
-    readOlderMessages: (id, orderKey) => readRange(readOlder, id, orderKey),
+    readNewerMessages: (id, orderKey) =>
+      readRange(readNewerRange, id, orderKey),
+    readOlderMessages: (id, orderKey) =>
+      readRange(readOlderRange, id, orderKey),
     readPage,
     searchMessages,
   };

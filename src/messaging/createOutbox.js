@@ -126,7 +126,7 @@ export const createOutbox = dependencies => {
   };
 
   const refreshOutbox = options => {
-    queue.refresh(options);
+    queue.refreshDestinations(options);
     listMessages()
       .filter(
         ({status, conversationId: id}) => status === 'sent' && !canSend(id),

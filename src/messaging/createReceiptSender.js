@@ -118,7 +118,7 @@ export const createReceiptSender = async dependencies => {
 
   pendingByPeerId.forEach((pending, peerId) => queue.addItem(peerId, peerId));
   mesh.onPacket(PacketType.ACK, Subtype.CONFIRMATION, handleConfirmation);
-  watchReachability(dependencies, queue.refresh);
+  watchReachability(dependencies, queue.refreshDestinations);
 
   return {queueReceipts, sendReceipt};
 };

@@ -11,7 +11,7 @@ const getRetryTimeoutMs = timeoutCount =>
  * Sends items to their destinations until each is removed. A destination has a
  * few items in flight. After a timeout one item at a time probes by flooding,
  * so a silent destination costs one packet per timeout however much waits.
- * @param options.canSend `(destinationId)`; call `refresh` when it may change.
+ * @param options.canSend `(destinationId)`; call `refreshDestinations` when it may change.
  * @param options.sendItem `(itemId, {isFlooded})`; resolves when written, and
  *   never rejects.
  */
@@ -109,7 +109,7 @@ export const createRetryQueue = ({clock, canSend, sendItem}) => {
   };
 
   /** Pauses and resumes destinations. A new link cuts any back-off short. */
-  const refresh = ({hasNewLink = false} = {}) =>
+  const refreshDestinations = ({hasNewLink = false} = {}) =>
     destinations.forEach((destination, destinationId) => {
       const isReady = canSend(destinationId);
       if (isReady !== destination.isReady) {
@@ -119,5 +119,5 @@ export const createRetryQueue = ({clock, canSend, sendItem}) => {
       }
     });
 
-  return {addItem, refresh, removeItem};
+  return {addItem, refreshDestinations, removeItem};
 };

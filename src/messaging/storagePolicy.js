@@ -2,6 +2,8 @@ import {StorageClass} from '../mesh/packetTypes';
 import {DAY_MS, MINUTE_MS} from '../utils/time';
 
 const PUBLIC_MESSAGE_TIMEOUT_MS = 15 * MINUTE_MS;
+// Anyone can join a public channel later, so these are not kept for them.
+const UNSYNCED_PUBLIC_KINDS = ['location', 'photo'];
 
 /** Returns how long an own message may still wait for its first receiver. */
 export const getRemainingWaitMs = ({isPublic, queuedAt}, wallClockMs) => {
@@ -13,7 +15,9 @@ const getGroupStorageClass = ({kind, isPublic}) => {
   if (!isPublic) {
     return StorageClass.GROUP;
   }
-  return kind === 'text' ? StorageClass.PUBLIC_GROUP : null;
+  return UNSYNCED_PUBLIC_KINDS.includes(kind)
+    ? null
+    : StorageClass.PUBLIC_GROUP;
 };
 
 /**

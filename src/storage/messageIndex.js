@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import {AppError} from '../utils/AppError';
+import {splitIntoBatches} from '../utils/splitIntoBatches';
 
 const MAX_INDEX_PAGE_SIZE = 128;
 
@@ -158,13 +159,12 @@ export const openMessageIndex = (transaction, conversation) => {
     for (const key of await transaction.listKeys(pagePrefix)) {
       transaction.set(key, null);
     }
-    const directory = [];
-    for (let start = 0; start < entries.length; start += MAX_INDEX_PAGE_SIZE) {
-      const page = entries.slice(start, start + MAX_INDEX_PAGE_SIZE);
-      transaction.set(pagePrefix + directory.length, page);
-      directory.push(describePage(directory.length, page));
-    }
-    transaction.set(directoryKey, directory);
+    const pages = splitIntoBatches(entries, MAX_INDEX_PAGE_SIZE);
+    pages.forEach((page, pageId) => transaction.set(pagePrefix + pageId, page));
+    transaction.set(
+      directoryKey,
+      pages.map((page, pageId) => describePage(pageId, page)),
+    );
   };
 
   return {

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import {splitIntoBatches} from '../utils/splitIntoBatches';
+
 const MESSAGE_PREFIX = 'message:';
 const SCAN_BATCH_SIZE = 64;
 const TOMBSTONE_PAGES_KEY = 'tombstonePages';
@@ -59,8 +61,7 @@ export const readMessages = async (transaction, ids) =>
 /** Visits every stored message without the index. Only repairs need this. */
 export const scanAllMessages = async (transaction, visitMessage) => {
   const keys = await transaction.listKeys(MESSAGE_PREFIX);
-  for (let index = 0; index < keys.length; index += SCAN_BATCH_SIZE) {
-    const batch = keys.slice(index, index + SCAN_BATCH_SIZE);
+  for (const batch of splitIntoBatches(keys, SCAN_BATCH_SIZE)) {
     const records = await transaction.readMany(batch, RECORD_SCHEMA);
     records.filter(isMessage).forEach(visitMessage);
   }

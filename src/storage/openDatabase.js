@@ -1,15 +1,11 @@
 import {AppError} from '../utils/AppError';
 import {createTaskQueue} from '../utils/createTaskQueue';
 import {parseJson} from '../utils/json';
+import {splitIntoBatches} from '../utils/splitIntoBatches';
 import {migrateStorage} from './migrations';
 
 const MAX_KEYS_PER_CALL = 999;
 const UNREADABLE_PREFIX = 'unreadable:';
-
-const splitKeys = keys =>
-  Array.from({length: Math.ceil(keys.length / MAX_KEYS_PER_CALL)}, (_, index) =>
-    keys.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
-  );
 
 /**
  * JSON records on the `keyValueStore` service. Calls run in order, because
@@ -41,7 +37,7 @@ export const openDatabase = async ({services: {keyValueStore}, logger}) => {
 
   const readRecords = async (keys, schema) => {
     const values = [];
-    for (const batch of splitKeys(keys)) {
+    for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_CALL)) {
       const texts = await keyValueStore.getMany(batch);
       values.push(...batch.map(key => parseRecord(key, texts[key], schema)));
     }
@@ -69,7 +65,7 @@ export const openDatabase = async ({services: {keyValueStore}, logger}) => {
   };
 
   const removeRecords = async keys => {
-    for (const batch of splitKeys(keys)) {
+    for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_CALL)) {
       await keyValueStore.removeMany(batch);
       batch.forEach(key => unreadableTexts.delete(key));
     }

@@ -32,9 +32,9 @@ const createStep = (action, fields) =>
   });
 
 const STEP = fc.oneof(
-  {weight: 4, arbitrary: createStep('send', {otherIndex: PHONE_INDEX})},
-  {weight: 2, arbitrary: createStep('move', {slot: fc.nat(7)})},
-  createStep('restart'),
+  {weight: 4, arbitrary: createStep('sendText', {otherIndex: PHONE_INDEX})},
+  {weight: 2, arbitrary: createStep('movePhone', {slot: fc.nat(7)})},
+  createStep('restartPhone'),
   createStep('dropLinks'),
 );
 
@@ -67,16 +67,16 @@ const createWorld = async (seed, clockOffsets) => {
 };
 
 const ACTIONS = {
-  send: async ({phones, sent}, phone, {otherIndex}) => {
+  sendText: async ({phones, sent}, phone, {otherIndex}) => {
     const recipient = phones[otherIndex] === phone ? null : phones[otherIndex];
     const seenIds = (await readAllMessages(phone, recipient)).map(
-      m => m.wireId,
+      ({wireId}) => wireId,
     );
     const message = await sendTextTo(phone, recipient, `text ${sent.length}`);
     sent.push({phone, recipient, message, seenIds});
   },
-  move: (world, phone, {slot}) => phone.moveTo(slot * SPACING_M, 0),
-  restart: async ({watchPhone}, phone) => {
+  movePhone: (world, phone, {slot}) => phone.moveTo(slot * SPACING_M, 0),
+  restartPhone: async ({watchPhone}, phone) => {
     await phone.restart();
     watchPhone(phone);
   },
@@ -88,7 +88,9 @@ const ACTIONS = {
 };
 
 const checkMessage = async (phones, {phone, recipient, message, seenIds}) => {
-  const receivers = recipient ? [recipient] : phones.filter(p => p !== phone);
+  const receivers = recipient
+    ? [recipient]
+    : phones.filter(other => other !== phone);
   expect(await reloadMessage(phone, message)).toMatchObject({
     status: 'delivered',
     receivedCount: receivers.length,

@@ -4,6 +4,7 @@ import {
 } from '../../src/messaging/limitPendingPackets';
 import {getReceiptChanges} from '../../src/messaging/message';
 import {createStorageQuota} from '../../src/messaging/createStorageQuota';
+import {getStorageHeader} from '../../src/messaging/storagePolicy';
 import {getExcerpt} from '../../src/messaging/textRules';
 
 describe('getReceiptChanges', () => {
@@ -80,4 +81,16 @@ test('only the source that outruns storage is refused', async () => {
     'rejected',
     'fulfilled',
   ]);
+});
+
+test.each([
+  ['text', true],
+  ['voice', true],
+  ['file', true],
+  ['photo', false],
+  ['location', false],
+])('a public group message of kind %s is synced: %s', (kind, isSynced) => {
+  const message = {scope: 'group', isPublic: true, retryCount: 0, kind};
+
+  expect(getStorageHeader(message, 0) !== undefined).toBe(isSynced);
 });

@@ -57,7 +57,7 @@ test('a new link cuts the back-off short', async () => {
   const {queue, sends, advanceTime} = createQueue({itemCount: 1});
   await advanceTime(50000);
 
-  queue.refresh({hasNewLink: true});
+  queue.refreshDestinations({hasNewLink: true});
 
   expect(sends.at(-1).atMs).toBe(50000);
 });
@@ -67,7 +67,7 @@ test('an unreachable destination gets nothing until it is sighted', async () => 
   await world.advanceTime(50000);
 
   world.isReachable = true;
-  world.queue.refresh();
+  world.queue.refreshDestinations();
 
   expect(world.sends).toEqual([{atMs: 50000, itemId: 0, isFlooded: false}]);
 });

@@ -1,3 +1,4 @@
+import {splitIntoBatches} from '../../utils/splitIntoBatches';
 import {MINUTE_MS, SECOND_MS} from '../../utils/time';
 import {FrameType, Priority, StorageClass} from '../packetTypes';
 import {
@@ -21,14 +22,10 @@ const isSos = entry => entry.storageClass === StorageClass.SOS;
 
 const getPriority = entry => (isSos(entry) ? Priority.SOS : Priority.SYNC);
 
+// An offer has one priority, so SOS has offers of its own.
 const splitIntoOffers = entries =>
-  Array.from(
-    {length: Math.ceil(entries.length / MAX_OFFER_ITEM_COUNT)},
-    (_, index) =>
-      entries.slice(
-        index * MAX_OFFER_ITEM_COUNT,
-        (index + 1) * MAX_OFFER_ITEM_COUNT,
-      ),
+  [entries.filter(isSos), entries.filter(entry => !isSos(entry))].flatMap(
+    group => splitIntoBatches(group, MAX_OFFER_ITEM_COUNT),
   );
 
 /**
@@ -95,10 +92,7 @@ export const createSyncSender = ({
     const newEntries = unsettledEntries
       .filter(entry => !offeredEntries.has(entry))
       .sort(compareForHandOver);
-    splitIntoOffers(newEntries.filter(isSos)).forEach(sendOffer);
-    splitIntoOffers(newEntries.filter(entry => !isSos(entry))).forEach(
-      sendOffer,
-    );
+    splitIntoOffers(newEntries).forEach(sendOffer);
     cancelRetryTimer ??= clock.startTimer(retryDelayMs, retryOffers);
   };
 
@@ -132,7 +126,7 @@ export const createSyncSender = ({
         settledEntries.add(entry);
       }
     },
-    close: () => {
+    stopOffering: () => {
       isClosed = true;
       cancelRetryTimer?.();
     },

@@ -72,10 +72,13 @@ export const isReceiptFor = (receipt, direct) =>
   receipt.dstId === direct.srcId;
 
 // Receipts go before the packets that they make unnecessary.
+const CLASS_ORDERS = {[StorageClass.SOS]: 0, [StorageClass.RECEIPT]: 1};
+const DEFAULT_CLASS_ORDER = 2;
+
 const getClassOrder = ({storageClass}) =>
-  [StorageClass.RECEIPT, StorageClass.SOS].indexOf(storageClass);
+  CLASS_ORDERS[storageClass] ?? DEFAULT_CLASS_ORDER;
 
 /** Orders SOS first, then receipts, then the rest from the oldest. */
 export const compareForHandOver = (first, second) =>
-  getClassOrder(second) - getClassOrder(first) ||
+  getClassOrder(first) - getClassOrder(second) ||
   first.createdAtMs - second.createdAtMs;

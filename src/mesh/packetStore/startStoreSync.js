@@ -37,7 +37,7 @@ export const startStoreSync = (
     !mesh.isBlocked(entry.srcId);
 
   const closeLink = peerId => {
-    links.get(peerId)?.sender.close();
+    links.get(peerId)?.sender.stopOffering();
     links.delete(peerId);
   };
 
@@ -59,7 +59,7 @@ export const startStoreSync = (
 
   const scheduleOffers = () => {
     if (links.size > 0) {
-      offerTask.schedule(OFFER_DELAY_MS);
+      offerTask.scheduleRun(OFFER_DELAY_MS);
     }
   };
 

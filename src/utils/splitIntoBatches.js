@@ -1,0 +1,5 @@
+/** Returns `items` in order, in arrays of at most `batchSize`. */
+export const splitIntoBatches = (items, batchSize) =>
+  Array.from({length: Math.ceil(items.length / batchSize)}, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
