@@ -15,5 +15,12 @@ export const VARIANTS = {
   wide: {...DEFAULTS, width: 412, height: 892},
   large: {...DEFAULTS, hasLargestText: true},
   german: {...DEFAULTS, languageTag: 'de-DE'},
+  worstCase: {
+    ...DEFAULTS,
+    width: 320,
+    height: 640,
+    languageTag: 'de-DE',
+    hasLargestText: true,
+  },
   arabic: {...DEFAULTS, languageTag: 'ar-EG', direction: 'rtl'},
 };

@@ -147,7 +147,7 @@ export default {
     stage.press(stage.t('walkie.sound.title')),
   ),
   'sheet-target': createWalkieScene(stage =>
-    stage.press(stage.t('walkie.findPerson')),
+    stage.press(stage.t('common.findPerson')),
   ),
   'sheet-history-empty': createWalkieScene(stage =>
     stage.press(stage.t('walkie.history.short')),

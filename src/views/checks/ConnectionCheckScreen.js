@@ -75,9 +75,7 @@ const ConnectionCheckScreen = () => {
           icon="smartphone"
           title={device.deviceName}
           subtitle={t(
-            device.isCharging
-              ? 'checks.batteryCharging'
-              : 'checks.batteryLevel',
+            device.isCharging ? 'checks.batteryCharging' : 'common.battery',
             {level: device.batteryLevel},
           )}
         />

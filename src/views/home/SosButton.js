@@ -12,7 +12,7 @@ const SosButton = ({isCompact}) => {
   const runThunk = useRunThunk();
   return (
     <Ring
-      label={t('home.sos')}
+      label={t('common.sos')}
       accessibilityHint={t('home.sosHint')}
       $size={isCompact ? 50 : 78}
       onPress={() => runThunk(startSosCountdown())}
@@ -23,7 +23,7 @@ const SosButton = ({isCompact}) => {
           size={isCompact ? 14 : 21}
           tone={isDark ? 'onHeader' : 'dangerFill'}
         >
-          {t('home.sos')}
+          {t('common.sos')}
         </AppText>
       </Disc>
     </Ring>

@@ -46,8 +46,8 @@ const NearbyScreen = ({navigation}) => {
     <>
       {(peers.length >= MIN_FILTERABLE_PEER_COUNT || query !== '') && (
         <TextField
-          label={t('people.filter')}
-          placeholder={t('people.filter')}
+          label={t('common.findPerson')}
+          placeholder={t('common.findPerson')}
           isLabelHidden
           leading={<Icon name="search" />}
           value={query}

@@ -46,8 +46,8 @@ const ProfileScreen = ({navigation}) => {
       <ConfirmDialog
         isVisible={leaveAction !== null}
         isDestructive
-        title={t('profile.discardTitle')}
-        confirmLabel={t('profile.discard')}
+        title={t('common.discardTitle')}
+        confirmLabel={t('common.discard')}
         onConfirm={() => navigation.dispatch(leaveAction)}
         onClose={() => setLeaveAction(null)}
       />

@@ -57,8 +57,8 @@ const AlertActions = ({senderId, name}) => {
       ))}
       <ConfirmDialog
         isVisible={isConfirmingBlock}
-        title={t('sos.alert.blockTitle', {name})}
-        message={t('sos.alert.blockMessage')}
+        title={t('people.blockTitle', {name})}
+        message={t('people.blockMessage')}
         confirmLabel={t('sos.alert.block')}
         isDestructive
         onConfirm={blockSender}

@@ -30,7 +30,7 @@ const describeHistory = (t, alert, {nowMs, formatTimeSince}) =>
     nowMs - alert.updatedAtMs > MISSED_UPDATES_MS &&
       t('sos.alert.heardAge', {age: formatTimeSince(alert.updatedAtMs)}),
     alert.batteryLevel !== null &&
-      t('sos.alert.battery', {percent: Math.round(alert.batteryLevel * 100)}),
+      t('common.battery', {level: alert.batteryLevel}),
   );
 
 const IncomingAlert = ({alert}) => {
@@ -49,7 +49,7 @@ const IncomingAlert = ({alert}) => {
   const hasRoomForLabel =
     !hasOtherAlerts && height / textScale >= MIN_LABEL_HEIGHT_DP;
   const title = t('sos.alert.title', {name});
-  useAnnouncement(joinDetails(t('sos.label'), title));
+  useAnnouncement(joinDetails(t('common.sos'), title));
 
   return (
     <EmergencyFrame
@@ -73,7 +73,7 @@ const IncomingAlert = ({alert}) => {
       <View>
         {hasRoomForLabel && (
           <AppText variant="display" tone="onPrimary" isCentered>
-            {t('sos.label')}
+            {t('common.sos')}
           </AppText>
         )}
         <AppText role="heading" variant="title" tone="onPrimary" isCentered>

@@ -35,7 +35,7 @@ const SosMessageContent = ({message, onLongPress}) => {
         />
       }
       symbolFill={isOwn ? 'onPrimary' : 'dangerFill'}
-      title={t('sos.label')}
+      title={t('common.sos')}
       tone={tone}
       onPress={isActive ? openSos : undefined}
       onLongPress={onLongPress}

@@ -46,7 +46,7 @@ const TargetChips = ({onSearch}) => {
         {peerIds.length > 0 && (
           <Chip
             icon="search"
-            label={t('walkie.findPerson')}
+            label={t('common.findPerson')}
             onPress={onSearch}
           />
         )}

@@ -49,8 +49,8 @@ test('acceptance 3: phones with different passphrases never list each other', as
 
   expect(a.queryByText('Ben')).toBeNull();
   expect(b.queryByText('Ana')).toBeNull();
-  expect(a.getByText('Nobody in reach yet')).toBeOnTheScreen();
-  expect(b.getByText('Nobody in reach yet')).toBeOnTheScreen();
+  expect(a.getByText('Nobody in range yet')).toBeOnTheScreen();
+  expect(b.getByText('Nobody in range yet')).toBeOnTheScreen();
 });
 
 test('acceptance 4: a direct text crosses a relay that sees only ciphertext', async () => {

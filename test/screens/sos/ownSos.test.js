@@ -19,7 +19,7 @@ test('the countdown says who is in reach, and can be cancelled', async () => {
   const {screen, advanceTime} = await renderSender(['Jonas', 'Rin']);
   await screen.pressControl('SOS');
   expect(
-    screen.getByText(/to 1 person in reach on channel 5/),
+    screen.getByText(/to 1 person in range on channel 5/),
   ).toBeOnTheScreen();
 
   await screen.pressControl('Cancel');

@@ -67,8 +67,8 @@ const PhraseEditorSheet = ({phrase, isVisible, onClose}) => {
       </BottomSheet>
       <ConfirmDialog
         isVisible={isVisible && isDiscarding}
-        title={t('phrases.discardTitle')}
-        confirmLabel={t('phrases.discard')}
+        title={t('common.discardTitle')}
+        confirmLabel={t('common.discard')}
         isDestructive
         onConfirm={onClose}
         onClose={() => setIsDiscarding(false)}
