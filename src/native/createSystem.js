@@ -6,7 +6,7 @@ import {
   NativeModules,
 } from 'react-native';
 import DeviceInfo from 'react-native-device-info';
-import {getLocales} from 'react-native-localize';
+import {getLocales, uses24HourClock} from 'react-native-localize';
 import {createBufferedEvents} from './createBufferedEvents';
 import {openSettings} from './openSettings';
 import {reportUncaughtError} from './reportUncaughtError';
@@ -74,6 +74,7 @@ export const createSystem = () => {
     getDeviceState,
     getAppVersion: () => DeviceInfo.getVersion(),
     getLanguageTags: () => getLocales().map(locale => locale.languageTag),
+    uses24HourClock,
     isForeground: () => AppState.currentState === 'active',
     openSettings,
     openUrl: url => Linking.openURL(url),

@@ -29,6 +29,7 @@ export const createFakeSystem = ({onRestartRequest}) => {
     getDeviceState: async () => system.deviceState,
     getAppVersion: () => '1.0.0',
     getLanguageTags: () => system.languageTags,
+    uses24HourClock: () => false,
     isForeground: () => isForeground,
     openSettings: async page => {
       system.openedTargets.push(`settings:${page}`);

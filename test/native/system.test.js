@@ -128,3 +128,9 @@ describe('biometrics', () => {
     expect(await biometrics.authenticate('Unlock')).toBe(false);
   });
 });
+
+test("reports the phone's time format", async () => {
+  const {system} = await startServices();
+
+  expect(system.uses24HourClock()).toBe(true);
+});

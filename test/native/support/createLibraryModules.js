@@ -103,7 +103,10 @@ export const createLibraryModules = apiLevel => ({
   },
   RNKeychainManager: createKeychainModule(),
   RNLiveAudioStream: createSpies('init', 'start', 'stop'),
-  RNLocalize: {getLocales: () => [{languageTag: 'en-US'}]},
+  RNLocalize: {
+    getLocales: () => [{languageTag: 'en-US'}],
+    uses24HourClock: () => true,
+  },
   RNPermissions: createPermissionsModule(),
   RNShare: {
     ...createSpies('open', 'isBase64File'),
