@@ -24,7 +24,9 @@ const checkFileSize = sizeBytes => {
 
 const convertDiskError = error =>
   error.code === 'ENOSPC'
-    ? new AppError('STORAGE_FULL', 'Writing a media file failed', {cause: error})
+    ? new AppError('STORAGE_FULL', 'Writing a media file failed', {
+        cause: error,
+      })
     : error;
 
 /** Turns a local file into a message. Every function deletes or moves its input. */
@@ -104,22 +106,28 @@ export const createMediaSender = ({
     if (content === 'video') {
       await stripVideoMetadata(files, path);
     }
-    return sendFile({conversationId, kind: 'file', path, media: {name, mimeType}});
+    return sendFile({
+      conversationId,
+      kind: 'file',
+      path,
+      media: {name, mimeType},
+    });
   };
 
   return {
     sendFile,
     sendPickedPhoto: (conversationId, file, maxSidePx) =>
-      stageFile(file.path, path => sendStagedPhoto(conversationId, path, maxSidePx)),
+      stageFile(file.path, path =>
+        sendStagedPhoto(conversationId, path, maxSidePx),
+      ),
     sendPickedFile: async (conversationId, file, maxSidePx) => {
       // The picker copies nothing that is over the limit.
       if (file.path === null) {
-        checkFileSize(Infinity);
+        checkFileSize(file.sizeBytes);
       }
       return stageFile(file.path, path =>
         sendStagedFile(conversationId, {...file, path}, maxSidePx),
       );
     },
-
   };
 };

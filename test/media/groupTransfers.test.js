@@ -156,3 +156,15 @@ test('a download waits while its phone is on another channel', async () => {
 
   expect(await hasReceivedFile(phones[1], message, FILE)).toBe(true);
 });
+
+test('on a public channel, a member who missed the envelope still gets the file', async () => {
+  const {network, phones} = await createPremiumChain(['A', 'B']);
+  const [sender, neighbor] = phones;
+  const message = await sendFile(sender, null, FILE);
+  await waitForStatus(network, neighbor, message, isSettled);
+
+  const member = await network.addPhone({name: 'C', x: 80});
+  await waitForStatus(network, member, message, isSettled);
+
+  expect(await hasReceivedFile(member, message, FILE)).toBe(true);
+});

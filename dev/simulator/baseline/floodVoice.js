@@ -1,5 +1,3 @@
-import {getPercentile} from '../statistics';
-
 const FRAME_BYTES = 227;
 const FRAME_MS = 64;
 const JITTER_BUFFER_MS = 384;
@@ -18,7 +16,7 @@ const measurePlayout = (arrivals, frameCount) => {
   return {
     playedFrameCount: playedIndexes.length,
     latencyP95Ms: Math.round(latencyMs),
-    longestGapMs: getPercentile(gapsMs, 100),
+    longestGapMs: Math.max(...gapsMs),
   };
 };
 
