@@ -2,14 +2,14 @@ import {createNanoEvents} from 'nanoevents';
 
 import {goOnline} from '../../src/redux/connectionThunks';
 import {restorePremium} from '../../src/redux/premiumThunks';
-import {createTestNetwork} from '../../test/support/createTestNetwork';
+import {createSimulatedNetwork} from './createSimulatedNetwork';
 
 // The generator takes 32 bits, and each phone's seed is a multiple of this one.
 const SEED_MODULUS = 2 ** 32;
 
 /** Launches the phones of a parsed scenario. Virtual time stays at zero. */
 export const createSimulation = async scenario => {
-  const network = createTestNetwork({
+  const network = createSimulatedNetwork({
     seed: scenario.seed % SEED_MODULUS,
     radio: scenario.radio,
   });
