@@ -27,10 +27,14 @@ import {startVoice} from './startVoice';
 
 const loadSession = async context => {
   const {services, store} = context;
-  await eraseIfRequested(services);
-  context.database = await openDatabase(context);
-  await store.dispatch(loadSettings());
-  await startLanguage(context);
+  try {
+    await eraseIfRequested(services);
+    context.database = await openDatabase(context);
+    await store.dispatch(loadSettings());
+  } finally {
+    // Without settings, the launch error is shown in the system's language.
+    await startLanguage(context);
+  }
   context.identity = await loadIdentity(services);
   await store.dispatch(loadProfile());
   context.channels = await startChannels(context);

@@ -20,3 +20,14 @@ test('goes online again after the process was killed while online', async () => 
   expect(phone.loggedErrors).toEqual([]);
   expect(phone.getState().connection.status).toBe('online');
 });
+
+test('starts the language although the database does not open', async () => {
+  const phone = await createTestNetwork().addNewPhone({name: 'A'});
+  phone.fakes.keyValueStore.entries.set('schemaVersion', '999');
+  phone.fakes.system.languageTags = ['de-DE'];
+
+  await phone.restart();
+
+  expect(phone.getState().app.launchErrorCode).toBe('STORAGE_TOO_NEW');
+  expect(phone.runtime.context.i18n.language).toBe('de');
+});
