@@ -15,7 +15,7 @@ export const startDropOutAlerts = (context, peers, session) => {
   const getLabel = peerId => selectPeerLabel(store.getState(), peerId);
 
   const describeLastSighting = ({lastSeen, parentId, lastLocation}) => {
-    const {formatTime, formatAge} = createFormatters(i18n, clock);
+    const {formatTime, formatAge} = createFormatters(i18n, services);
     const time = formatTime(lastSeen);
     const lines = [
       parentId

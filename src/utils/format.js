@@ -7,17 +7,27 @@ const KILOBYTE = 1000;
 const MEGABYTE = 1000 * KILOBYTE;
 const DAYS_PER_WEEK = 7;
 
+/** Returns the phone's regional form of `language`, such as en-GB, if it has one. */
+const getDateLocale = (language, systemTags) =>
+  systemTags.find(tag => tag.startsWith(`${language}-`)) ?? language;
+
 /**
- * Returns the formatters of the active language of `i18n`. Times are
- * wall-clock milliseconds; `formatAge` and `formatDuration` take durations.
+ * Returns the formatters of the active language of `i18n`, with the phone's
+ * region and hour format. Times are wall-clock milliseconds; `formatAge` and
+ * `formatDuration` take durations.
  */
-export const createFormatters = (i18n, clock) => {
+export const createFormatters = (i18n, {clock, system}) => {
   const {t, language} = i18n;
+  const dateLocale = getDateLocale(language, system.getLanguageTags());
   const createDateFormat = options =>
-    new Intl.DateTimeFormat(language, options);
+    new Intl.DateTimeFormat(dateLocale, options);
   const createNumberFormat = options =>
     new Intl.NumberFormat(language, options);
-  const timeFormat = createDateFormat({hour: 'numeric', minute: '2-digit'});
+  const timeFormat = createDateFormat({
+    hour: 'numeric',
+    minute: '2-digit',
+    hourCycle: system.uses24HourClock() ? 'h23' : 'h12',
+  });
   const weekdayFormat = createDateFormat({weekday: 'long'});
   const dayFormat = createDateFormat({month: 'short', day: 'numeric'});
   const dateFormat = createDateFormat({

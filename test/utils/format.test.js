@@ -2,9 +2,41 @@ import {createI18n} from '../../src/locales/createI18n';
 import {createFormatters} from '../../src/utils/format';
 
 const NOW_MS = new Date(2027, 0, 10, 0, 5).getTime();
-const formatters = createFormatters(createI18n(), {
-  getWallClockMs: () => NOW_MS,
+
+const createPhoneFormatters = ({
+  languageTag = 'en-US',
+  is24Hour = false,
+} = {}) =>
+  createFormatters(createI18n(), {
+    clock: {getWallClockMs: () => NOW_MS},
+    system: {
+      getLanguageTags: () => [languageTag],
+      uses24HourClock: () => is24Hour,
+    },
+  });
+
+const formatters = createPhoneFormatters();
+
+test.each([
+  [true, /^17:05$/],
+  [false, /^5:05\sPM$/],
+])('follows a 24-hour setting of %s', (is24Hour, expected) => {
+  const {formatTime} = createPhoneFormatters({is24Hour});
+
+  expect(formatTime(new Date(2027, 0, 10, 17, 5))).toMatch(expected);
 });
+
+test.each([
+  ['en-GB', '24 Dec 2026'],
+  ['de-DE', 'Dec 24, 2026'],
+])(
+  'writes an English date on a phone set to %s as %s',
+  (languageTag, expected) => {
+    const {formatDate} = createPhoneFormatters({languageTag});
+
+    expect(formatDate(new Date(2026, 11, 24))).toBe(expected);
+  },
+);
 
 test.each([
   [new Date(2027, 0, 10, 0, 1), 'Today'],

@@ -17,7 +17,7 @@ import {useServices} from '../hooks/useServices';
 /** Provides the theme, the formatters and the reduce-motion setting. */
 const PreferencesProvider = ({children}) => {
   const {t, i18n} = useTranslation();
-  const {clock} = useServices();
+  const services = useServices();
   const systemScheme = useColorScheme();
   const isMotionReduced = useSystemReducedMotion();
   const paletteIndex = useSelector(state => selectSettings(state).theme);
@@ -32,8 +32,8 @@ const PreferencesProvider = ({children}) => {
     [paletteIndex, isDark, textScale, isRightToLeft],
   );
   const formatters = useMemo(
-    () => createFormatters({t, language}, clock),
-    [t, language, clock],
+    () => createFormatters({t, language}, services),
+    [t, language, services],
   );
 
   return (
