@@ -1,5 +1,8 @@
 /** Babel options for code that runs in Node without React Native. */
 module.exports = {
   configFile: false,
-  presets: [['@babel/preset-env', {targets: {node: 'current'}}]],
+  plugins: [
+    '@babel/plugin-transform-dynamic-import',
+    '@babel/plugin-transform-modules-commonjs',
+  ],
 };
