@@ -1,5 +1,6 @@
 // The first load bundles the dependencies and transforms every module.
 export const LAUNCH_TIMEOUT_MS = 180000;
+const POLL_INTERVAL_MS = 100;
 const VISIBLE_ONLY = ':not([aria-hidden="true"] *)';
 
 /** Drives the phone with `letter` as a user would, and reads its insides. */
@@ -13,19 +14,23 @@ export const createPhoneDriver = (page, letter) => {
       frame.getByRole('button', {name}).or(frame.getByRole('tab', {name})),
     );
 
-  /** Runs `readValue(phone, argument)` in the page. */
-  const readPhone = async (readValue, argument) => {
-    const phone = await page.evaluateHandle(
-      name => window.preview.phones.find(other => other.letter === name),
+  const getPhoneHandle = () =>
+    page.evaluateHandle(
+      name => window.preview.phones.find(phone => phone.letter === name),
       letter,
     );
-    return phone.evaluate(readValue, argument);
-  };
 
   const pressControl = name => getControl(name).click();
 
   return {
-    readPhone,
+    /** Runs `readValue(phone, argument)` in the page. */
+    readPhone: async (readValue, argument) =>
+      (await getPhoneHandle()).evaluate(readValue, argument),
+    /** Waits until `isDone([phone, argument])` holds in the page. */
+    waitForPhone: async (isDone, argument) =>
+      page.waitForFunction(isDone, [await getPhoneHandle(), argument], {
+        polling: POLL_INTERVAL_MS,
+      }),
     pressControl,
     waitForLaunch: () =>
       getControl(/^SOS$/).waitFor({timeout: LAUNCH_TIMEOUT_MS}),

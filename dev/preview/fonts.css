@@ -26,8 +26,3 @@
   font-family: MaterialIcons-Regular;
   src: url('@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf');
 }
-
-/* A multiline input grows with its text, as it does on Android. */
-textarea {
-  field-sizing: content;
-}

@@ -1,5 +1,7 @@
 import {createSelector, createSlice} from '@reduxjs/toolkit';
 
+const findUnseenAlert = ({alerts}) => alerts.find(({isUnseen}) => isUnseen);
+
 const sosSlice = createSlice({
   name: 'sos',
   initialState: {
@@ -21,6 +23,9 @@ const sosSlice = createSlice({
     },
     setSosStatusOpen: (state, {payload: isOpen}) => {
       state.isStatusOpen = isOpen && state.own !== null;
+      if (state.isStatusOpen) {
+        state.openSenderId = findUnseenAlert(state)?.senderId ?? null;
+      }
     },
     alertsChanged: (state, {payload: alerts}) => {
       state.alerts = alerts;
@@ -30,12 +35,11 @@ const sosSlice = createSlice({
       // An alert that was not looked at yet stays in front of later ones.
       const unseenAlert = openAlert?.isUnseen
         ? openAlert
-        : alerts.find(({isUnseen}) => isUnseen);
+        : findUnseenAlert(state);
       state.openSenderId = (unseenAlert ?? openAlert)?.senderId ?? null;
     },
     setOpenAlert: (state, {payload: senderId}) => {
-      const unseenAlert = state.alerts.find(({isUnseen}) => isUnseen);
-      state.openSenderId = unseenAlert?.senderId ?? senderId;
+      state.openSenderId = findUnseenAlert(state)?.senderId ?? senderId;
     },
     ringingChanged: (state, {payload: isRinging}) => {
       state.isRinging = isRinging;
@@ -76,8 +80,7 @@ export const selectHasOtherAlerts = state =>
     ({senderId}) => senderId !== state.sos.openSenderId,
   );
 
-export const selectHasUnseenAlert = state =>
-  state.sos.alerts.some(({isUnseen}) => isUnseen);
+export const selectUnseenAlert = state => findUnseenAlert(state.sos);
 
 /** Returns why this phone has no position, or null if it may get one. */
 export const selectLocationErrorCode = ({checks}) => {

@@ -123,11 +123,12 @@ export const blockSosSender = senderId => async (dispatch, getState) => {
 
 /** Sends `fix` to a conversation with its accuracy and age. */
 export const shareLocation =
-  (conversationId, fix) =>
+  (conversationId, fix, replyToId) =>
   (dispatch, getState, {messaging, services}) =>
     messaging.sendMessage({
       conversationId,
       kind: 'location',
+      replyToId,
       ...getMessagePosition(fix, services.clock.getWallClockMs()),
     });
 

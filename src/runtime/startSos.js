@@ -8,7 +8,11 @@ import {
   setSosStatusOpen,
   sosWriteFinished,
 } from '../redux/sosSlice';
-import {createCountdown} from '../sos/createCountdown';
+import {
+  COUNTDOWN_SECONDS,
+  createCountdown,
+  shouldResumeCountdown,
+} from '../sos/createCountdown';
 import {createHeadingFeed} from '../sos/createHeadingFeed';
 import {createPositionFeed} from '../sos/createPositionFeed';
 import {createSosReceiver} from '../sos/createSosReceiver';
@@ -18,8 +22,11 @@ import {startSosAlarm} from './startSosAlarm';
 import {startSosHistory} from './startSosHistory';
 import {watchState} from './watchState';
 
+// The countdown counts: Android grants a service location access only while the
+// app is on screen, and the phone may be in a pocket 3 s later.
 const selectIsSharingPosition = state =>
-  state.sos.own !== null && selectLocationErrorCode(state) === null;
+  (state.sos.own !== null || state.sos.secondsLeft !== null) &&
+  selectLocationErrorCode(state) === null;
 
 const readSenderDetails = ({profile, checks}) => ({
   name: profile.name,
@@ -37,7 +44,7 @@ const keepOnline = ({store, connection, logger}) => {
   connection.resumeConnection();
 };
 
-const startSender = (context, {records, positionFeed, getSenderDetails}) => {
+const connectSender = (context, {records, positionFeed, getSenderDetails}) => {
   const {store, connection} = context;
   const {storedSos} = records;
   store.dispatch(ownSosChanged(storedSos));
@@ -54,7 +61,7 @@ const startSender = (context, {records, positionFeed, getSenderDetails}) => {
   return sender;
 };
 
-const startReceiver = (context, {records, getSenderDetails}) => {
+const connectReceiver = (context, {records, getSenderDetails}) => {
   const {store, peers} = context;
   const {storedAlerts, flushStorage} = records;
   store.dispatch(alertsChanged(storedAlerts));
@@ -73,6 +80,23 @@ const startReceiver = (context, {records, getSenderDetails}) => {
   return receiver;
 };
 
+const connectCountdown = (context, {records, positionFeed}) => {
+  const {
+    services: {clock},
+    store,
+  } = context;
+  const countdown = createCountdown(context, positionFeed);
+  countdown.on('changed', secondsLeft => {
+    if (secondsLeft === COUNTDOWN_SECONDS) {
+      records.saveCountdownStart(clock.getWallClockMs());
+    } else if (secondsLeft === null) {
+      records.saveCountdownStart(null);
+    }
+    store.dispatch(countdownChanged(secondsLeft));
+  });
+  return countdown;
+};
+
 /** Starts SOS, and the position and heading feeds that the views share. */
 export const startSos = async context => {
   const {services, store} = context;
@@ -84,22 +108,28 @@ export const startSos = async context => {
       store.dispatch(sosWriteFinished(hasSucceeded)),
     ),
   };
-  const sender = startSender(context, parts);
-  const receiver = startReceiver(context, parts);
+  const sender = connectSender(context, parts);
+  const receiver = connectReceiver(context, parts);
   const alarm = startSosAlarm(context, {sender, receiver});
-  const countdown = createCountdown(services.clock, positionFeed);
+  const countdown = connectCountdown(context, parts);
   startSosHistory(context, {sender, receiver});
 
   const sendSos = () => {
-    keepOnline(context);
-    sender.startSos();
+    try {
+      keepOnline(context);
+    } finally {
+      sender.startSos();
+    }
     store.dispatch(setSosStatusOpen(true));
   };
 
-  countdown.on('changed', seconds => store.dispatch(countdownChanged(seconds)));
   countdown.on('pulse', alarm.vibrateOnce);
   countdown.on('finished', sendSos);
   watchState(store, selectLocationErrorCode, positionFeed.restartSensor);
+  const nowMs = services.clock.getWallClockMs();
+  if (shouldResumeCountdown(parts.records.storedCountdownStartMs, nowMs)) {
+    countdown.startCountdown();
+  }
 
   return {
     positionFeed,

@@ -1,5 +1,5 @@
 import {createRateLimiter} from '../mesh/createRateLimiter';
-import {ringingChanged, selectHasUnseenAlert} from '../redux/sosSlice';
+import {ringingChanged, selectUnseenAlert} from '../redux/sosSlice';
 import {createAlarm} from '../sos/createAlarm';
 import {createTaskQueue} from '../utils/createTaskQueue';
 import {SECOND_MS} from '../utils/time';
@@ -18,6 +18,8 @@ const STALLED_NOTIFICATION_ID = 'sos-stalled';
 // The quick-settings tile can take the phone offline without showing Home.
 const selectIsStalled = ({sos, settings}) =>
   sos.own !== null && !settings.online;
+
+const selectHasUnseenAlert = state => Boolean(selectUnseenAlert(state));
 
 // Of the automatic receipts, only the first is worth a notification.
 const getReplyKey = (reply, previous, own) => {
@@ -89,10 +91,8 @@ export const startSosAlarm = (context, {sender, receiver}) => {
     }
   };
 
-  alarm.on('changed', isRinging => {
-    store.dispatch(ringingChanged(isRinging));
-    voice.setSuspended(isRinging);
-  });
+  alarm.on('changed', isRinging => store.dispatch(ringingChanged(isRinging)));
+  alarm.on('changed', isRinging => voice.setSuspended(isRinging));
   receiver.on('alarmed', raiseAlarm);
   receiver.on('ended', reportEnd);
   sender.on('replied', reportReply);
@@ -116,7 +116,7 @@ export const startSosAlarm = (context, {sender, receiver}) => {
   );
 
   // The process may have died while the alarm was ringing.
-  const unseenAlert = store.getState().sos.alerts.find(alert => alert.isUnseen);
+  const unseenAlert = selectUnseenAlert(store.getState());
   if (unseenAlert) {
     raiseAlarm(unseenAlert);
   }

@@ -3,6 +3,11 @@ import {MINUTE_MS} from '../utils/time';
 export const MAX_ALERT_COUNT = 128;
 export const MAX_ALARMS_PER_WINDOW = 5;
 export const ALARM_WINDOW_MS = 10 * MINUTE_MS;
+const MISSED_UPDATES_MS = 3 * MINUTE_MS;
+
+/** Returns true if an active SOS has missed several of its regular updates. */
+export const isAlertStale = ({isActive, updatedAtMs}, nowMs) =>
+  isActive && nowMs - updatedAtMs > MISSED_UPDATES_MS;
 
 const createFix = ({ageMs, ...position}, sentAtMs) => ({
   ...position,

@@ -1,6 +1,5 @@
-import {createNanoEvents} from 'nanoevents';
-
 import {MINUTE_MS, SECOND_MS} from '../utils/time';
+import {createGuardedEvents} from './createGuardedEvents';
 
 export const ALARM_TIMEOUT_MS = 10 * MINUTE_MS;
 const SOUND_RETRY_MS = 3 * SECOND_MS;
@@ -15,7 +14,7 @@ const ALARM_PATTERN_MS = [
  * unattended phone keeps its battery for relaying. Event: `changed(isRinging)`.
  */
 export const createAlarm = ({services: {clock, sounds, vibrator}, logger}) => {
-  const events = createNanoEvents();
+  const events = createGuardedEvents(logger);
   let isRinging = false;
   let cancelTimeout = null;
   let cancelRetry = null;
@@ -65,5 +64,5 @@ export const createAlarm = ({services: {clock, sounds, vibrator}, logger}) => {
     }
   };
 
-  return {startAlarm, stopAlarm, vibrateOnce, on: events.on.bind(events)};
+  return {startAlarm, stopAlarm, vibrateOnce, on: events.on};
 };

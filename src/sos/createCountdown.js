@@ -1,18 +1,22 @@
-import {createNanoEvents} from 'nanoevents';
-
-import {SECOND_MS, startInterval} from '../utils/time';
+import {MINUTE_MS, SECOND_MS, startInterval} from '../utils/time';
+import {createGuardedEvents} from './createGuardedEvents';
 
 export const COUNTDOWN_SECONDS = 3;
 const TICK_PATTERN_MS = [0, 80];
 const FINISH_PATTERN_MS = [0, 600];
+const MAX_RESUME_AGE_MS = 15 * MINUTE_MS;
+
+/** Returns true if a countdown that died with its process should run again. */
+export const shouldResumeCountdown = (startedAtMs, nowMs) =>
+  startedAtMs !== null && Math.abs(nowMs - startedAtMs) < MAX_RESUME_AGE_MS;
 
 /**
  * The seconds in which an SOS can be cancelled. It finishes with the screen off
  * too, and gives GPS a head start. Events: `changed(secondsLeft | null)`,
  * `pulse(patternMs)` and `finished`.
  */
-export const createCountdown = (clock, positionFeed) => {
-  const events = createNanoEvents();
+export const createCountdown = ({services: {clock}, logger}, positionFeed) => {
+  const events = createGuardedEvents(logger);
   let cleanups = [];
 
   const cancelCountdown = () => {
@@ -45,5 +49,5 @@ export const createCountdown = (clock, positionFeed) => {
     reportTick(secondsLeft);
   };
 
-  return {startCountdown, cancelCountdown, on: events.on.bind(events)};
+  return {startCountdown, cancelCountdown, on: events.on};
 };

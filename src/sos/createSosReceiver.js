@@ -1,13 +1,13 @@
-import {createNanoEvents} from 'nanoevents';
-
 import {PacketType} from '../mesh/packetTypes';
 import {decodeJson} from '../utils/json';
 import {
   applySosPacket,
   findAlertToEvict,
+  isAlertStale,
   MAX_ALERT_COUNT,
   raiseDueAlarm,
 } from './alertRules';
+import {createGuardedEvents} from './createGuardedEvents';
 import {createSosReplier} from './createSosReplier';
 import {getNextVersion} from './getNextVersion';
 import {SOS_PAYLOAD_SCHEMA, SOS_SUBTYPE} from './sosPayloads';
@@ -22,7 +22,7 @@ export const createSosReceiver = (
   {storedAlerts, getSenderDetails, flushStorage},
 ) => {
   const {services, logger, mesh, peers} = context;
-  const events = createNanoEvents();
+  const events = createGuardedEvents(logger);
   const alerts = new Map(storedAlerts.map(alert => [alert.senderId, alert]));
   const replier = createSosReplier(context, getSenderDetails);
 
@@ -69,9 +69,14 @@ export const createSosReceiver = (
     }
     const nowMs = services.clock.getWallClockMs();
     const previous = alerts.get(packet.srcId);
+    const {version} = packet.storage;
+    if (version < previous?.version) {
+      // A sender that lost its stored version learns it from the receipt.
+      replier.sendReceipt(previous, false);
+    }
     const updated = applySosPacket(previous, {
       senderId: packet.srcId,
-      version: packet.storage.version,
+      version,
       sos,
       sentAtMs: nowMs - ageMs,
     });
@@ -108,7 +113,18 @@ export const createSosReceiver = (
       hasAlarmed: true,
     });
 
+  // A sender that has ended its SOS answers a receipt with the end.
+  const querySendersOfStaleAlerts = () => {
+    const nowMs = services.clock.getWallClockMs();
+    [...alerts.values()]
+      .filter(
+        alert => isAlertStale(alert, nowMs) && mesh.getRoute(alert.senderId),
+      )
+      .forEach(alert => replier.sendReceipt(alert, false));
+  };
+
   mesh.onPacket(PacketType.SOS, SOS_SUBTYPE, handleSos);
+  mesh.on('peersChanged', querySendersOfStaleAlerts);
   // An answer may have been made while this phone was offline.
   mesh.on('started', () =>
     [...alerts.values()]
@@ -120,5 +136,5 @@ export const createSosReceiver = (
     reportChange();
   });
 
-  return {markAllSeen, answerSos, dismissAlerts, on: events.on.bind(events)};
+  return {markAllSeen, answerSos, dismissAlerts, on: events.on};
 };

@@ -21,7 +21,7 @@ export const createSosReplier = (
   const takeRepeatToken = createRateLimiter(clock, REPEAT_RATE);
 
   const transmitReply = async (
-    {senderId, sosId, isOnWay, answerVersion},
+    {senderId, sosId, version, isOnWay, answerVersion},
     isFlooded,
   ) => {
     const {name, color} = getSenderDetails();
@@ -30,7 +30,7 @@ export const createSosReplier = (
       type: PacketType.ACK,
       subtype: SOS_REPLY_SUBTYPE,
       dstId: senderId,
-      payload: encodeJson({sosId, name, color, isOnWay}),
+      payload: encodeJson({sosId, name, color, isOnWay, sosVersion: version}),
       storage: isStored
         ? {
             storageClass: StorageClass.RECEIPT,

@@ -1,5 +1,4 @@
-import {createNanoEvents} from 'nanoevents';
-
+import {createRateLimiter} from '../mesh/createRateLimiter';
 import {
   BROADCAST_ID,
   PacketType,
@@ -9,8 +8,15 @@ import {
 import {createUuid} from '../utils/createUuid';
 import {decodeJson, encodeJson} from '../utils/json';
 import {DAY_MS, MINUTE_MS} from '../utils/time';
-import {getNextVersion} from './getNextVersion';
-import {addReceiver, isUrgentFix} from './senderRules';
+import {createClockStepMeter} from './createClockStepMeter';
+import {createGuardedEvents} from './createGuardedEvents';
+import {getNextVersion, MAX_CLOCK_VERSION} from './getNextVersion';
+import {
+  addReceiver,
+  isReceiverOutOfSync,
+  isUrgentFix,
+  shiftOwnTimes,
+} from './senderRules';
 import {
   createSosPayload,
   REPLY_PAYLOAD_SCHEMA,
@@ -22,6 +28,7 @@ import {trackPosition} from './trackPosition';
 
 const UPDATE_INTERVAL_MS = MINUTE_MS;
 const END_ANNOUNCEMENT_MS = DAY_MS;
+const RESEND_RATE = {burstCount: 3, countPerSecond: 1 / 60};
 
 /**
  * This phone's SOS. Events: `started(own)`, `changed(own)` and
@@ -32,15 +39,29 @@ export const createSosSender = (
   {services: {clock, random}, logger, mesh, packetStore},
   {storedSos, positionFeed, getSenderDetails},
 ) => {
-  const events = createNanoEvents();
+  const events = createGuardedEvents(logger);
+  const takeResendToken = createRateLimiter(clock, RESEND_RATE);
+  const measureClockStep = createClockStepMeter(
+    clock,
+    storedSos?.updatedAtMs ?? 0,
+  );
   let own = storedSos;
   let sentLiveFix = null;
   let hasLiveFix = false;
   let cancelUpdate = null;
   let stopTracking = null;
 
+  // Ages are sent, so they must not jump when the wall clock is set.
+  const followClock = () => {
+    const stepMs = measureClockStep();
+    if (own && stepMs !== 0) {
+      own = shiftOwnTimes(own, stepMs);
+    }
+  };
+
   const updateOwn = changes => {
-    own = {...own, ...changes};
+    followClock();
+    own = {...own, ...changes, updatedAtMs: clock.getWallClockMs()};
     events.emit('changed', own);
   };
 
@@ -78,16 +99,18 @@ export const createSosSender = (
   };
 
   const handleFix = (fix, isLive) => {
+    followClock();
     const isNewer = !own.fix || fix.measuredAtMs > own.fix.measuredAtMs;
     if (fix === own.fix || !(isLive || isNewer)) {
       return;
     }
     hasLiveFix = isLive;
-    own = {...own, fix};
-    // A fix that waits is shown and stored with the update that carries it.
     if (isUrgentFix(fix, sentLiveFix)) {
-      events.emit('changed', own);
+      updateOwn({fix});
       publishState();
+    } else {
+      // It is shown and stored with the update that carries it.
+      own = {...own, fix};
     }
   };
 
@@ -135,12 +158,13 @@ export const createSosSender = (
     (own.isActive ||
       clock.getWallClockMs() - own.endedAtMs < END_ANNOUNCEMENT_MS);
 
-  const handleReply = ({packet, payload}) => {
-    const reply = decodeJson(REPLY_PAYLOAD_SCHEMA, payload);
-    if (!own?.isActive || reply?.sosId !== own.sosId) {
-      return;
-    }
-    const {name, color, isOnWay} = reply;
+  const resendAboveVersion = heldVersion => {
+    const cappedVersion = Math.min(heldVersion, MAX_CLOCK_VERSION);
+    updateOwn({version: Math.max(own.version, cappedVersion)});
+    publishState();
+  };
+
+  const recordReceiver = (packet, {name, color, isOnWay}) => {
     const version = packet.storage?.version ?? 0;
     const receiver = {id: packet.srcId, name, color, isOnWay, version};
     const previous = own.receivers.find(({id}) => id === receiver.id);
@@ -148,6 +172,19 @@ export const createSosSender = (
     if (receivers !== own.receivers) {
       updateOwn({receivers});
       events.emit('replied', receiver, previous);
+    }
+  };
+
+  const handleReply = ({packet, payload}) => {
+    const reply = decodeJson(REPLY_PAYLOAD_SCHEMA, payload);
+    if (!own || !reply) {
+      return;
+    }
+    if (own.isActive && reply.sosId === own.sosId) {
+      recordReceiver(packet, reply);
+    }
+    if (isReceiverOutOfSync(own, reply.sosVersion) && takeResendToken('all')) {
+      resendAboveVersion(reply.sosVersion);
     }
   };
 
@@ -161,5 +198,5 @@ export const createSosSender = (
     startTracking();
   }
 
-  return {startSos, endSos, on: events.on.bind(events)};
+  return {startSos, endSos, on: events.on};
 };

@@ -1,7 +1,7 @@
 import {SECOND_MS} from '../utils/time';
 
 // Leaves room in the 32-bit version for updates under an absurd clock.
-const MAX_CLOCK_VERSION = 2 ** 32 - 2 ** 24;
+export const MAX_CLOCK_VERSION = 2 ** 32 - 2 ** 24;
 
 /**
  * Returns the version of the next packet in a slot. It is at least the time in

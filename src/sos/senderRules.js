@@ -28,3 +28,17 @@ export const addReceiver = (receivers, receiver) => {
   ].slice(0, MAX_RECEIVER_COUNT);
   return kept.includes(receiver) ? kept : receivers;
 };
+
+/**
+ * Returns true if a receiver that holds `heldVersion` would not learn the state
+ * of `own` from the regular updates: it ignores them, or there are no more.
+ */
+export const isReceiverOutOfSync = (own, heldVersion) =>
+  heldVersion > own.version || (heldVersion < own.version && !own.isActive);
+
+/** Returns `own` with its times moved along with a clock that was set. */
+export const shiftOwnTimes = (own, stepMs) => ({
+  ...own,
+  startedAtMs: own.startedAtMs + stepMs,
+  fix: own.fix && {...own.fix, measuredAtMs: own.fix.measuredAtMs + stepMs},
+});

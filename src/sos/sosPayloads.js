@@ -29,7 +29,7 @@ export const SOS_PAYLOAD_SCHEMA = v.object({
   sosId: SOS_ID_SCHEMA,
   isActive: v.boolean(),
   name: NAME_SCHEMA,
-  color: COLOR_SCHEMA,
+  color: v.fallback(COLOR_SCHEMA, 0),
   ageMs: v.fallback(AGE_SCHEMA, 0),
   fix: createDetailSchema(v.object({...POSITION_ENTRIES, ageMs: AGE_SCHEMA})),
   batteryLevel: createDetailSchema(createRangeSchema(0, 1)),
@@ -40,6 +40,7 @@ export const REPLY_PAYLOAD_SCHEMA = v.object({
   name: NAME_SCHEMA,
   color: COLOR_SCHEMA,
   isOnWay: v.boolean(),
+  sosVersion: v.pipe(v.number(), v.integer()),
 });
 
 /** Returns the time since `timeMs`; zero if the clock was set back past it. */

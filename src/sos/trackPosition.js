@@ -11,6 +11,7 @@ const PAUSE_MS = 30 * SECOND_MS;
 export const trackPosition = (clock, positionFeed, onFix) => {
   let unsubscribe = null;
   let cancelTimer = null;
+  let reportedFix = null;
 
   const stopTracking = () => {
     cancelTimer?.();
@@ -23,7 +24,8 @@ export const trackPosition = (clock, positionFeed, onFix) => {
       cancelTimer?.();
       cancelTimer = clock.startTimer(PAUSE_MS, positionFeed.restartSensor);
     }
-    if (fix) {
+    if (fix && fix !== reportedFix) {
+      reportedFix = fix;
       onFix(fix, isLive);
     }
     if (isLive && isAccurateFix(fix)) {

@@ -7,6 +7,7 @@ import {SECOND_MS} from '../utils/time';
 
 const OWN_KEY = 'sos:own';
 const ALERTS_KEY = 'sos:alerts';
+const COUNTDOWN_KEY = 'sos:countdownStartedAtMs';
 const WRITE_RETRY_MS = 30 * SECOND_MS;
 
 const SOS_ENTRIES = {
@@ -14,6 +15,7 @@ const SOS_ENTRIES = {
   isActive: v.boolean(),
   version: v.number(),
   startedAtMs: v.number(),
+  updatedAtMs: v.number(),
   fix: v.fallback(
     v.nullable(v.object({...POSITION_ENTRIES, measuredAtMs: v.number()})),
     null,
@@ -37,7 +39,6 @@ const ALERT_SCHEMA = v.object({
   ...SOS_ENTRIES,
   ...PROFILE_SCHEMA.entries,
   senderId: v.string(),
-  updatedAtMs: v.number(),
   batteryLevel: v.nullable(v.number()),
   hasAlarmed: v.boolean(),
   isUnseen: v.boolean(),
@@ -50,8 +51,8 @@ const ALERT_SCHEMA = v.object({
 const ALERTS_SCHEMA = v.array(ALERT_SCHEMA);
 
 /**
- * Loads the own SOS and the alerts. Saving never throws, since an SOS must work
- * on a full disk: changes wait in memory, one per key, and are retried.
+ * Loads the own SOS, its countdown and the alerts. Saving never throws, since an
+ * SOS must work on a full disk: changes wait in memory and are retried.
  * @param onWriteResult Called with whether a write succeeded.
  */
 export const openSosRecords = async (
@@ -91,6 +92,8 @@ export const openSosRecords = async (
   return {
     storedSos: await database.read(OWN_KEY, OWN_SCHEMA),
     storedAlerts: alerts ?? [],
+    storedCountdownStartMs: await database.read(COUNTDOWN_KEY, v.number()),
+    saveCountdownStart: timeMs => setValue(COUNTDOWN_KEY, timeMs),
     saveOwn: own => setValue(OWN_KEY, own),
     saveAlerts: values => setValue(ALERTS_KEY, values),
     flushStorage,

@@ -1,5 +1,3 @@
-import '../fonts.css';
-
 import {createRoot} from 'react-dom/client';
 
 import App from '../../../App';

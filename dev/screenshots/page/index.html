@@ -6,15 +6,6 @@
     <link rel="icon" href="data:," />
     <title>Earshot scenes</title>
     <style>
-      html,
-      body,
-      #root {
-        display: flex;
-        flex-direction: column;
-        height: 100%;
-        margin: 0;
-        overflow: hidden;
-      }
       #status-bar {
         position: fixed;
         inset: 0 0 auto;

@@ -1,4 +1,4 @@
-import '../../preview/fonts.css';
+import '../../preview/phone/phonePage.css';
 import {createStage} from './createStage';
 import {findTextProblems} from './findTextProblems';
 

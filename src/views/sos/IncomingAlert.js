@@ -5,7 +5,7 @@ import {useTheme} from 'styled-components/native';
 
 import {selectHasOtherAlerts} from '../../redux/sosSlice';
 import {answerSos, closeAlert, silenceAlarm} from '../../redux/sosThunks';
-import {MINUTE_MS} from '../../utils/time';
+import {isAlertStale} from '../../sos/alertRules';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useErrorText} from '../hooks/useErrorText';
 import {useRunThunk} from '../hooks/useRunThunk';
@@ -22,12 +22,11 @@ import {joinDetails, useLocationText} from './useLocationText';
 import {useSenderLabel} from './useSenderLabel';
 
 const MIN_LABEL_HEIGHT_DP = 700;
-const MISSED_UPDATES_MS = 3 * MINUTE_MS;
 
 const describeHistory = (t, alert, {nowMs, formatTimeSince}) =>
   joinDetails(
     t('sos.alert.sentAge', {age: formatTimeSince(alert.startedAtMs)}),
-    nowMs - alert.updatedAtMs > MISSED_UPDATES_MS &&
+    isAlertStale(alert, nowMs) &&
       t('sos.alert.heardAge', {age: formatTimeSince(alert.updatedAtMs)}),
     alert.batteryLevel !== null &&
       t('common.battery', {level: alert.batteryLevel}),

@@ -14,7 +14,13 @@ import OwnPosition from './OwnPosition';
 import {useSensorFeed} from './useSensorFeed';
 
 /** Shows the position that would be sent, and sends it on confirmation. */
-const ShareLocationDialog = ({conversationId, isVisible, onClose}) => {
+const ShareLocationDialog = ({
+  conversationId,
+  replyToId,
+  isVisible,
+  onSent,
+  onClose,
+}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const getErrorText = useErrorText();
@@ -35,7 +41,8 @@ const ShareLocationDialog = ({conversationId, isVisible, onClose}) => {
   const sendFix = async () => {
     setIsSending(true);
     try {
-      await dispatch(shareLocation(conversationId, fix));
+      await dispatch(shareLocation(conversationId, fix, replyToId));
+      onSent?.();
       closeDialog();
     } catch (error) {
       setSendError(error);
