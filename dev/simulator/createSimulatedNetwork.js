@@ -5,7 +5,9 @@ import {createSharedCrypto} from './createSharedCrypto';
 // A tick that a microtask queues runs once all microtasks have, and unlike
 // setImmediate it costs no turn of the event loop.
 const flushWithTick = () =>
-  new Promise(resolve => queueMicrotask(() => process.nextTick(resolve)));
+  new Promise(resolve => {
+    Promise.resolve().then(() => process.nextTick(resolve));
+  });
 
 export const createSimulationScheduler = () => createScheduler(flushWithTick);
 

@@ -3,7 +3,7 @@ import {createNanoEvents} from 'nanoevents';
 import {deriveChannelKeys} from '../crypto/channelKeys';
 import {createKeyring} from '../crypto/createKeyring';
 import {AppError} from '../utils/AppError';
-import {decodeHex} from '../utils/bytes';
+import {createCoalescedTask} from './createCoalescedTask';
 import {createMeshLifecycle} from './createMeshLifecycle';
 import {createPacketCrypto} from './createPacketCrypto';
 import {createPacketHandlers} from './createPacketHandlers';
@@ -16,6 +16,10 @@ import {isAddressedTo} from './routingRules';
 import {createTransport} from './transport/createTransport';
 
 const EMPTY_DIRECTORY = {isBlocked: () => false, getPublicKey: () => null};
+// In a crowd some route changes several times a second, and each report
+// rebuilds the peer lists and the ongoing notification.
+const LARGE_MESH_PHONE_COUNT = 32;
+const LARGE_MESH_REPORT_DELAY_MS = 1500;
 
 /**
  * This phone's node of the mesh; docs/protocol.md describes what it sends.
@@ -37,11 +41,8 @@ export const createMesh = context => {
   let packetCrypto = null;
   let presence = null;
 
-  const findPublicKey = peerId => {
-    const publicKey =
-      presence?.getPublicKey(peerId) ?? directory.getPublicKey(peerId);
-    return typeof publicKey === 'string' ? decodeHex(publicKey) : publicKey;
-  };
+  const findPublicKey = peerId =>
+    presence?.getPublicKey(peerId) ?? directory.getPublicKey(peerId);
   const keyring = createKeyring({crypto, identity, findPublicKey});
   const transport = createTransport({
     services,
@@ -102,6 +103,19 @@ export const createMesh = context => {
       linkPeerId,
     });
 
+  const reportTask = createCoalescedTask(clock, () =>
+    events.emit('peersChanged'),
+  );
+
+  const reportPeers = () => {
+    if (topology.paths.size > LARGE_MESH_PHONE_COUNT) {
+      reportTask.scheduleRun(LARGE_MESH_REPORT_DELAY_MS);
+    } else {
+      reportTask.cancelRun();
+      events.emit('peersChanged');
+    }
+  };
+
   const setTopology = nextTopology => {
     const previous = topology;
     topology = nextTopology;
@@ -110,7 +124,7 @@ export const createMesh = context => {
       transport.requestScan();
     }
     if (!arePeersEqual(previous.reachablePeers, topology.reachablePeers)) {
-      events.emit('peersChanged');
+      reportPeers();
     }
   };
 

@@ -1,7 +1,7 @@
 import {encodeUtf8} from '../../../src/utils/bytes';
 import {createSeededRandom} from '../../../test/fakes/createSeededRandom';
 import {createFakeRadio} from '../../../test/fakes/radio/createFakeRadio';
-import {createScheduler} from '../../../test/support/createScheduler';
+import {createSimulationScheduler} from '../createSimulatedNetwork';
 import {parseScenario} from '../parseScenario';
 import {playEvents} from '../playEvents';
 import {createFloodingPhone} from './createFloodingPhone';
@@ -35,7 +35,7 @@ const BASELINE_ACTIONS = {
 /** Like `runScenario`, with the flooding baseline in place of the app. */
 export const runBaseline = async input => {
   const scenario = parseScenario(input);
-  const scheduler = createScheduler();
+  const scheduler = createSimulationScheduler();
   const random = createSeededRandom(scenario.seed);
   const radio = createFakeRadio({scheduler, random, options: scenario.radio});
   const packets = [];

@@ -6,6 +6,7 @@ export const MAX_QUEUED_FRAME_COUNT = 1024;
 /** The frames waiting for one link: a bounded FIFO per priority. */
 export const createLinkQueue = () => {
   const lanes = Object.values(Priority).map(() => ({frames: [], byteCount: 0}));
+  let totalByteCount = 0;
 
   /** Returns false if the frame's priority has no room. */
   const addFrame = frame => {
@@ -16,6 +17,7 @@ export const createLinkQueue = () => {
     if (hasRoom) {
       lane.frames.push(frame);
       lane.byteCount += frame.bytes.length;
+      totalByteCount += frame.bytes.length;
     }
     return hasRoom;
   };
@@ -24,6 +26,7 @@ export const createLinkQueue = () => {
     const lane = lanes[priority];
     const frame = lane.frames.shift();
     lane.byteCount -= frame.bytes.length;
+    totalByteCount -= frame.bytes.length;
     return frame;
   };
 
@@ -50,9 +53,7 @@ export const createLinkQueue = () => {
 
   /** Without `priority`, returns the total. */
   const getQueuedBytes = priority =>
-    priority === undefined
-      ? lanes.reduce((total, lane) => total + lane.byteCount, 0)
-      : lanes[priority].byteCount;
+    priority === undefined ? totalByteCount : lanes[priority].byteCount;
 
   return {addFrame, takeFrame, listFirstFrames, failFrames, getQueuedBytes};
 };

@@ -46,14 +46,17 @@ export const createSendQueue = ({clock, nearby}) => {
       return [];
     }
     const isVoiceLive = nowMs - lastVoiceAtMs < VOICE_PAUSE_MS;
-    return [...links.values()]
-      .filter(link => !stalledLinks.has(link))
-      .flatMap(link => link.queue.listFirstFrames(nowMs))
-      .filter(
-        frame =>
-          !isVoiceLive ||
-          !wouldInterruptVoice(frame, frame.link.rate.getBytesPerSecond()),
-      );
+    const frames = [];
+    for (const link of links.values()) {
+      if (link.queue.getQueuedBytes() > 0 && !stalledLinks.has(link)) {
+        frames.push(...link.queue.listFirstFrames(nowMs));
+      }
+    }
+    return frames.filter(
+      frame =>
+        !isVoiceLive ||
+        !wouldInterruptVoice(frame, frame.link.rate.getBytesPerSecond()),
+    );
   };
 
   const recordWriteTime = frame => {

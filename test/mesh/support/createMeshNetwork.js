@@ -1,3 +1,4 @@
+import {createSharedCrypto} from '../../../dev/simulator/createSharedCrypto';
 import {derivePassHash} from '../../../src/crypto/channelKeys';
 import {loadIdentity} from '../../../src/crypto/identity';
 import {createMesh} from '../../../src/mesh/createMesh';
@@ -93,6 +94,7 @@ export const createMeshNetwork = ({seed = 1, radio: options} = {}) => {
     random: createSeededRandom(seed),
     options,
   });
+  const crypto = createSharedCrypto();
   const nodes = [];
 
   const addNode = async ({
@@ -105,7 +107,7 @@ export const createMeshNetwork = ({seed = 1, radio: options} = {}) => {
   } = {}) => {
     const fakes = {
       clock: createFakeClock({scheduler}),
-      crypto: nodeCrypto,
+      crypto,
       random: createSeededRandom(seed * 1000 + nodes.length + 1),
       keyValueStore: createFakeKeyValueStore(),
       keychain: createFakeKeychain(),
