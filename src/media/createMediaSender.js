@@ -90,24 +90,25 @@ export const createMediaSender = ({
       return consumeFile(path, () => readFile(path));
     });
 
-  const sendStagedPhoto = async (conversationId, path, maxSidePx) => {
+  // `messageFields` holds `conversationId` and an optional `replyToId`.
+  const sendStagedPhoto = async (messageFields, path, maxSidePx) => {
     const id = createUuid(random);
     const photo = await preparePhoto(services, path, {maxSidePx, id});
-    return sendFile({conversationId, kind: 'photo', ...photo});
+    return sendFile({...messageFields, kind: 'photo', ...photo});
   };
 
-  const sendStagedFile = async (conversationId, file, maxSidePx) => {
+  const sendStagedFile = async (messageFields, file, maxSidePx) => {
     const {path, name, mimeType} = file;
     checkFileSize(await files.getSize(path));
     const content = await detectContent(files, file);
     if (content === 'photo') {
-      return sendStagedPhoto(conversationId, path, maxSidePx);
+      return sendStagedPhoto(messageFields, path, maxSidePx);
     }
     if (content === 'video') {
       await stripVideoMetadata(files, path);
     }
     return sendFile({
-      conversationId,
+      ...messageFields,
       kind: 'file',
       path,
       media: {name, mimeType},
@@ -116,17 +117,17 @@ export const createMediaSender = ({
 
   return {
     sendFile,
-    sendPickedPhoto: (conversationId, file, maxSidePx) =>
+    sendPickedPhoto: (messageFields, file, maxSidePx) =>
       stageFile(file.path, path =>
-        sendStagedPhoto(conversationId, path, maxSidePx),
+        sendStagedPhoto(messageFields, path, maxSidePx),
       ),
-    sendPickedFile: async (conversationId, file, maxSidePx) => {
+    sendPickedFile: async (messageFields, file, maxSidePx) => {
       // The picker copies nothing that is over the limit.
       if (file.path === null) {
         checkFileSize(file.sizeBytes);
       }
       return stageFile(file.path, path =>
-        sendStagedFile(conversationId, {...file, path}, maxSidePx),
+        sendStagedFile(messageFields, {...file, path}, maxSidePx),
       );
     },
   };

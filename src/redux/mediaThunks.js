@@ -23,47 +23,58 @@ export const sendMediaFile =
 
 /** `file` is a picker's result, or null if the user cancelled. */
 export const sendPickedPhoto =
-  (conversationId, file) =>
+  (conversationId, file, replyToId) =>
   async (dispatch, getState, {transfers}) =>
     file &&
-    transfers.sendPickedPhoto(conversationId, file, selectPhotoSidePx(getState()));
+    transfers.sendPickedPhoto(
+      {conversationId, replyToId},
+      file,
+      selectPhotoSidePx(getState()),
+    );
 
 export const sendPickedFile =
-  (conversationId, file) =>
+  (conversationId, file, replyToId) =>
   async (dispatch, getState, {transfers}) => {
     dispatch(requirePremium());
     return (
       file &&
-      transfers.sendPickedFile(conversationId, file, selectPhotoSidePx(getState()))
+      transfers.sendPickedFile(
+        {conversationId, replyToId},
+        file,
+        selectPhotoSidePx(getState()),
+      )
     );
   };
 
 export const takePhoto =
-  conversationId =>
+  (conversationId, replyToId) =>
   async (dispatch, getState, {services: {pickers}}) =>
     (await dispatch(ensurePermission('camera')))
-      ? dispatch(sendPickedPhoto(conversationId, await pickers.takePhoto()))
+      ? dispatch(
+          sendPickedPhoto(conversationId, await pickers.takePhoto(), replyToId),
+        )
       : null;
 
 export const pickPhoto =
-  conversationId =>
+  (conversationId, replyToId) =>
   async (dispatch, getState, {services: {pickers}}) =>
-    dispatch(sendPickedPhoto(conversationId, await pickers.pickPhoto()));
+    dispatch(
+      sendPickedPhoto(conversationId, await pickers.pickPhoto(), replyToId),
+    );
 
 const pickPremiumFile =
-  (conversationId, openPicker) =>
+  (methodName, conversationId, replyToId) =>
   async (dispatch, getState, {services: {pickers}}) => {
     dispatch(requirePremium());
-    return dispatch(sendPickedFile(conversationId, await openPicker(pickers)));
+    const file = await pickers[methodName]({maxBytes: MAX_FILE_BYTES});
+    return dispatch(sendPickedFile(conversationId, file, replyToId));
   };
 
-export const pickVideo = conversationId =>
-  pickPremiumFile(conversationId, pickers => pickers.pickVideo({maxBytes: MAX_FILE_BYTES}));
+export const pickVideo = (conversationId, replyToId) =>
+  pickPremiumFile('pickVideo', conversationId, replyToId);
 
-export const pickFile = conversationId =>
-  pickPremiumFile(conversationId, pickers =>
-    pickers.pickFile({maxBytes: MAX_FILE_BYTES}),
-  );
+export const pickFile = (conversationId, replyToId) =>
+  pickPremiumFile('pickFile', conversationId, replyToId);
 
 export const cancelTransfer =
   message =>

@@ -7,7 +7,7 @@ test.each([
   ['trail map (2).pdf', 'trail map (2).pdf'],
   ['地図 🗺️.gpx', '地図 🗺️.gpx'],
   ['tracks.tar.gz', 'tracks.tar.gz'],
-  ['../../shared_prefs/keys.xml', '_.._shared_prefs_keys.xml'],
+  ['../../databases/keys.db', '_.._databases_keys.db'],
   ['C:\\maps\\a.pdf', 'C__maps_a.pdf'],
   ['photo\u202egpj.apk', 'photogpj.apk'],
   ['line\nbreak\0.txt', 'linebreak.txt'],
@@ -19,7 +19,9 @@ test.each([
 });
 
 test('keeps the extension of a long name', () => {
-  expect(sanitizeFileName(`${'é'.repeat(300)}.pdf`)).toBe(`${'é'.repeat(60)}.pdf`);
+  expect(sanitizeFileName(`${'é'.repeat(300)}.pdf`)).toBe(
+    `${'é'.repeat(60)}.pdf`,
+  );
 });
 
 test('returns one short, visible path segment for any text', () => {

@@ -26,9 +26,11 @@ const createSender = async (premium = true) => {
   const network = createTestNetwork();
   const phone = await network.addPhone({name: 'A', premium, isOnline: false});
   await network.advanceTime(0);
-  const sendPicked = async (createThunk, file) => {
+  const sendPicked = async (createThunk, file, replyToId) => {
     phone.fakes.pickers.nextFile = file;
-    const message = await phone.dispatch(createThunk(getConversationId(phone)));
+    const message = await phone.dispatch(
+      createThunk(getConversationId(phone), replyToId),
+    );
     return (
       message && {
         ...message,
@@ -134,6 +136,20 @@ test('a file of exactly 20 MB is accepted', async () => {
   expect((await sendPicked(pickFile, file)).media.sizeBytes).toBe(
     MAX_FILE_BYTES,
   );
+});
+
+test.each([
+  ['takePhoto', takePhoto, createPhotoFile()],
+  ['pickPhoto', pickPhoto, createPhotoFile()],
+  ['pickVideo', pickVideo, {bytes: VIDEO_BYTES, name: 'a.mp4'}],
+  ['pickFile', pickFile, createDataFile(9)],
+])('%s keeps the quote of a reply', async (_, createThunk, file) => {
+  const {sendPicked} = await createSender();
+  const quoted = await sendPicked(pickFile, createDataFile(9));
+
+  const {replyTo} = await sendPicked(createThunk, file, quoted.id);
+
+  expect(replyTo.id).toBe(quoted.id);
 });
 
 test('a cancelled picker sends nothing', async () => {
