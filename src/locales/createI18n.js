@@ -15,6 +15,19 @@ const TRANSLATION_BACKEND = {
     ),
 };
 
+// i18next's own formatter caches by all interpolated values, so it would keep
+// an Intl.NumberFormat for each count and name that was ever shown.
+const createNumberFormatter = () => {
+  const formats = new Map();
+  return (value, language, {style}) => {
+    const key = `${language}:${style}`;
+    if (!formats.has(key)) {
+      formats.set(key, new Intl.NumberFormat(language, {style}));
+    }
+    return formats.get(key).format(value);
+  };
+};
+
 /**
  * Returns the i18next instance of one phone. It starts in English, and
  * `changeLanguage` loads any other language.
@@ -35,5 +48,6 @@ export const createI18n = () => {
       escape: text => isolateForDirection(text, getLineDirection()),
     },
   });
+  i18n.services.formatter.add('number', createNumberFormatter());
   return i18n;
 };

@@ -21,7 +21,7 @@ import {getDisplayTime} from './messageTime';
 import {MESSAGE_PAYLOAD_SCHEMA, Subtype} from './payloads';
 import {isTrustedPeer} from './peerRules';
 
-export const MAX_STRANGER_CONVERSATION_COUNT = 200;
+export const MAX_UNTRUSTED_CONVERSATION_COUNT = 200;
 
 /** Stores received messages exactly once, and acknowledges every copy. */
 export const createInbox = dependencies => {
@@ -35,7 +35,7 @@ export const createInbox = dependencies => {
     return Boolean(peer) && isTrustedPeer(peer);
   };
 
-  const isStrangerConversation = ({id, lastMessageId}) => {
+  const isUntrustedConversation = ({id, lastMessageId}) => {
     const peerId = getConversationPeerId(id);
     return peerId !== null && lastMessageId !== null && !isTrusted(peerId);
   };
@@ -44,8 +44,8 @@ export const createInbox = dependencies => {
     lastMessageId !== null ||
     getConversationPeerId(id) === null ||
     isTrusted(senderId) ||
-    history.listConversations().filter(isStrangerConversation).length <
-      MAX_STRANGER_CONVERSATION_COUNT;
+    history.listConversations().filter(isUntrustedConversation).length <
+      MAX_UNTRUSTED_CONVERSATION_COUNT;
 
   const requireSpace = (conversation, senderId, payloadBytes) => {
     const request = {senderId, payloadBytes, isTrusted: isTrusted(senderId)};

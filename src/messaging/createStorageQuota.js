@@ -4,7 +4,7 @@ const RECORD_OVERHEAD_BYTES = 1000;
 // One token is one byte of storage.
 const SENDER_QUOTA = {burstCount: 4e6, countPerSecond: 70};
 // New identities are free, so everyone the user does not know shares one quota.
-const STRANGERS_QUOTA = {burstCount: 16e6, countPerSecond: 280};
+const UNTRUSTED_QUOTA = {burstCount: 16e6, countPerSecond: 280};
 
 /**
  * Bounds how fast other phones can fill this one's storage. Returns a function
@@ -12,12 +12,12 @@ const STRANGERS_QUOTA = {burstCount: 16e6, countPerSecond: 280};
  */
 export const createStorageQuota = clock => {
   const takeSenderBytes = createRateLimiter(clock, SENDER_QUOTA);
-  const takeStrangerBytes = createRateLimiter(clock, STRANGERS_QUOTA);
+  const takeUntrustedBytes = createRateLimiter(clock, UNTRUSTED_QUOTA);
   return ({senderId, isTrusted, payloadBytes}) => {
     const costBytes = payloadBytes + RECORD_OVERHEAD_BYTES;
     return (
       takeSenderBytes(senderId, costBytes) &&
-      (isTrusted || takeStrangerBytes('strangers', costBytes))
+      (isTrusted || takeUntrustedBytes('untrusted', costBytes))
     );
   };
 };

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import {PacketType} from '../../src/mesh/packetTypes';
-import {MAX_STRANGER_CONVERSATION_COUNT} from '../../src/messaging/createInbox';
+import {MAX_UNTRUSTED_CONVERSATION_COUNT} from '../../src/messaging/createInbox';
 import {getDirectConversationId} from '../../src/messaging/conversationIds';
 import {
   createPair,
@@ -97,11 +97,11 @@ describe('storage limits', () => {
     expect(cy.loggedErrors.at(-1).error.code).toBe('QUOTA_EXCEEDED');
   });
 
-  test('strangers can open only a limited number of chats', async () => {
+  test('untrusted peers can open only a limited number of chats', async () => {
     const {network, ana, ben} = await createPair();
-    for (let index = 0; index < MAX_STRANGER_CONVERSATION_COUNT; index += 1) {
+    for (let index = 0; index < MAX_UNTRUSTED_CONVERSATION_COUNT; index += 1) {
       await getMessaging(ben).addLocalMessage({
-        conversationId: getDirectConversationId(`stranger${index}`),
+        conversationId: getDirectConversationId(`untrusted${index}`),
         kind: 'text',
       });
     }

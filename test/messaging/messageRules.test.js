@@ -53,13 +53,13 @@ test('an excerpt does not cut an emoji apart', () => {
   expect(getExcerpt(`x${family.repeat(100)}`)).toBe(`x${family.repeat(24)}…`);
 });
 
-test('strangers who use up their shared quota do not silence a contact', () => {
+test('untrusted peers who use up their shared quota do not silence a contact', () => {
   const reserveSpace = createStorageQuota({getMonotonicMs: () => 0});
   const reserveMegabyte = (senderId, isTrusted) =>
     reserveSpace({senderId, isTrusted, payloadBytes: 999000});
 
   const results = Array.from({length: 20}, (_, index) =>
-    reserveMegabyte(`stranger${index}`, false),
+    reserveMegabyte(`untrusted${index}`, false),
   );
 
   expect(results.filter(Boolean)).toHaveLength(16);

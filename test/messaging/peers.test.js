@@ -86,7 +86,7 @@ describe('the nearby list', () => {
     ]);
   });
 
-  test('a full table forgets strangers, never a blocked peer', async () => {
+  test('a full table forgets untrusted peers, never a blocked peer', async () => {
     const {network, ana, ben} = await createPair();
     await ana.dispatch(updatePeer(ben.id, {blocked: true}));
     await moveOutOfRange(network, ben);
