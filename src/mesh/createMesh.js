@@ -37,7 +37,7 @@ export const createMesh = context => {
   let topology = emptyTopology;
   let directory = EMPTY_DIRECTORY;
   let profile = null;
-  let takeSequenceNumber = null;
+  let sequenceCounter = null;
   let packetCrypto = null;
   let presence = null;
 
@@ -134,7 +134,7 @@ export const createMesh = context => {
     profile: ownProfile,
   }) => {
     profile = ownProfile;
-    takeSequenceNumber ??= await loadSequenceCounter(context);
+    sequenceCounter ??= await loadSequenceCounter(context);
     const {groupKey} = deriveChannelKeys(crypto, channelNumber, passHash);
     packetCrypto = createPacketCrypto({
       services,
@@ -148,7 +148,7 @@ export const createMesh = context => {
       ownId,
       transport,
       packetCrypto,
-      takeSequenceNumber,
+      sequenceCounter,
       getProfile: () => profile,
       onTopology: setTopology,
     });

@@ -61,17 +61,23 @@ test('advertises and discovers with BLE only in power saving', async () => {
   });
 });
 
-test('advertises again after Play services ended it without notice', async () => {
-  const {
-    nodes: [{fakes}],
-    advanceTime,
-  } = await createMeshChain(1);
+test.each([
+  ['alone', 1, 20000],
+  ['linked', 2, 30000],
+])(
+  'advertises again while %s after Play services ended it without notice',
+  async (_, nodeCount, waitMs) => {
+    const {
+      nodes: [{fakes}],
+      advanceTime,
+    } = await createMeshChain(nodeCount);
 
-  await fakes.nearby.stopAdvertising();
-  await advanceTime(20000);
+    await fakes.nearby.stopAdvertising();
+    await advanceTime(waitMs);
 
-  expect(fakes.nearby.device.advertisement).not.toBeNull();
-});
+    expect(fakes.nearby.device.advertisement).not.toBeNull();
+  },
+);
 
 test('limits its scans while phones keep coming and going', async () => {
   const network = await createMeshChain(3);

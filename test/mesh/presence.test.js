@@ -117,6 +117,36 @@ test.each([
   },
 );
 
+describe('a phone that lost both its clock and its sequence number', () => {
+  const resetSequence = async node => {
+    node.fakes.clock.shiftWallClock(-DAY_MS);
+    await node.fakes.keyValueStore.clear();
+    await node.restart();
+    node.mesh.setProfile({name: 'Noor', color: 1});
+  };
+
+  test('outnumbers the old record that its neighbor holds', async () => {
+    const {nodes, advanceTime} = await createMeshChain(3);
+
+    await resetSequence(nodes[2]);
+    await advanceTime(20000);
+
+    expect(getNames(nodes[0])).toEqual(['P1', 'Noor']);
+  });
+
+  test('outnumbers an old record that only a farther phone holds', async () => {
+    const {nodes, addNode, advanceTime} = await createMeshChain(2);
+    await nodes[1].mesh.stop();
+    await addNode({x: 40});
+    nodes[1].moveTo(80, 0);
+
+    await resetSequence(nodes[1]);
+    await advanceTime(45000);
+
+    expect(getNames(nodes[0])).toEqual(['P2', 'Noor']);
+  });
+});
+
 describe('a faulty neighbor', () => {
   const injectRecord = async createEntry => {
     const {nodes, advanceTime} = await createMeshChain(3);
@@ -146,6 +176,22 @@ describe('a faulty neighbor', () => {
     );
 
     expect(getNames(nodes[1]).sort()).toEqual(['P0', 'P2']);
+  });
+
+  test("cannot exhaust a phone's sequence numbers with a forged record", async () => {
+    const {nodes, advanceTime} = await createMeshChain(3);
+    const [faulty, victim, observer] = nodes;
+    const forgedEntry = createRecordEntry(
+      {...victim.identity, signBytes: faulty.identity.signBytes},
+      {sequenceNumber: 2 ** 48 - 1},
+    );
+    faulty.mesh.sendFrame(victim.id, FrameType.PRESENCE_RECORDS, forgedEntry);
+    await advanceTime(1000);
+
+    victim.mesh.setProfile({name: 'Noor', color: 1});
+    await advanceTime(2000);
+
+    expect(getNames(observer)).toEqual(['Noor', 'P0']);
   });
 
   test('cannot claim a link that the other end does not report', async () => {

@@ -20,10 +20,18 @@ export const createPresence = ({
   transport,
   packetCrypto,
   getProfile,
-  takeSequenceNumber,
+  sequenceCounter,
   onTopology,
 }) => {
-  const table = createPresenceTable({clock, ownId, packetCrypto});
+  const table = createPresenceTable({
+    clock,
+    ownId,
+    packetCrypto,
+    onOwnRecordOutnumbered: sequenceNumber => {
+      sequenceCounter.skipPast(sequenceNumber);
+      schedulePublish();
+    },
+  });
   let topology = computeTopology(table.records, ownId, []);
   let nextPublishAtMs = 0;
 
@@ -47,7 +55,7 @@ export const createPresence = ({
     const {name, color} = getProfile();
     const token = transport.getToken();
     const presence = {
-      sequenceNumber: takeSequenceNumber(),
+      sequenceNumber: sequenceCounter.takeNumber(),
       token,
       name,
       color,
@@ -70,7 +78,7 @@ export const createPresence = ({
     clock,
     transport,
     table,
-    getJoinedRecords: () => topology.joinedRecords,
+    getTopology: () => topology,
     onRecord: () =>
       refreshTask.scheduleRun(getRefreshDelayMs(topology.paths.size)),
   });

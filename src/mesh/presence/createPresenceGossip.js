@@ -21,7 +21,7 @@ export const createPresenceGossip = ({
   clock,
   transport,
   table,
-  getJoinedRecords,
+  getTopology,
   onRecord,
 }) => {
   const neighbors = new Map();
@@ -36,15 +36,21 @@ export const createPresenceGossip = ({
       sendFrame(
         peerId,
         FrameType.PRESENCE_SUMMARY,
-        encodeSummary(getJoinedRecords()),
+        encodeSummary(getTopology().joinedRecords),
       );
     }
   };
 
-  const listMissingRecords = ({knownSequences}) =>
-    getJoinedRecords().filter(
-      ({id, sequenceNumber}) => sequenceNumber > (knownSequences.get(id) ?? -1),
-    );
+  // The record of a phone without a path goes only to a neighbor that holds a
+  // lower number for it, so that it finds its way back to its source.
+  const listMissingRecords = ({knownSequences}) => {
+    const {joinedRecords, unjoinedRecords} = getTopology();
+    const isNewer = ({id, sequenceNumber}) =>
+      sequenceNumber > knownSequences.get(id);
+    return joinedRecords
+      .filter(record => isNewer(record) || !knownSequences.has(record.id))
+      .concat(unjoinedRecords.filter(isNewer));
+  };
 
   const sendRecords = async (neighbor, records) => {
     records.forEach(({id, sequenceNumber}) =>

@@ -14,8 +14,17 @@ const isPresencePacket = packet =>
   !packet.stream &&
   !packet.storage;
 
-/** The newest verified presence record of each phone, this one included. */
-export const createPresenceTable = ({clock, ownId, packetCrypto}) => {
+/**
+ * The newest verified presence record of each phone, this one included.
+ * `onOwnRecordOutnumbered(sequenceNumber)` runs when a record that this phone
+ * signed before a restart would hide its current one.
+ */
+export const createPresenceTable = ({
+  clock,
+  ownId,
+  packetCrypto,
+  onOwnRecordOutnumbered,
+}) => {
   const records = new Map();
   const takeSourceToken = createRateLimiter(clock, SOURCE_RATE_LIMIT);
 
@@ -46,7 +55,7 @@ export const createPresenceTable = ({clock, ownId, packetCrypto}) => {
    */
   const receiveRecord = bytes => {
     const packet = decodePacket(bytes);
-    if (!isPresencePacket(packet) || packet.srcId === ownId) {
+    if (!isPresencePacket(packet)) {
       return null;
     }
     const id = packet.srcId;
@@ -59,14 +68,18 @@ export const createPresenceTable = ({clock, ownId, packetCrypto}) => {
     if (!presence) {
       return null;
     }
-    const isNew =
-      presence.sequenceNumber > (current?.sequenceNumber ?? -1) &&
-      packetCrypto.isAuthentic(packet) &&
-      takeSourceToken(id);
+    const {sequenceNumber} = presence;
+    const heldNumber = current?.sequenceNumber ?? -1;
+    const isAdmitted = () =>
+      packetCrypto.isAuthentic(packet) && takeSourceToken(id);
+    if (id === ownId && sequenceNumber >= heldNumber && isAdmitted()) {
+      onOwnRecordOutnumbered(sequenceNumber);
+    }
+    const isNew = id !== ownId && sequenceNumber > heldNumber && isAdmitted();
     if (isNew) {
       setRecord(packet, presence);
     }
-    return {id, sequenceNumber: presence.sequenceNumber, isNew};
+    return {id, sequenceNumber, isNew};
   };
 
   /**

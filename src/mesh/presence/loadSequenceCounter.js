@@ -4,8 +4,8 @@ import {
 } from '../../storage/presenceSequence';
 
 /**
- * Returns a function that gives the next presence sequence number. The stored
- * number covers a clock that was set back; the clock covers a full disk.
+ * Numbers this phone's presence records. The stored number covers a clock that
+ * was set back, the clock covers a full disk, and `skipPast` covers both at once.
  */
 export const loadSequenceCounter = async ({
   services: {clock},
@@ -13,7 +13,8 @@ export const loadSequenceCounter = async ({
   logger,
 }) => {
   let sequenceNumber = await readPresenceSequence(database);
-  return () => {
+
+  const takeNumber = () => {
     sequenceNumber = Math.max(
       sequenceNumber + 1,
       Math.floor(clock.getWallClockMs()),
@@ -23,4 +24,10 @@ export const loadSequenceCounter = async ({
     );
     return sequenceNumber;
   };
+
+  const skipPast = usedNumber => {
+    sequenceNumber = Math.max(sequenceNumber, usedNumber);
+  };
+
+  return {takeNumber, skipPast};
 };

@@ -33,6 +33,7 @@ export const computeTopology = (records, ownId, linkPeerIds) => {
     graph,
     paths,
     joinedRecords,
+    unjoinedRecords: [...records.values()].filter(({id}) => !paths.has(id)),
     recordsByToken: new Map(
       joinedRecords.map(record => [record.token, record]),
     ),

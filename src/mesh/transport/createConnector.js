@@ -69,10 +69,14 @@ export const createConnector = options => {
   };
 
   const listCandidates = nowMs => {
-    const linkedTokens = links.listLinks().map(link => link.token);
+    const currentLinks = links.listLinks();
+    const isLinked = ({token, endpointId}) =>
+      currentLinks.some(
+        link => link.token === token || link.endpointId === endpointId,
+      );
     const unlinked = endpoints
       .listEndpoints()
-      .filter(({token}) => !linkedTokens.includes(token));
+      .filter(endpoint => !isLinked(endpoint));
     const distantPairs = unlinked.length > 0 ? getActionablePairs(nowMs) : [];
     return unlinked
       .map(endpoint => ({
@@ -86,7 +90,7 @@ export const createConnector = options => {
   const canRequestLink = candidate => {
     const pendingCount = requests.getPendingCount();
     return (
-      !requests.isPending(candidate.endpoint.token) &&
+      !requests.isPending(candidate.endpoint.endpointId) &&
       (isNeeded(candidate)
         ? pendingCount < MAX_REQUEST_COUNT
         : pendingCount === 0 && !isHeld()) &&
@@ -151,12 +155,14 @@ export const createConnector = options => {
 
   /** Answers `connectionInitiated`. `token` is null for a foreign advertiser. */
   const answerConnection = (connection, token) => {
-    links.removeLink(connection.endpointId);
-    requests.endRequest(token);
+    const {endpointId} = connection;
+    links.removeLink(endpointId);
+    requests.endRequest(endpointId);
+    endpoints.removeOldTokens({endpointId, token});
     if (token !== null && canAcceptConnection(connection.isIncoming, token)) {
       links.acceptConnection(connection, token);
     } else {
-      links.rejectConnection(connection.endpointId);
+      links.rejectConnection(endpointId);
     }
     schedulePlan();
   };

@@ -1,4 +1,3 @@
-import {createTaskQueue} from '../../utils/createTaskQueue';
 import {createRateLimiter} from '../createRateLimiter';
 import {selectScanSchedule} from './discoverySchedule';
 
@@ -15,9 +14,9 @@ export const createDiscovery = ({
   hasLinks,
   isHeld,
   startAdvertising,
+  startDiscovery,
 }) => {
   const takeScanToken = createRateLimiter(clock, EXTRA_SCAN_RATE_LIMIT);
-  const runInOrder = createTaskQueue();
   let isRunning = false;
   let isScanning = false;
   let isScanRequested = false;
@@ -33,17 +32,17 @@ export const createDiscovery = ({
     isScanning = true;
     isScanRequested = false;
     scanStartedAtMs = clock.getMonotonicMs();
-    return runInOrder(() => nearby.startDiscovery({isLowPower: isPowerSaving}));
+    return startDiscovery();
   };
 
   const stopScan = () => {
     isScanning = false;
-    return runInOrder(() => nearby.stopDiscovery()).catch(logFailure);
+    return nearby.stopDiscovery().catch(logFailure);
   };
 
   // A restart of Play services ends advertising without a callback.
   const renewAdvertising = () =>
-    runInOrder(startAdvertising).catch(error => {
+    startAdvertising().catch(error => {
       if (error.code !== 'STATUS_ALREADY_ADVERTISING') {
         logFailure(error);
       }
@@ -73,9 +72,7 @@ export const createDiscovery = ({
       stopScan();
     } else if (!isScanning && nowMs >= nextScanAtMs) {
       startScan().catch(logFailure);
-      if (!hasLinks()) {
-        renewAdvertising();
-      }
+      renewAdvertising();
     }
     cancelTimer?.();
     const dueAtMs = isScanning ? scanStartedAtMs + scanMs : nextScanAtMs;

@@ -47,7 +47,20 @@ export const createEndpointTable = ({clock, random, ownToken}) => {
     );
   };
 
+  const removeEndpoints = isRemoved =>
+    [...endpoints.values()]
+      .filter(isRemoved)
+      .forEach(({token}) => endpoints.delete(token));
+
+  /** A phone that goes online again can keep its endpoint id, never its token. */
+  const removeOldTokens = ({endpointId, token}) =>
+    removeEndpoints(
+      endpoint =>
+        endpoint.endpointId === endpointId && endpoint.token !== token,
+    );
+
   const recordSighting = sighting => {
+    removeOldTokens(sighting);
     const nowMs = clock.getMonotonicMs();
     const endpoint = keepEndpoint(sighting);
     if (nowMs - endpoint.seenAtMs > ABSENCE_MS) {
@@ -80,11 +93,6 @@ export const createEndpointTable = ({clock, random, ownToken}) => {
     endpoint.retryAtMs += getInitiatorDelayMs(link.token);
   };
 
-  const removeEndpoints = isRemoved =>
-    [...endpoints.values()]
-      .filter(isRemoved)
-      .forEach(({token}) => endpoints.delete(token));
-
   const listEndpoints = () => {
     const nowMs = clock.getMonotonicMs();
     removeEndpoints(({expiresAtMs}) => expiresAtMs <= nowMs);
@@ -93,6 +101,7 @@ export const createEndpointTable = ({clock, random, ownToken}) => {
 
   return {
     recordSighting,
+    removeOldTokens,
     recordFailure,
     clearFailures,
     recordClosedLink,

@@ -1,48 +1,58 @@
 const REQUEST_TIMEOUT_MS = 30000;
 
 /**
- * The outgoing connection requests, by token. A request ends when its
+ * The outgoing connection requests, by endpoint id. A request ends when its
  * connection is initiated; if it fails or times out, `onFailure(endpoint)` runs.
  */
 export const createLinkRequests = ({
   services: {clock, nearby},
+  links,
   endpointInfo,
   isPowerSaving,
   onFailure,
 }) => {
-  const releasers = new Map();
+  const requests = new Map();
 
-  const endRequest = token => {
-    releasers.get(token)?.();
-    releasers.delete(token);
+  const endRequest = endpointId => {
+    const request = requests.get(endpointId);
+    requests.delete(endpointId);
+    request?.cancelTimeout();
+    request?.releaseWakeLock();
   };
 
   const requestLink = endpoint => {
-    const failRequest = () => {
-      if (releasers.get(endpoint.token) === releaseRequest) {
-        endRequest(endpoint.token);
+    const {endpointId} = endpoint;
+    // While Nearby holds a leftover attempt, it refuses every new request.
+    const failRequest = ({hasLeftover}) => {
+      if (requests.get(endpointId) === request) {
+        endRequest(endpointId);
+        if (hasLeftover) {
+          links.closeLink({endpointId});
+        }
         onFailure(endpoint);
       }
     };
-    const cancelTimeout = clock.startTimer(REQUEST_TIMEOUT_MS, failRequest);
-    const releaseWakeLock = clock.acquireWakeLock();
-    const releaseRequest = () => {
-      cancelTimeout();
-      releaseWakeLock();
+    const request = {
+      cancelTimeout: clock.startTimer(REQUEST_TIMEOUT_MS, () =>
+        failRequest({hasLeftover: true}),
+      ),
+      releaseWakeLock: clock.acquireWakeLock(),
     };
-    releasers.set(endpoint.token, releaseRequest);
+    requests.set(endpointId, request);
     nearby
-      .requestConnection(endpoint.endpointId, endpointInfo, {
-        isLowPower: isPowerSaving,
-      })
-      .catch(failRequest);
+      .requestConnection(endpointId, endpointInfo, {isLowPower: isPowerSaving})
+      .catch(({code}) =>
+        failRequest({
+          hasLeftover: code === 'STATUS_ALREADY_CONNECTED_TO_ENDPOINT',
+        }),
+      );
   };
 
   return {
     requestLink,
     endRequest,
-    endAllRequests: () => [...releasers.keys()].forEach(endRequest),
-    isPending: token => releasers.has(token),
-    getPendingCount: () => releasers.size,
+    endAllRequests: () => [...requests.keys()].forEach(endRequest),
+    isPending: endpointId => requests.has(endpointId),
+    getPendingCount: () => requests.size,
   };
 };

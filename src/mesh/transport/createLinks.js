@@ -24,17 +24,17 @@ export const createLinks = ({
   const links = new Map();
   const openLinks = new Map();
 
-  const sendFrame = (
-    link,
-    frameType,
-    bytes,
-    options = {priority: Priority.CONTROL},
-  ) =>
+  const sendFrame = (link, frameType, bytes, options) =>
     sendQueue.sendBytes(
       link.endpointId,
       concatBytes(Uint8Array.of(frameType), bytes),
       options,
     );
+
+  // This side can finish first, and the other side closes the connection if any
+  // frame overtakes the handshake.
+  const sendHandshakeFrame = (link, frameType, bytes) =>
+    sendFrame(link, frameType, bytes, {priority: Priority.SOS});
 
   const endHandshake = link => {
     if (link.handshake) {
@@ -55,6 +55,7 @@ export const createLinks = ({
     }
   };
 
+  /** Also ends a request or a connection that has no link here. */
   const closeLink = ({endpointId}) => {
     ignoreRejection(nearby.disconnect(endpointId));
     removeLink(endpointId);
@@ -95,7 +96,7 @@ export const createLinks = ({
   const markConnected = link => {
     if (!link.isConnected) {
       link.isConnected = true;
-      sendFrame(link, FrameType.LINK_PROOF, link.handshake.proof);
+      sendHandshakeFrame(link, FrameType.LINK_PROOF, link.handshake.proof);
     }
   };
 
@@ -119,7 +120,7 @@ export const createLinks = ({
     } else if (step.peerId) {
       openLink(link, step.peerId);
     } else {
-      sendFrame(link, FrameType.LINK_IDENTITY, step.identityBytes);
+      sendHandshakeFrame(link, FrameType.LINK_IDENTITY, step.identityBytes);
     }
   };
 
@@ -138,6 +139,8 @@ export const createLinks = ({
       removeLink(endpointId);
     } else if (links.has(endpointId)) {
       markConnected(links.get(endpointId));
+    } else {
+      closeLink({endpointId});
     }
   };
 

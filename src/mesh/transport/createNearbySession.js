@@ -1,6 +1,5 @@
 import {encodeHex} from '../../utils/bytes';
 import {FrameType} from '../packetTypes';
-
 import {
   decodeAdvertisement,
   encodeAdvertisement,
@@ -10,6 +9,7 @@ import {createConnector} from './createConnector';
 import {createDiscovery} from './createDiscovery';
 import {createLinks} from './createLinks';
 import {startHeartbeats} from './startHeartbeats';
+import {waitForStart} from './waitForStart';
 
 /**
  * Everything that lives from starting Nearby to stopping it, under one random
@@ -60,9 +60,16 @@ export const createNearbySession = options => {
     endpointInfo,
     links,
   });
+  const radioOptions = {isLowPower: isPowerSaving};
   const startAdvertising = () =>
-    nearby.startAdvertising(endpointInfo, {isLowPower: isPowerSaving});
-  const discovery = createDiscovery({...options, hasLinks, startAdvertising});
+    waitForStart(clock, nearby.startAdvertising(endpointInfo, radioOptions));
+  const discovery = createDiscovery({
+    ...options,
+    hasLinks,
+    startAdvertising,
+    startDiscovery: () =>
+      waitForStart(clock, nearby.startDiscovery(radioOptions)),
+  });
   const heartbeats = startHeartbeats({
     clock,
     links,

@@ -1,6 +1,5 @@
 import {createLruCache} from '../../utils/createLruCache';
 import {createRateLimiter} from '../createRateLimiter';
-
 import {MAX_LINK_COUNT} from '../packetTypes';
 import {MAX_ENDPOINT_COUNT} from './createEndpointTable';
 import {getReleaseWaitRange, isNeeded, selectLinkToClose} from './linkPolicy';
@@ -24,6 +23,7 @@ export const createSlotReleaser = ({
   onRelease,
 }) => {
   const servedTokens = createLruCache(MAX_ENDPOINT_COUNT);
+  const declinedSwapTokens = createLruCache(MAX_ENDPOINT_COUNT);
   const takeReleaseToken = createRateLimiter(clock, RELEASE_RATE_LIMIT);
   let waiting = null;
   let reservation = {untilMs: -Infinity};
@@ -37,7 +37,9 @@ export const createSlotReleaser = ({
       isNeeded(candidate) &&
       !hasFailedHandshake &&
       !servedTokens.get(token) &&
-      (candidate.peerId === null ? seenAtMs > joinedAtMs : !isHeld())
+      (candidate.peerId === null
+        ? seenAtMs > joinedAtMs
+        : !isHeld() && !declinedSwapTokens.get(token))
     );
   };
 
@@ -48,9 +50,9 @@ export const createSlotReleaser = ({
       links: links.listOpenLinks(),
       candidate,
     });
-    if (!link) {
-      servedTokens.set(candidate.endpoint.token, candidate.peerId !== null);
-    } else if (takeReleaseToken('release')) {
+    if (!link && candidate.peerId !== null) {
+      declinedSwapTokens.set(candidate.endpoint.token, true);
+    } else if (link && takeReleaseToken('release')) {
       servedTokens.set(candidate.endpoint.token, true);
       links.closeLink(link);
       reservation = {
@@ -66,17 +68,12 @@ export const createSlotReleaser = ({
       distantPairCount: getDistantPairs().length,
       phoneCount: getTopology().paths.size,
     };
-    const [
-      {
-        token,
-        range: [minMs, maxMs],
-      },
-    ] = candidates
+    const [{token, minMs, maxMs}] = candidates
       .map(candidate => ({
         token: candidate.endpoint.token,
-        range: getReleaseWaitRange(candidate, mesh),
+        ...getReleaseWaitRange(candidate, mesh),
       }))
-      .sort((first, second) => first.range[0] - second.range[0]);
+      .sort((first, second) => first.minMs - second.minMs);
     return {
       token,
       dueAtMs: nowMs + minMs + random.getFloat() * (maxMs - minMs),

@@ -8,7 +8,7 @@ const MIN_LAST_SLOT_DISTANCE = 4;
 const MAX_OPTIONAL_FAILURE_COUNT = 4;
 const FULL_RADIO_FAILURE_COUNT = 3;
 const SILENT_HEARTBEAT_COUNT = 2;
-const UNJOINED_WAIT_RANGE_MS = [3000, 12000];
+const UNJOINED_WAIT_RANGE = {minMs: 3000, maxMs: 12000};
 const SWAP_STEP_MS = 1200;
 // In a larger mesh more phones compete, so the step grows.
 const SWAP_STEP_PHONE_COUNT = 30;
@@ -91,7 +91,7 @@ export const compareCandidates = (first, second) =>
   first.endpoint.failureCount - second.endpoint.failureCount;
 
 /**
- * Returns `[minMs, maxMs]`, from which a full phone draws its wait before it
+ * Returns `{minMs, maxMs}`, from which a full phone draws its wait before it
  * makes room for `candidate`. One phone goes first and the others see its link,
  * so the swap that joins most pairs for the fewest links waits least.
  */
@@ -100,13 +100,13 @@ export const getReleaseWaitRange = (
   {distantPairCount, phoneCount},
 ) => {
   if (candidate.peerId === null) {
-    return UNJOINED_WAIT_RANGE_MS;
+    return UNJOINED_WAIT_RANGE;
   }
   const missedShare = 1 - candidate.gainedPairCount / distantPairCount;
   const stepCount =
     1 + 3 * missedShare + (candidate.linkCount >= MAX_LINK_COUNT ? 1 : 0);
   const stepMs = SWAP_STEP_MS * Math.max(1, phoneCount / SWAP_STEP_PHONE_COUNT);
-  return [stepCount * stepMs, (stepCount + 1) * stepMs];
+  return {minMs: stepCount * stepMs, maxMs: (stepCount + 1) * stepMs};
 };
 
 const findLowest = (items, getCost, maxCost) =>

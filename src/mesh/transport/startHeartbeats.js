@@ -1,6 +1,6 @@
 import {startInterval} from '../../utils/time';
 import {decodeFields, encodeUint} from '../binaryFields';
-import {FrameType} from '../packetTypes';
+import {FrameType, Priority} from '../packetTypes';
 
 export const HEARTBEAT_INTERVAL_MS = 8000;
 const MAX_MISSED_HEARTBEAT_COUNT = 4;
@@ -27,6 +27,7 @@ export const startHeartbeats = ({
       link,
       FrameType.HEARTBEAT,
       encodeUint(getDigest(), DIGEST_BYTES),
+      {priority: Priority.CONTROL},
     );
   };
 
