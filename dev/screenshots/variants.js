@@ -13,6 +13,7 @@ export const VARIANTS = {
   dark: {...DEFAULTS, colorScheme: 'dark'},
   narrow: {...DEFAULTS, width: 320, height: 640},
   wide: {...DEFAULTS, width: 412, height: 892},
+  landscape: {...DEFAULTS, width: 780, height: 360},
   large: {...DEFAULTS, hasLargestText: true},
   german: {...DEFAULTS, languageTag: 'de-DE'},
   worstCase: {

@@ -14,8 +14,8 @@ import Panel from '../kit/Panel';
 import PillButton from '../kit/PillButton';
 import QrCodeView from '../kit/QrCodeView';
 import ScreenLayout from '../kit/ScreenLayout';
+import ReachablePeers from '../people/ReachablePeers';
 import ChannelSummary from './ChannelSummary';
-import JoinedPeers from './JoinedPeers';
 
 const InviteScreen = ({navigation}) => {
   const {t} = useTranslation();
@@ -72,7 +72,7 @@ const InviteScreen = ({navigation}) => {
         <QrCodeView value={encodeInvite(channel)} size={192} />
         <ChannelSummary channel={channel} />
       </Panel>
-      <JoinedPeers />
+      <ReachablePeers />
       <AppText variant="secondary" tone="secondaryText" isCentered>
         {t(
           channel.passphrase ? 'invite.privateMessage' : 'invite.publicMessage',

@@ -1,10 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 
-import {createPrivateGroup} from '../../redux/connectionThunks';
+import {createPrivateGroup, goOnline} from '../../redux/connectionThunks';
 import {useRunThunk} from '../hooks/useRunThunk';
 
-/** `createGroup()` switches to a new private channel and shows its invite. */
+/**
+ * `createGroup()` switches to a new private channel and shows its invite. It
+ * also goes online, so that whoever scans the invite finds this phone.
+ */
 export const useCreateGroup = () => {
   const navigation = useNavigation();
   const runThunk = useRunThunk();
@@ -16,6 +19,7 @@ export const useCreateGroup = () => {
     setIsCreating(false);
     if (channel) {
       navigation.navigate('Invite');
+      runThunk(goOnline());
     }
   };
 

@@ -3,14 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import {getConversationPeerId} from '../../messaging/conversationIds';
+import {selectConversation} from '../../redux/conversationsSlice';
 import {
   deleteConversation,
   exportConversation,
 } from '../../redux/conversationThunks';
-import {selectConversation} from '../../redux/conversationsSlice';
 import {usePremiumGate} from '../hooks/usePremiumGate';
 import {useRunThunk} from '../hooks/useRunThunk';
-import ConfirmingActionSheet from '../people/ConfirmingActionSheet';
+import ConfirmingActionSheet from '../kit/ConfirmingActionSheet';
 import {usePeerLabel} from '../people/usePeer';
 import {usePeerActions} from '../people/usePeerActions';
 

@@ -4,11 +4,11 @@ import styled from 'styled-components/native';
 
 import {selectIsTyping} from '../../redux/conversationsSlice';
 import {useFormat} from '../hooks/useFormat';
+import {useMenuProps} from '../hooks/useMenuProps';
 import AppText from '../kit/AppText';
 import Badge from '../kit/Badge';
+import LabelledIcon from '../kit/LabelledIcon';
 import Touchable from '../kit/Touchable';
-import {getMenuProps} from '../people/getMenuProps';
-import LabelledIcon from '../people/LabelledIcon';
 import PeerAvatar from '../people/PeerAvatar';
 import PeerName from '../people/PeerName';
 import {usePeer} from '../people/usePeer';
@@ -17,6 +17,7 @@ import {getConversationPreview} from './getConversationPreview';
 const ConversationRow = ({conversation, onPress, onOpenMenu}) => {
   const {t} = useTranslation();
   const {formatListTime} = useFormat();
+  const menuProps = useMenuProps(onOpenMenu);
   const {peerId, lastMessage, unreadCount} = conversation;
   const isReachable = usePeer(peerId)?.isReachable;
   const isTyping = useSelector(state => selectIsTyping(state, peerId));
@@ -25,7 +26,7 @@ const ConversationRow = ({conversation, onPress, onOpenMenu}) => {
     isReachable,
   });
   return (
-    <Row onPress={onPress} {...getMenuProps(t, onOpenMenu)}>
+    <Row onPress={onPress} {...menuProps}>
       <PeerAvatar peerId={peerId} size={52} hasPresence />
       <TextColumn>
         <Line>

@@ -7,9 +7,9 @@ import {requestRoute} from '../../redux/appSlice';
 import {selectKeyChange, selectPeerById} from '../../redux/peersSlice';
 import EmptyState from '../kit/EmptyState';
 import IconButton from '../kit/IconButton';
+import LabelledIcon from '../kit/LabelledIcon';
 import ScreenLayout from '../kit/ScreenLayout';
 import KeyChangeNotice from '../people/KeyChangeNotice';
-import LabelledIcon from '../people/LabelledIcon';
 import PeerAvatar from '../people/PeerAvatar';
 import {usePeer, usePeerLabel} from '../people/usePeer';
 import {usePresenceText} from '../people/usePresenceText';
@@ -74,7 +74,8 @@ const DirectChatScreen = ({route}) => {
     <ScreenLayout
       title={name}
       titleIcon={
-        peer?.verified && (
+        peer?.verified &&
+        !keyChange && (
           <LabelledIcon
             name="verified-user"
             size={16}

@@ -12,11 +12,11 @@ import ChannelEmptyState from '../home/ChannelEmptyState';
 import {useIsShortWindow} from '../hooks/useIsShortWindow';
 import {useKeyboardVisible} from '../hooks/useKeyboardVisible';
 import AppText from '../kit/AppText';
-import EmptyState from '../kit/EmptyState';
 import Icon from '../kit/Icon';
 import IconButton from '../kit/IconButton';
 import ConversationMenu from './ConversationMenu';
 import ConversationView from './ConversationView';
+import GroupWelcome from './GroupWelcome';
 import WaitingStatus from './WaitingStatus';
 
 const GroupTab = () => {
@@ -57,11 +57,7 @@ const GroupTab = () => {
         composerLabel={hasMessages || !isOffline ? t('composer.group') : null}
         emptyState={
           <ChannelEmptyState>
-            <EmptyState
-              icon="waving-hand"
-              title={t('chat.groupEmptyTitle')}
-              message={audienceText}
-            />
+            <GroupWelcome audienceText={audienceText} />
           </ChannelEmptyState>
         }
       >

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import styled from 'styled-components/native';
 
-import {deleteMessage} from '../../redux/conversationThunks';
 import {selectWaitingMessages} from '../../redux/conversationsSlice';
+import {deleteMessage} from '../../redux/conversationThunks';
 import {describeMessage} from '../../redux/describeMessage';
 import {useRunThunk} from '../hooks/useRunThunk';
 import AppText from '../kit/AppText';
@@ -13,9 +13,9 @@ import EmptyState from '../kit/EmptyState';
 import IconButton from '../kit/IconButton';
 import ListRow from '../kit/ListRow';
 import Panel from '../kit/Panel';
+import PanelList from '../kit/PanelList';
 import ScreenLayout from '../kit/ScreenLayout';
 import SectionLabel from '../kit/SectionLabel';
-import PanelList from '../people/PanelList';
 import MessageSummaryRow from './MessageSummaryRow';
 
 const OutboxScreen = () => {
@@ -49,36 +49,40 @@ const OutboxScreen = () => {
     </MessageSummaryRow>
   );
 
-  const header = (
-    <>
-      <Panel>
-        <ListRow
-          icon="sync-lock"
-          title={t('outbox.carried', {count: carriedCount})}
-          subtitle={t('outbox.carriedHint')}
-        />
-      </Panel>
-      {messages.length > 0 && (
-        <SectionLabel>{t('outbox.waiting')}</SectionLabel>
-      )}
-    </>
+  const carriedPanel = carriedCount > 0 && (
+    <Panel>
+      <ListRow
+        accessible
+        icon="sync-lock"
+        title={t('outbox.carried', {count: carriedCount})}
+        subtitle={t('outbox.carriedHint')}
+      />
+    </Panel>
   );
 
   return (
     <ScreenLayout title={t('outbox.title')}>
-      <PanelList
-        items={messages}
-        header={header}
-        empty={
-          <EmptyState
-            icon="done-all"
-            tone="success"
-            title={t('outbox.empty')}
-            message={t('outbox.emptyHint')}
-          />
-        }
-        renderRow={renderRow}
-      />
+      {messages.length === 0 ? (
+        <EmptyState
+          icon="done-all"
+          tone="success"
+          title={t('outbox.empty')}
+          message={t('outbox.emptyHint')}
+        >
+          {carriedPanel}
+        </EmptyState>
+      ) : (
+        <PanelList
+          items={messages}
+          header={
+            <>
+              {carriedPanel}
+              <SectionLabel>{t('outbox.waiting')}</SectionLabel>
+            </>
+          }
+          renderRow={renderRow}
+        />
+      )}
       <ConfirmDialog
         isVisible={Boolean(cancelledMessage)}
         title={t('chat.deleteMessageTitle')}

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import styled from 'styled-components/native';
 
+import ChannelActions from '../channel/ChannelActions';
 import AppText from '../kit/AppText';
 import IconLine from '../kit/IconLine';
 import Panel from '../kit/Panel';
@@ -37,19 +38,14 @@ const AloneHelp = () => {
           <IconLine icon="social-distance" text={t('home.tipRange')} />
           <IconLine icon="android" text={t('home.tipAndroid')} />
         </Panel>
-        <Block>
+        <Actions>
           <PillButton
             label={t('checks.title')}
             icon="network-check"
             onPress={() => navigation.navigate('ConnectionCheck')}
           />
-          <PillButton
-            label={t('invite.open')}
-            icon="qr-code-2"
-            variant="text"
-            onPress={() => navigation.navigate('Invite')}
-          />
-        </Block>
+          <ChannelActions />
+        </Actions>
       </Column>
     </ScrollBody>
   );
@@ -63,6 +59,10 @@ const Column = styled.View`
 
 const Block = styled.View`
   gap: 4px;
+`;
+
+const Actions = styled.View`
+  gap: 8px;
 `;
 
 export default AloneHelp;

@@ -54,7 +54,7 @@ const AppBar = ({
               size={13}
               tone="onHeader"
               maxScale={MAX_TEXT_SCALE}
-              numberOfLines={1}
+              numberOfLines={2}
             >
               {subtitle}
             </AppText>

@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
+import {Animated, View} from 'react-native';
 import styled from 'styled-components/native';
 
 import {useBottomInset} from '../hooks/useBottomInset';
+import {useDragToClose} from '../hooks/useDragToClose';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import ModalFrame from './ModalFrame';
@@ -23,22 +25,26 @@ const BottomSheet = ({
 }) => {
   const {t} = useTranslation();
   const bottomInset = useBottomInset();
+  const {handleProps, translateY} = useDragToClose(onClose);
   const content = <Content $isPadded={isPadded}>{children}</Content>;
   const footerArea = footer ? <Footer>{footer}</Footer> : null;
 
   return (
     <ModalFrame isVisible={isVisible} placement="bottom" onClose={onClose}>
-      <Sheet $bottomInset={bottomInset}>
-        <TitleRow>
-          <Title role="heading" variant="heading" numberOfLines={2}>
-            {title}
-          </Title>
-          <IconButton
-            icon="close"
-            label={t('common.close')}
-            onPress={onClose}
-          />
-        </TitleRow>
+      <Sheet $bottomInset={bottomInset} style={{transform: [{translateY}]}}>
+        <View {...handleProps}>
+          <Handle />
+          <TitleRow>
+            <Title role="heading" variant="heading" numberOfLines={2}>
+              {title}
+            </Title>
+            <IconButton
+              icon="close"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </TitleRow>
+        </View>
         {isScrollable ? (
           <ScrollPane footer={footerArea}>{content}</ScrollPane>
         ) : (
@@ -52,7 +58,7 @@ const BottomSheet = ({
   );
 };
 
-const Sheet = styled.View`
+const Sheet = styled(Animated.View)`
   flex-shrink: 1;
   width: 100%;
   max-width: 560px;
@@ -62,10 +68,19 @@ const Sheet = styled.View`
   background-color: ${({theme}) => theme.colors.surface};
 `;
 
+const Handle = styled.View`
+  align-self: center;
+  width: 36px;
+  height: 4px;
+  margin-top: 8px;
+  border-radius: 2px;
+  opacity: 0.5;
+  background-color: ${({theme}) => theme.colors.outline};
+`;
+
 const TitleRow = styled.View`
   flex-direction: row;
   align-items: center;
-  padding-top: 12px;
   padding-bottom: 4px;
   padding-start: 20px;
   padding-end: 8px;

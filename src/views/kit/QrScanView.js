@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import styled from 'styled-components/native';
 
@@ -12,6 +12,7 @@ import EmptyState from './EmptyState';
 import ErrorState from './ErrorState';
 import LoadingState from './LoadingState';
 import PillButton from './PillButton';
+import ScanReticle from './ScanReticle';
 
 const REPEAT_INTERVAL_MS = 2000;
 
@@ -79,7 +80,9 @@ const QrScanView = ({onCode}) => {
           onError={() => setHasFailed(true)}
         />
       )}
-      <Reticle pointerEvents="none" />
+      <View pointerEvents="none">
+        <ScanReticle />
+      </View>
     </Viewport>
   );
 };
@@ -91,14 +94,6 @@ const Viewport = styled.View`
   align-items: center;
   justify-content: center;
   background-color: ${({theme}) => theme.colors.qrForeground};
-`;
-
-const Reticle = styled.View`
-  width: 216px;
-  height: 216px;
-  border-radius: 24px;
-  border-width: 3px;
-  border-color: ${({theme}) => theme.colors.qrBackground};
 `;
 
 export default QrScanView;

@@ -15,5 +15,3 @@ export const useTransfer = message => {
     retryTransfer: () => runThunk(retryTransfer(message)),
   };
 };
-
-export default useTransfer;

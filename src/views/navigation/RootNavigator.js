@@ -9,15 +9,16 @@ import {useDispatch, useSelector} from 'react-redux';
 import {useTheme} from 'styled-components/native';
 
 import {clearPendingRoute} from '../../redux/appSlice';
+import channelScreens from '../channel/channelScreens';
 import chatScreens from '../chat/chatScreens';
+import checkScreens from '../checks/checkScreens';
 import HomeScreen from '../home/HomeScreen';
 import {MOTION_DURATION_MS, useReducedMotion} from '../hooks/useReducedMotion';
 import mediaScreens from '../media/mediaScreens';
+import peopleScreens from '../people/peopleScreens';
 import settingsScreens from '../settings/settingsScreens';
 import sosScreens from '../sos/sosScreens';
 import walkieScreens from '../walkie/walkieScreens';
-import channelScreens from '../channel/channelScreens';
-import checkScreens from '../checks/checkScreens';
 
 const Stack = createStackNavigator();
 
@@ -27,6 +28,7 @@ const SCREENS = {
   ...chatScreens,
   ...checkScreens,
   ...mediaScreens,
+  ...peopleScreens,
   ...settingsScreens,
   ...sosScreens,
   ...walkieScreens,

@@ -1,14 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {updatePeer} from '../../redux/peerThunks';
 import {selectBlockedPeers} from '../../redux/peersSlice';
+import {updatePeer} from '../../redux/peerThunks';
 import {useRunThunk} from '../hooks/useRunThunk';
 import EmptyState from '../kit/EmptyState';
 import Notice from '../kit/Notice';
+import PanelList from '../kit/PanelList';
 import PillButton from '../kit/PillButton';
 import ScreenLayout from '../kit/ScreenLayout';
-import PanelList from './PanelList';
 import PeerRow from './PeerRow';
 
 const BlockedPeersScreen = () => {

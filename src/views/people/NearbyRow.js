@@ -1,8 +1,8 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useMenuProps} from '../hooks/useMenuProps';
 import Tag from '../kit/Tag';
-import {getMenuProps} from './getMenuProps';
 import PeerRow from './PeerRow';
 import {usePresenceText} from './usePresenceText';
 
@@ -11,6 +11,7 @@ const PRESENCE_KEYS = {directKey: 'people.now', relayedKey: 'people.nowVia'};
 const NearbyRow = ({peer, onOpenChat, onOpenMenu}) => {
   const {t} = useTranslation();
   const presenceText = usePresenceText(peer, PRESENCE_KEYS);
+  const menuProps = useMenuProps(() => onOpenMenu(peer.id));
   const hopsTag =
     peer.hops === 0 ? (
       <Tag label={t('common.direct')} variant="success" />
@@ -23,7 +24,7 @@ const NearbyRow = ({peer, onOpenChat, onOpenMenu}) => {
       subtitle={presenceText}
       trailing={peer.isReachable && hopsTag}
       onPress={() => onOpenChat(peer.id)}
-      {...getMenuProps(t, () => onOpenMenu(peer.id))}
+      {...menuProps}
     />
   );
 };

@@ -1,8 +1,10 @@
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 import styled from 'styled-components/native';
 
+import {selectKeyChange} from '../../redux/peersSlice';
 import AppText from '../kit/AppText';
-import LabelledIcon from './LabelledIcon';
+import LabelledIcon from '../kit/LabelledIcon';
 import {usePeer, usePeerLabel} from './usePeer';
 
 /** A name on one line, followed by the marks that apply to the person. */
@@ -10,17 +12,34 @@ const PeerName = ({peerId}) => {
   const {t} = useTranslation();
   const peer = usePeer(peerId);
   const label = usePeerLabel(peerId);
+  const keyChange = useSelector(state => selectKeyChange(state, peerId));
   return (
     <Row>
       <Name variant="label" numberOfLines={1} ellipsizeMode="middle">
         {label}
       </Name>
-      {peer?.verified && (
+      {keyChange && (
+        <LabelledIcon
+          name="gpp-maybe"
+          size={16}
+          tone="danger"
+          label={t('safety.changedTitle', {name: label})}
+        />
+      )}
+      {peer?.verified && !keyChange && (
         <LabelledIcon
           name="verified-user"
           size={16}
           tone="success"
           label={t('people.verified')}
+        />
+      )}
+      {peer?.isDropOutAlertOn && (
+        <LabelledIcon
+          name="wifi-tethering-error"
+          size={16}
+          tone="accent"
+          label={t('people.alertActive')}
         />
       )}
       {peer?.muted && (

@@ -42,7 +42,7 @@ export const usePeerActions = peerId => {
       onPress: gateAction(() => navigation.navigate('Compass', {peerId})),
     },
     {
-      icon: 'wifi-tethering-off',
+      icon: 'wifi-tethering-error',
       label: t(peer.isDropOutAlertOn ? 'people.alertOff' : 'people.alertOn'),
       subtitle: !peer.isDropOutAlertOn && t('people.alertHint'),
       onPress: () => toggleFlag('isDropOutAlertOn'),

@@ -45,7 +45,7 @@ const PremiumScreen = ({navigation}) => {
         )
       }
     >
-      <Intro>
+      <Intro aria-live="polite">
         <Halo size={96} color={colors[tone]} hasDisc>
           <Icon
             name={isPremium ? 'verified' : 'workspace-premium'}
@@ -53,7 +53,7 @@ const PremiumScreen = ({navigation}) => {
             tone={tone}
           />
         </Halo>
-        <AppText role="heading" aria-live="polite" variant="title" isCentered>
+        <AppText role="heading" variant="title" isCentered>
           {t(isPremium ? 'premium.owned' : 'premium.tagline')}
         </AppText>
         <AppText variant="secondary" tone="secondaryText" isCentered>

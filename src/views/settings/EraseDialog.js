@@ -1,12 +1,15 @@
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 
 import {eraseEverything} from '../../redux/appThunks';
 import {useRunThunk} from '../hooks/useRunThunk';
 import ConfirmDialog from '../kit/ConfirmDialog';
+import Notice from '../kit/Notice';
 
 const EraseDialog = ({isVisible, onClose}) => {
   const {t} = useTranslation();
   const runThunk = useRunThunk();
+  const isSosActive = useSelector(state => state.sos.own !== null);
   return (
     <ConfirmDialog
       isVisible={isVisible}
@@ -19,7 +22,11 @@ const EraseDialog = ({isVisible, onClose}) => {
         onClose();
         runThunk(eraseEverything());
       }}
-    />
+    >
+      {isSosActive && (
+        <Notice variant="danger" message={t('settings.eraseSosWarning')} />
+      )}
+    </ConfirmDialog>
   );
 };
 

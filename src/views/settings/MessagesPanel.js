@@ -12,7 +12,7 @@ const MessagesPanel = () => {
   return (
     <Panel title={t('settings.messages')}>
       <ListRow
-        icon="outbox"
+        icon="schedule-send"
         title={t('outbox.title')}
         onPress={() => navigate('Outbox')}
       />
@@ -23,7 +23,7 @@ const MessagesPanel = () => {
         onPress={gateAction(() => navigate('Search'))}
       />
       <ListRow
-        icon="quickreply"
+        icon="bolt"
         title={t('phrases.title')}
         isPremium
         onPress={gateAction(() => navigate('Phrases'))}

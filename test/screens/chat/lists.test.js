@@ -14,6 +14,14 @@ const queueText = async ({network, rin, aiko}) => {
 };
 
 describe('Group', () => {
+  test('leads from an empty group to talking with everyone', async () => {
+    const app = await renderRin();
+
+    await app.pressControl('Talk to everyone');
+
+    expect(app.getByText('1 person will hear you')).toBeOnTheScreen();
+  });
+
   test('lists who received a message', async () => {
     const app = await renderRin({otherNames: ['Jonas']});
     await submitText(app, 'Lunch', 'Message everyone');

@@ -80,6 +80,22 @@ test('turns the drop-out alert on from the long-press menu', async () => {
   expect(getAiko(app).isDropOutAlertOn).toBe(true);
 });
 
+test('vibrates when a long press opens the menu', async () => {
+  const app = await renderNearby();
+
+  await app.longPressControl(/Aiko/);
+
+  expect(app.rin.fakes.vibrator.calls).toHaveLength(1);
+});
+
+test('marks a person whose drop-out alert is on', async () => {
+  const app = await renderNearby();
+
+  await app.dispatch(updatePeer(app.aiko.id, {isDropOutAlertOn: true}));
+
+  expect(app.getByLabelText('Drop-out alert is on')).toBeOnTheScreen();
+});
+
 test('removes a blocked person from Nearby', async () => {
   const app = await renderNearby();
 

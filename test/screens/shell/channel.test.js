@@ -106,6 +106,16 @@ test('a new private group shows its passphrase and invite', async () => {
   expect(app.getByLabelText('QR code')).toBeOnTheScreen();
 });
 
+test('a new private group goes online for the people who scan it', async () => {
+  const app = await renderPhone();
+
+  await app.pressControl('Create private group');
+  await app.waitForText('Done');
+
+  expect(app.getControl('Done')).toBeOnTheScreen();
+  expect(app.phone.getState().connection.status).toBe('online');
+});
+
 describe('invite scanner', () => {
   const INVITE = {number: 12, passphrase: null};
 

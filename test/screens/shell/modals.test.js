@@ -30,6 +30,32 @@ test('a sheet is removed after its exit animation', async () => {
   expect(querySheet(app)).toBeNull();
 });
 
+describe('dragging a sheet by its title', () => {
+  const dragSheet = async (app, distanceDp) => {
+    const handle = app.getByRole('heading', {name: 'Channel'});
+    await app.fireOn(handle, 'responderGrant', {nativeEvent: {pageY: 0}});
+    await app.fireOn(handle, 'responderRelease', {
+      nativeEvent: {pageY: distanceDp},
+    });
+  };
+
+  test('closes it after a long drag', async () => {
+    const app = await renderOpenSheet();
+
+    await dragSheet(app, 120);
+
+    expect(querySheet(app)).toBeNull();
+  });
+
+  test('keeps it open after a short drag', async () => {
+    const app = await renderOpenSheet();
+
+    await dragSheet(app, 20);
+
+    expect(querySheet(app)).not.toBeNull();
+  });
+});
+
 test('a sheet closes when a notification opens another screen', async () => {
   const app = await renderOpenSheet();
 

@@ -121,7 +121,18 @@ test('erasing everything returns to onboarding with a new identity', async () =>
   expect(app.phone.id).not.toBe(oldId);
 });
 
-test('shows the bundled privacy policy, which names the Nearby metrics', async () => {
+test('warns that erasing ends an active SOS', async () => {
+  const app = await renderSettings();
+  await app.pressControl('SOS');
+  await app.waitForText('Your SOS is active');
+  await app.pressControl('Close');
+
+  await app.pressText('Erase everything');
+
+  expect(app.getByText(/nobody will be told/)).toBeOnTheScreen();
+});
+
+test('shows the bundled privacy policy, which names Google’s metrics', async () => {
   const app = await renderSettings();
 
   await app.pressText('Privacy policy');

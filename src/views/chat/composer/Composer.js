@@ -9,7 +9,7 @@ import {reportTyping, sendText} from '../../../redux/conversationThunks';
 import {useRunThunk} from '../../hooks/useRunThunk';
 import FieldMessage from '../../kit/FieldMessage';
 import IconButton from '../../kit/IconButton';
-import useAttachmentActions from '../../media/useAttachmentActions';
+import {useAttachmentActions} from '../../media/useAttachmentActions';
 import ShareLocationDialog from '../../sos/ShareLocationDialog';
 import VoiceRecorderBar from '../../walkie/VoiceRecorderBar';
 import AttachmentSheet from './AttachmentSheet';
@@ -27,7 +27,12 @@ const Composer = ({conversationId, label, replyTo, onClearReply}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const runThunk = useRunThunk();
-  const attachmentActions = useAttachmentActions(conversationId);
+  const destination = {
+    conversationId,
+    replyToId: replyTo?.id,
+    onSent: onClearReply,
+  };
+  const attachmentActions = useAttachmentActions(destination);
   const [text, setText] = useDraft(conversationId);
   const [openTool, setOpenTool] = useState(null);
   const isSending = useRef(false);
@@ -64,9 +69,7 @@ const Composer = ({conversationId, label, replyTo, onClearReply}) => {
   };
 
   if (openTool === 'recorder') {
-    return (
-      <VoiceRecorderBar conversationId={conversationId} onClose={closeTool} />
-    );
+    return <VoiceRecorderBar {...destination} onClose={closeTool} />;
   }
 
   const mainButtonProps = hasText
@@ -112,7 +115,7 @@ const Composer = ({conversationId, label, replyTo, onClearReply}) => {
         onClose={closeTool}
       />
       <ShareLocationDialog
-        conversationId={conversationId}
+        {...destination}
         isVisible={openTool === 'location'}
         onClose={closeTool}
       />

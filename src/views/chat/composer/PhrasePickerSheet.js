@@ -15,8 +15,7 @@ const PhrasePickerSheet = ({isVisible, onSend, onClose}) => {
       isVisible={isVisible}
       title={t('phrases.title')}
       actions={[
-        ...phrases.map(({id, text}) => ({
-          key: id,
+        ...phrases.map(({text}) => ({
           icon: 'send',
           label: text,
           onPress: () => onSend(text),

@@ -1,38 +1,36 @@
-import {useTranslation} from 'react-i18next';
 import styled, {useTheme} from 'styled-components/native';
 
 import {useFormat} from '../../hooks/useFormat';
+import {useMenuProps} from '../../hooks/useMenuProps';
 import AppText from '../../kit/AppText';
 import Touchable from '../../kit/Touchable';
-import {getMenuProps} from '../../people/getMenuProps';
 import MessageContent from './MessageContent';
 import MessageStatus from './MessageStatus';
 import ReplyQuote from './ReplyQuote';
 import SenderName from './SenderName';
 
 const MessageBubble = ({message, hasSenderName, hasStatusLabel, handlers}) => {
-  const {t} = useTranslation();
   const {shadows} = useTheme();
   const {formatTime} = useFormat();
   const {isOwn, replyTo} = message;
-  const openMenu = () => handlers.openMenu(message.id);
+  const menuProps = useMenuProps(() => handlers.openMenu(message.id));
   return (
     <Bubble
       role="none"
       $isOwn={isOwn}
       style={!isOwn && {boxShadow: shadows.card}}
-      {...getMenuProps(t, openMenu)}
+      {...menuProps}
     >
       {hasSenderName && <SenderName senderId={message.senderId} />}
       {replyTo && (
         <QuoteButton
           onPress={() => handlers.jumpToMessage(replyTo.id)}
-          onLongPress={openMenu}
+          onLongPress={menuProps.onLongPress}
         >
           <ReplyQuote message={replyTo} isOnPrimary={isOwn} />
         </QuoteButton>
       )}
-      <MessageContent message={message} onLongPress={openMenu} />
+      <MessageContent message={message} onLongPress={menuProps.onLongPress} />
       <Footer>
         <AppText variant="caption" tone={isOwn ? 'onPrimary' : 'secondaryText'}>
           {formatTime(message.createdAt)}

@@ -7,7 +7,7 @@ import {deleteMessage} from '../../../redux/conversationThunks';
 import {describeMessage} from '../../../redux/describeMessage';
 import {useRunThunk} from '../../hooks/useRunThunk';
 import {useServices} from '../../hooks/useServices';
-import ConfirmingActionSheet from '../../people/ConfirmingActionSheet';
+import ConfirmingActionSheet from '../../kit/ConfirmingActionSheet';
 
 const getCopyableText = message => {
   if (message.kind === 'text') {

@@ -3,8 +3,8 @@ import styled from 'styled-components/native';
 
 import AppText from '../../kit/AppText';
 import Icon from '../../kit/Icon';
+import LabelledIcon from '../../kit/LabelledIcon';
 import Touchable from '../../kit/Touchable';
-import LabelledIcon from '../../people/LabelledIcon';
 import {STATUS_ICONS} from './messageIcons';
 
 const ICON_SIZE = 15;

@@ -7,9 +7,9 @@ import {usePremiumGate} from '../../hooks/usePremiumGate';
 import EmptyState from '../../kit/EmptyState';
 import Icon from '../../kit/Icon';
 import ListRow from '../../kit/ListRow';
+import PanelList from '../../kit/PanelList';
 import PillButton from '../../kit/PillButton';
 import ScreenLayout from '../../kit/ScreenLayout';
-import PanelList from '../../people/PanelList';
 import PhraseEditorSheet from './PhraseEditorSheet';
 
 const NEW_PHRASE = {text: ''};

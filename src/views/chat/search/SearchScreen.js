@@ -2,17 +2,14 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useErrorText} from '../../hooks/useErrorText';
-import AppTextInput from '../../kit/AppTextInput';
 import EmptyState from '../../kit/EmptyState';
 import ErrorState from '../../kit/ErrorState';
-import IconButton from '../../kit/IconButton';
 import LoadingState from '../../kit/LoadingState';
+import PanelList from '../../kit/PanelList';
 import ScreenLayout from '../../kit/ScreenLayout';
-import PanelList from '../../people/PanelList';
+import SearchField from './SearchField';
 import SearchResultRow from './SearchResultRow';
 import {useMessageSearch} from './useMessageSearch';
-
-const MAX_QUERY_LENGTH = 200;
 
 /** Searches the conversation in `params.conversationId`, or else all. */
 const SearchScreen = ({route}) => {
@@ -64,31 +61,7 @@ const SearchScreen = ({route}) => {
 
   return (
     <ScreenLayout
-      titleContent={
-        <AppTextInput
-          aria-label={t('search.title')}
-          placeholder={t('search.title')}
-          tone="onHeader"
-          placeholderTone="onHeader"
-          autoFocus
-          autoCapitalize="none"
-          enterKeyHint="search"
-          hitSlop={12}
-          maxLength={MAX_QUERY_LENGTH}
-          value={text}
-          onChangeText={setText}
-        />
-      }
-      actions={
-        text !== '' && (
-          <IconButton
-            icon="close"
-            variant="header"
-            label={t('search.clear')}
-            onPress={() => setText('')}
-          />
-        )
-      }
+      titleContent={<SearchField value={text} onChangeText={setText} />}
     >
       {renderResult()}
     </ScreenLayout>

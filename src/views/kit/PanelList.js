@@ -1,7 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import styled from 'styled-components/native';
 
-import Divider from '../kit/Divider';
+import Divider from './Divider';
 
 const CONTENT_STYLE = {padding: 16};
 const SCROLL_ANCHOR = {disabled: true};

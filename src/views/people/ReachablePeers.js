@@ -5,10 +5,10 @@ import {selectReachablePeers} from '../../redux/peersSlice';
 import AppText from '../kit/AppText';
 import Avatar from '../kit/Avatar';
 
-const MAX_SHOWN_COUNT = 12;
+const MAX_SHOWN_COUNT = 8;
 
-/** The people in reach, so that the inviter sees each one arrive. */
-const JoinedPeers = () => {
+/** The avatars of the people in range, who appear as they arrive. */
+const ReachablePeers = ({avatarSize = 40}) => {
   const peers = useSelector(selectReachablePeers);
   if (peers.length === 0) {
     return null;
@@ -17,7 +17,7 @@ const JoinedPeers = () => {
     <Grid aria-live="polite">
       {peers.slice(0, MAX_SHOWN_COUNT).map(({id, name, color}) => (
         <Cell key={id}>
-          <Avatar name={name} color={color} size={40} isOnline />
+          <Avatar name={name} color={color} size={avatarSize} isOnline />
           <AppText variant="caption" numberOfLines={1}>
             {name}
           </AppText>
@@ -40,4 +40,4 @@ const Cell = styled.View`
   gap: 4px;
 `;
 
-export default JoinedPeers;
+export default ReachablePeers;

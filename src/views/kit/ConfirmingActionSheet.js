@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
-import ActionSheet from '../kit/ActionSheet';
-import ConfirmDialog from '../kit/ConfirmDialog';
+import ActionSheet from './ActionSheet';
+import ConfirmDialog from './ConfirmDialog';
 
 /**
  * An `ActionSheet` that asks first for any action with a

@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 
-import Icon from '../kit/Icon';
+import Icon from './Icon';
 
 /** An icon that states something by itself, so TalkBack reads its `label`. */
 const LabelledIcon = ({label, ...iconProps}) => (
