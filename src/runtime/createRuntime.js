@@ -1,7 +1,7 @@
 import {loadIdentity} from '../crypto/identity';
 import {createI18n} from '../locales/createI18n';
 import {createMesh} from '../mesh/createMesh';
-import {createStreams} from '../mesh/streams/createStreams';
+import {openStreams} from '../mesh/streams/openStreams';
 import {launchFailed, launchSucceeded} from '../redux/appSlice';
 import {createStore} from '../redux/createStore';
 import {loadProfile} from '../redux/profileThunks';
@@ -46,7 +46,7 @@ const startParts = async context => {
   context.mesh = createMesh(context);
   context.connection = startConnection(context);
   context.packetStore = await startPacketStore(context);
-  context.streams = createStreams(context);
+  context.streams = await openStreams(context);
   context.peers = await startPeers(context);
   context.messaging = await startMessaging(context);
   context.transfers = await startTransfers(context);

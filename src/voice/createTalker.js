@@ -1,6 +1,7 @@
 import {createDeadlineTimer} from '../utils/createDeadlineTimer';
 import {startInterval} from '../utils/time';
 import {REQUEST_INTERVAL_MS} from './createFloor';
+import {createOutcomeCheck} from './createOutcomeCheck';
 import {createTransmitter} from './createTransmitter';
 import {RELEASE_TAIL_MS} from './voiceLimits';
 
@@ -13,6 +14,13 @@ export const createTalker = (parts, {floor, onChange}) => {
   const {services, cues, events, logger, getOptions} = parts;
   const {clock} = services;
   let press = null;
+
+  const reportFailure = errorCode => {
+    cues.signalDenied();
+    events.emit('talkFailed', errorCode);
+  };
+
+  const outcomeCheck = createOutcomeCheck(clock, reportFailure);
 
   const stopWaiting = () => {
     press.stopRequests?.();
@@ -39,6 +47,7 @@ export const createTalker = (parts, {floor, onChange}) => {
       const {beep} = getOptions();
       if (press.startedAt !== null && !press.isUnheard) {
         cues.playRogerBeep(beep);
+        outcomeCheck.startCheck(press);
       }
       stopTransmitting({beep});
     } else if (press.hasWaited) {
@@ -47,10 +56,15 @@ export const createTalker = (parts, {floor, onChange}) => {
     press = null;
   };
 
-  const failPress = errorCode => {
+  /** Ends the press with no warning to follow. */
+  const cancelPress = () => {
     endPress();
-    cues.signalDenied();
-    events.emit('talkFailed', errorCode);
+    outcomeCheck.stopCheck();
+  };
+
+  const failPress = errorCode => {
+    cancelPress();
+    reportFailure(errorCode);
     onChange();
   };
 
@@ -63,7 +77,7 @@ export const createTalker = (parts, {floor, onChange}) => {
     }
   });
 
-  const beginPress = (recipientId, preRoll) => {
+  const beginPress = (recipientId, preRoll = []) => {
     if (press?.claim.recipientId === recipientId) {
       tailTimer.clearDeadline();
       return;
@@ -74,15 +88,25 @@ export const createTalker = (parts, {floor, onChange}) => {
       preRoll,
       transmitter: null,
       startedAt: null,
+      firstFrameAtMs: null,
       hasWaited: false,
       wasOverruled: false,
       isUnheard: false,
     };
   };
 
+  /** Ends a press that waits, and repeats the warning if words were lost. */
+  const abandonPress = () => {
+    const wasOverruled = press?.wasOverruled;
+    endPress();
+    if (wasOverruled) {
+      events.emit('talkFailed', 'TALK_OVERRULED');
+    }
+  };
+
   const releasePress = () => {
     if (!press?.transmitter) {
-      endPress();
+      abandonPress();
     } else if (!tailTimer.isPending()) {
       tailTimer.setDeadline(clock.getMonotonicMs() + RELEASE_TAIL_MS);
     }
@@ -92,6 +116,8 @@ export const createTalker = (parts, {floor, onChange}) => {
     if (press.stopRequests) {
       return;
     }
+    // VOX presses once the user has spoken, so its first words are lost here.
+    press.wasOverruled ||= press.preRoll.length > 0;
     Object.assign(press, {hasWaited: true, preRoll: []});
     cues.signalWarning();
     floor.sendRequest(press.claim);
@@ -113,6 +139,7 @@ export const createTalker = (parts, {floor, onChange}) => {
 
   const startTransmitting = () => {
     stopWaiting();
+    outcomeCheck.stopCheck();
     const owner = press;
     // Callbacks arrive after encoding, when a later press may have begun.
     const whileCurrent = callback => argument => {
@@ -125,6 +152,7 @@ export const createTalker = (parts, {floor, onChange}) => {
       preRoll: press.preRoll,
       onFirstFrame: whileCurrent(() => {
         press.startedAt = clock.getWallClockMs();
+        press.firstFrameAtMs = clock.getMonotonicMs();
         cues.signalStart(press);
         onChange();
       }),
@@ -141,14 +169,15 @@ export const createTalker = (parts, {floor, onChange}) => {
     press.wasOverruled = true;
     cues.signalDenied();
     if (tailTimer.isPending()) {
-      endPress();
-      events.emit('talkFailed', 'TALK_OVERRULED');
+      abandonPress();
     }
   };
 
   return {
     getPress: () => press,
     isReleased: tailTimer.isPending,
+    checkEndedPress: outcomeCheck.checkClaim,
+    cancelPress,
     beginPress,
     releasePress,
     endPress,

@@ -2,13 +2,10 @@ import {BROADCAST_ID, PacketType, Priority} from '../mesh/packetTypes';
 import {createEncodedCapture} from './createEncodedCapture';
 import {encodeAudio, MAX_FRAME_COUNT, VoiceSubtype} from './voicePackets';
 
-// Nearby keeps a link that is out of range open for 30 s, and drops its packets.
-const UNHEARD_TIMEOUT_MS = 1000;
-
 /**
  * Sends the microphone as one stream, from now until `finishTransmission`.
  * @param claim `{speakerId, recipientId, counter}`; a null recipient is all.
- * @param onReception Called for each frame; false while no neighbor confirms.
+ * @param onReception Called for each frame; false while it does not arrive.
  */
 export const createTransmitter = (
   parts,
@@ -58,7 +55,7 @@ export const createTransmitter = (
     if (bundle.frames.length >= bitrate.getMode().framesPerPacket) {
       sendBundle();
     }
-    onReception(stream.getUnconfirmedMs() < UNHEARD_TIMEOUT_MS);
+    onReception(stream.isArriving());
   };
 
   const capture = createEncodedCapture(parts, {
@@ -81,5 +78,5 @@ export const createTransmitter = (
     releaseWakeLock();
   };
 
-  return {finishTransmission};
+  return {finishTransmission, hasArrived: stream.hasArrived};
 };

@@ -135,6 +135,7 @@ export const createVoice = context => {
     clipPlayer.openClip(clip);
   };
 
+  events.on('talkFailed', vox.startHoldoff);
   events.on('playoutStarting', clipPlayer.pauseClip);
   events.on('audio', (transmission, {levels}) => {
     const isShown =

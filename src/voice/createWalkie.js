@@ -58,15 +58,13 @@ export const createWalkie = (parts, {canPlay, onUpdate}) => {
       ? mesh.getReachablePeers().length > 0
       : mesh.getRoute(recipientId) !== null;
 
-  const yieldIfOverruled = () => {
-    const {claim} = talker.getPress();
-    const isOverruled =
-      floor.isBusy(claim.recipientId) ||
-      getContenders().some(incoming => shouldYieldTo(claim, incoming));
-    if (isOverruled) {
-      talker.yieldFloor();
-    }
-  };
+  const isOverruled = claim =>
+    floor.isBusy(claim.recipientId) ||
+    getContenders().some(incoming => shouldYieldTo(claim, incoming));
+
+  // After one-to-one talk, the recipient's own talk is an answer, not an overlap.
+  const wasOverruled = claim =>
+    isGroupClaim(claim) ? isOverruled(claim) : floor.isBusy(claim.recipientId);
 
   const updateAttended = () => {
     const chooseAmong = transmissions =>
@@ -126,8 +124,9 @@ export const createWalkie = (parts, {canPlay, onUpdate}) => {
 
   const updateWalkie = () => {
     blockerId = null;
-    if (isTransmitting()) {
-      yieldIfOverruled();
+    talker.checkEndedPress(wasOverruled);
+    if (isTransmitting() && isOverruled(talker.getPress().claim)) {
+      talker.yieldFloor();
     }
     updateAttended();
     if (talker.getPress() && !isTransmitting()) {
@@ -164,7 +163,7 @@ export const createWalkie = (parts, {canPlay, onUpdate}) => {
     }
   });
   mesh.on('stopped', () => {
-    talker.endPress();
+    talker.cancelPress();
     receiver.endAllTransmissions();
     updateWalkie();
   });
@@ -179,7 +178,6 @@ export const createWalkie = (parts, {canPlay, onUpdate}) => {
   return {
     getState,
     updateWalkie,
-    hasListener,
     isPressed: () => talker.getPress() !== null && !talker.isReleased(),
     beginPress: withUpdate(talker.beginPress),
     releasePress: withUpdate(talker.releasePress),

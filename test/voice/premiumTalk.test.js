@@ -1,10 +1,12 @@
 import {updateSettings} from '../../src/redux/settingsThunks';
-import {setWalkieOpen} from '../../src/redux/voiceThunks';
+import {selectTalkTarget, setWalkieOpen} from '../../src/redux/voiceThunks';
 import {SPEECH_AMPLITUDE} from '../fakes/audio/createFakeMicrophone';
+import {canReach} from '../support/createTestNetwork';
 import {
   collectSentFrames,
   createPremiumPair,
   getHeardFrames,
+  getNoticeKey,
   getVoice,
   pressTalk,
   releaseTalk,
@@ -85,6 +87,21 @@ describe('VOX', () => {
     await network.advanceTime(SETTLE_MS);
 
     expect(sentFrames).toEqual([]);
+  });
+
+  test('says that speech was lost while the recipient was busy', async () => {
+    const {network, phone, other} = await openWalkie({voxLevel: 'medium'});
+    const third = await network.addPhone({name: 'C', x: 80});
+    await network.waitUntil(() => canReach(other, third));
+    await pressTalk(other, third);
+    phone.dispatch(selectTalkTarget(other.id));
+
+    setSteadyAmplitude(phone, SPEECH_AMPLITUDE);
+    await network.advanceTime(1000);
+    setSteadyAmplitude(phone, 0);
+    await network.advanceTime(SETTLE_MS);
+
+    expect(getNoticeKey(phone)).toBe('errors.TALK_OVERRULED');
   });
 
   test('closes the microphone when the Walkie tab closes', async () => {

@@ -1,12 +1,14 @@
 import {BROADCAST_ID, FrameType, MAX_TTL, Priority} from '../packetTypes';
 import {createCongestionDetector} from './createCongestionDetector';
 import {createLiveRepair, STALL_TIMEOUT_MS} from './createLiveRepair';
+import {createReceptionStatus} from './createReceptionStatus';
 import {createSequenceWindow} from './createSequenceWindow';
 import {createStreamTree} from './createStreamTree';
 import {ControlKind, encodeStreamControl} from './streamControl';
 
 const MAX_LIVE_QUEUE_MS = 1500;
 const BULK_PRUNE_LIFETIME_MS = 3000;
+const DELIVERY_INTERVAL_MS = 500;
 const RESEND_INTERVAL_MS = STALL_TIMEOUT_MS / 2;
 
 /**
@@ -20,11 +22,15 @@ export const createStreamForwarder = (
 ) => {
   const isOwn = srcId === identity.id;
   const sequenceWindow = createSequenceWindow();
+  const reception = createReceptionStatus(clock, {
+    isDirect: dstId !== BROADCAST_ID,
+  });
   const lastResendTimes = new Map();
   let usesTree = dstId === BROADCAST_ID;
   let upstreamId = null;
   let firstUnconfirmedNumber = 0;
-  let confirmedAtMs = null;
+  let deliveredNumber = 0;
+  let lastDeliveryAtMs = -Infinity;
 
   const sendControl = (linkPeerId, kind, value = 0) =>
     mesh.sendFrame(
@@ -135,9 +141,34 @@ export const createStreamForwarder = (
   const sendOwnPacket = (packet, {isLast, ...options}) => {
     sequenceWindow.recordPacket(packet.stream.sequenceNumber, MAX_TTL);
     tree.recordFirstCopy(null, MAX_TTL);
-    confirmedAtMs ??= clock.getMonotonicMs();
+    reception.recordSend();
     repair?.recordArrival({isLast, shouldDetectStall: false});
     return sendPacket(packet, options);
+  };
+
+  const reportDelivery = () => {
+    const nowMs = clock.getMonotonicMs();
+    if (nowMs - lastDeliveryAtMs >= DELIVERY_INTERVAL_MS) {
+      lastDeliveryAtMs = nowMs;
+      sendControl(
+        upstreamId,
+        ControlKind.DELIVERED,
+        sequenceWindow.getNextNumber(),
+      );
+    }
+  };
+
+  // Only a rising number is passed on, so a report cannot circle.
+  const handleDelivery = number => {
+    if (number <= deliveredNumber || number > sequenceWindow.getNextNumber()) {
+      return;
+    }
+    deliveredNumber = number;
+    if (isOwn) {
+      reception.recordDelivery();
+    } else {
+      sendControl(upstreamId, ControlKind.DELIVERED, number);
+    }
   };
 
   const handleFirstCopy = (copy, isLast) => {
@@ -155,6 +186,9 @@ export const createStreamForwarder = (
         ControlKind.CONFIRM,
         sequenceWindow.getNextNumber(),
       );
+    }
+    if (isLive && dstId === identity.id) {
+      reportDelivery();
     }
   };
 
@@ -194,8 +228,10 @@ export const createStreamForwarder = (
         return handleResume(linkPeerId, value);
       case ControlKind.CONFIRM:
         firstUnconfirmedNumber = value;
-        confirmedAtMs = clock.getMonotonicMs();
+        reception.recordConfirmation();
         return repair?.cancelConfirmTimer();
+      case ControlKind.DELIVERED:
+        return handleDelivery(value);
       default:
         return congestion.reportCongestion();
     }
@@ -211,8 +247,8 @@ export const createStreamForwarder = (
     srcId,
     dstId,
     getBestTtl: sequenceWindow.getBestTtl,
-    getUnconfirmedMs: () =>
-      confirmedAtMs === null ? 0 : clock.getMonotonicMs() - confirmedAtMs,
+    isArriving: reception.isArriving,
+    hasArrived: reception.hasArrived,
     sendOwnPacket,
     handleFirstCopy,
     handleShorterPath,

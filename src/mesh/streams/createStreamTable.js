@@ -1,17 +1,7 @@
+import {setMostRecent} from './setMostRecent';
+
 const MAX_SOURCE_COUNT = 128;
 export const MAX_STREAMS_PER_SOURCE = 64;
-
-// A Map iterates in insertion order, so its first key is the least recent.
-const setMostRecent = (map, key, value, maxSize) => {
-  map.delete(key);
-  map.set(key, value);
-  if (map.size <= maxSize) {
-    return null;
-  }
-  const [[oldestKey, oldestValue]] = map;
-  map.delete(oldestKey);
-  return oldestValue;
-};
 
 /**
  * The streams this phone has seen. Entries do not expire, so a replayed stream

@@ -21,6 +21,8 @@ export const ControlKind = {
   CONFIRM: 2,
   /** A link downstream is too slow for the stream. */
   CONGESTED: 3,
+  /** The recipient of a direct stream has reached sequence number `value`. */
+  DELIVERED: 4,
 };
 
 const KINDS = Object.values(ControlKind);

@@ -56,6 +56,15 @@ export const collectSentFrames = phone => {
   return sentFrames;
 };
 
+/** Returns an array that collects the stream packets that reach `phone`. */
+export const collectArrivals = phone => {
+  const packets = [];
+  phone.runtime.context.mesh.on('streamPacket', ({packet}) =>
+    packets.push(packet),
+  );
+  return packets;
+};
+
 export const createNamedChain = (phoneCount, options) =>
   createChain(
     Array.from({length: phoneCount}, (_, index) => `P${index}`),

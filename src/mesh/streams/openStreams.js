@@ -4,6 +4,7 @@ import {BROADCAST_ID, FrameType, MAX_TTL, PacketType} from '../packetTypes';
 import {UNSEEN_TTL} from './createSequenceWindow';
 import {createStreamForwarder} from './createStreamForwarder';
 import {createStreamTable} from './createStreamTable';
+import {openReplayGuard} from './openReplayGuard';
 import {decodeStreamControl, STREAM_ID_BYTES} from './streamControl';
 
 // Relays cannot read a payload, so the header marks the end of a stream.
@@ -16,34 +17,39 @@ const LIVE_RATE_LIMIT = {burstCount: 100, countPerSecond: 30};
 const getHandlerKey = (type, subtype) =>
   `${type}:${subtype & ~LAST_PACKET_FLAG}`;
 
+const isLiveType = type => type === PacketType.PTT;
+
 const isLastPacket = packet => (packet.subtype & LAST_PACKET_FLAG) !== 0;
 
 /** Sequences of packets that share a path: live voice and bulk transfers. */
-export const createStreams = context => {
+export const openStreams = async context => {
   const {mesh, identity, logger, services} = context;
+  const replayGuard = await openReplayGuard(context);
   const table = createStreamTable();
   const handlers = new Map();
   const takeLiveTokens = createRateLimiter(services.clock, LIVE_RATE_LIMIT);
 
   // Live packets go before text in every queue, so one source gets only a share.
   const isWithinRateLimit = ({type, srcId, payload}) =>
-    type !== PacketType.PTT ||
+    !isLiveType(type) ||
     takeLiveTokens(srcId, Math.ceil(payload.length / LIVE_TOKEN_BYTES));
 
   const createForwarder = ({type, ...fields}) =>
     createStreamForwarder(context, {
       ...fields,
-      isLive: type === PacketType.PTT,
+      isLive: isLiveType(type),
     });
 
   /**
    * `send(payload, {priority, isFlooded, isLast})` of the result resolves to true
-   * once a link has written the packet. `getUnconfirmedMs()` is the time since a
-   * neighbor last confirmed a live stream.
+   * once a link has written the packet. `isArriving()` and `hasArrived()` tell
+   * whether a live stream is being received, and whether it ever was.
    * @param onCongestion Called while a link is too slow for a live stream.
    */
   const openStream = ({type, subtype, dstId, onCongestion}) => {
-    const id = encodeHex(services.random.getBytes(STREAM_ID_BYTES));
+    const id = isLiveType(type)
+      ? replayGuard.createStreamId()
+      : encodeHex(services.random.getBytes(STREAM_ID_BYTES));
     const srcId = identity.id;
     const forwarder = createForwarder({id, srcId, dstId, type, onCongestion});
     let nextSequenceNumber = 0;
@@ -72,7 +78,8 @@ export const createStreams = context => {
       id,
       send: sendPayload,
       close: closeStream,
-      getUnconfirmedMs: forwarder.getUnconfirmedMs,
+      isArriving: forwarder.isArriving,
+      hasArrived: forwarder.hasArrived,
     };
   };
 
@@ -97,12 +104,17 @@ export const createStreams = context => {
   const handleFirstCopy = (copy, knownForwarder) => {
     const {packet} = copy;
     const {type, srcId, dstId, stream} = packet;
+    const isLive = isLiveType(type);
     if (
       srcId === identity.id ||
+      (isLive && !knownForwarder && replayGuard.isReplayed(packet)) ||
       !mesh.verifyPacket(packet) ||
       !isWithinRateLimit(packet)
     ) {
       return;
+    }
+    if (isLive) {
+      replayGuard.recordPacket(packet, isLastPacket(packet));
     }
     const forwarder =
       knownForwarder ?? createForwarder({id: stream.id, srcId, dstId, type});
