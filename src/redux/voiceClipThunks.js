@@ -11,37 +11,40 @@ import {ensurePermission} from './checksThunks';
 import {sendMediaFile} from './mediaThunks';
 import {selectMaxMessageMs} from './voiceSlice';
 
-/** The clip id of what the recorder holds. */
-export const DRAFT_CLIP_ID = 'draft';
+// A draft is an unsent recording. Its id is that of its conversation, and it is
+// also its clip id.
 
 /** @param signal Aborts the start while the permission dialog is open. */
 export const startRecorder =
-  ({maxDurationMs, ownerId, signal} = {}) =>
+  (draftId, {maxDurationMs, signal} = {}) =>
   async (dispatch, getState, {voice}) => {
     if ((await dispatch(ensurePermission('microphone'))) && !signal?.aborted) {
       voice.startRecording({
+        draftId,
         maxDurationMs: maxDurationMs ?? selectMaxMessageMs(getState()),
-        ownerId,
       });
     }
   };
 
+/** Stops recording or playing the draft, and keeps it. */
 export const stopRecorder =
-  () =>
-  (dispatch, getState, {voice}) =>
-    voice.stopRecording();
-
-export const discardRecorder =
-  () =>
+  draftId =>
   (dispatch, getState, {voice}) => {
-    if (getState().voice.clipId === DRAFT_CLIP_ID) {
+    if (getState().voice.clipId === draftId) {
       voice.closeClip();
     }
-    voice.discardRecording();
+    voice.stopDraft(draftId);
   };
 
-const takeDraftClip = async voice => {
-  const clip = await voice.stopRecording();
+export const discardDraft =
+  draftId =>
+  (dispatch, getState, {voice}) => {
+    dispatch(stopRecorder(draftId));
+    voice.discardDraft(draftId);
+  };
+
+const finishDraft = async (voice, draftId) => {
+  const clip = await voice.finishDraft(draftId);
   if (clip.durationMs < MIN_CLIP_MS) {
     throw new AppError(
       'VOICE_TOO_SHORT',
@@ -51,27 +54,30 @@ const takeDraftClip = async voice => {
   return clip;
 };
 
-export const playDraftClip =
-  () =>
+export const playDraft =
+  draftId =>
   async (dispatch, getState, {voice}) => {
-    const {frames} = await takeDraftClip(voice);
-    voice.openClip({id: DRAFT_CLIP_ID, frames, shouldPlay: true});
+    const {frames} = await finishDraft(voice, draftId);
+    voice.openClip({id: draftId, frames, shouldPlay: true});
   };
 
-/** Sends what the recorder holds. After a failure the recorder still holds it. */
+/** Sends the conversation's draft. After a failure the draft is still there. */
 export const sendVoiceMessage =
-  conversationId =>
+  (conversationId, replyToId) =>
   async (dispatch, getState, {voice, services: {files, random}}) => {
-    const {frames, durationMs, waveform} = await takeDraftClip(voice);
+    const {frames, durationMs, waveform} = await finishDraft(
+      voice,
+      conversationId,
+    );
     const name = `${createUuid(random)}.${VOICE_FILE_EXTENSION}`;
     const path = `${files.cacheDirectory}/${name}`;
     await writeVoiceFile(files, path, frames);
     try {
       const media = {name, mimeType: VOICE_MIME_TYPE, durationMs, waveform};
       const message = await dispatch(
-        sendMediaFile({conversationId, kind: 'voice', path, media}),
+        sendMediaFile({conversationId, kind: 'voice', path, media, replyToId}),
       );
-      dispatch(discardRecorder());
+      dispatch(discardDraft(conversationId));
       return message;
     } finally {
       await files.deletePath(path);

@@ -20,9 +20,8 @@ const voiceSlice = createSlice({
     clipId: null,
     isClipPlaying: false,
     clipPositionMs: 0,
-    recorderStatus: 'idle',
-    recorderOwnerId: null,
-    recorderErrorCode: null,
+    recordingDraftId: null,
+    drafts: {},
     microphoneErrorCode: null,
     isInCall: false,
     route: 'speaker',
@@ -40,6 +39,10 @@ export const {voiceChanged} = voiceSlice.actions;
 
 export const selectMaxMessageMs = state =>
   selectIsPremium(state) ? PREMIUM_MESSAGE_MS : FREE_MESSAGE_MS;
+
+/** The unsent recording `{errorCode}` of a conversation, or null. */
+export const selectVoiceDraft = ({voice}, draftId) =>
+  voice.drafts[draftId] ?? null;
 
 /** The number of people that a press would reach now. */
 export const selectListenerCount = state => {

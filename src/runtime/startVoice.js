@@ -24,7 +24,7 @@ const selectIsWalkieVisible = state =>
 const selectNeedsScreen = ({voice}) =>
   voice.isVoxListening ||
   voice.talkStatus !== 'idle' ||
-  voice.recorderStatus === 'recording';
+  voice.recordingDraftId !== null;
 
 const createOptionsSelector = () =>
   createSelector(

@@ -13,33 +13,53 @@ export const createClip = (frames, levels) => ({
 });
 
 /**
- * Records one clip. After the limit, an error or `stopRecording`, the audio is
- * kept until `discardRecording`.
+ * Records one draft at a time. After the limit, an error or `stopRecording`, a
+ * draft is kept under its id until `discardDraft`.
  */
 export const createClipRecorder = (parts, {onChange}) => {
-  let recording = null;
+  const drafts = new Map();
+  let draftStates = {};
+  let recordingDraftId = null;
 
-  /** Closes the microphone, and resolves to the clip. */
-  const stopRecording = async (errorCode = null) => {
-    const stopped = recording;
-    if (stopped?.status === 'recording') {
-      Object.assign(stopped, {status: 'stopped', errorCode});
-      stopped.lastEncoding = stopped.capture.stopCapture();
-      onChange();
-    }
-    await stopped?.lastEncoding;
-    return createClip(stopped?.frames ?? [], stopped?.levels ?? []);
-  };
-
-  const discardRecording = () => {
-    recording?.capture.stopCapture();
-    recording = null;
+  const publishDrafts = () => {
+    draftStates = Object.fromEntries(
+      [...drafts].map(([id, {errorCode}]) => [id, {errorCode}]),
+    );
     onChange();
   };
 
-  /** Replaces any earlier recording. `ownerId` tells whose this one is. */
-  const startRecording = ({maxDurationMs, ownerId = null}) => {
-    recording?.capture.stopCapture();
+  const stopRecording = (errorCode = null) => {
+    const draft = drafts.get(recordingDraftId);
+    if (draft) {
+      recordingDraftId = null;
+      draft.errorCode = errorCode;
+      draft.lastEncoding = draft.capture.stopCapture();
+      publishDrafts();
+    }
+  };
+
+  const stopDraft = draftId => {
+    if (draftId === recordingDraftId) {
+      stopRecording();
+    }
+  };
+
+  /** Stops the draft, and resolves to its clip. */
+  const finishDraft = async draftId => {
+    stopDraft(draftId);
+    const {frames = [], levels = [], lastEncoding} = drafts.get(draftId) ?? {};
+    await lastEncoding;
+    return createClip(frames, levels);
+  };
+
+  const discardDraft = draftId => {
+    stopDraft(draftId);
+    drafts.delete(draftId);
+    publishDrafts();
+  };
+
+  const startRecording = ({draftId, maxDurationMs}) => {
+    stopRecording();
     const frames = [];
     const levels = [];
     const capture = createEncodedCapture(parts, {
@@ -55,26 +75,19 @@ export const createClipRecorder = (parts, {onChange}) => {
       onLimit: stopRecording,
       onError: stopRecording,
     });
-    recording = {
-      status: 'recording',
-      errorCode: null,
-      ownerId,
-      frames,
-      levels,
-      capture,
-    };
-    onChange();
+    drafts.set(draftId, {errorCode: null, frames, levels, capture});
+    recordingDraftId = draftId;
+    publishDrafts();
   };
 
   return {
     startRecording,
     stopRecording,
-    discardRecording,
-    getDurationMs: () => (recording?.frames.length ?? 0) * FRAME_MS,
-    getState: () => ({
-      recorderStatus: recording?.status ?? 'idle',
-      recorderOwnerId: recording?.ownerId ?? null,
-      recorderErrorCode: recording?.errorCode ?? null,
-    }),
+    stopDraft,
+    finishDraft,
+    discardDraft,
+    isRecording: () => recordingDraftId !== null,
+    getDraftMs: draftId => (drafts.get(draftId)?.frames.length ?? 0) * FRAME_MS,
+    getState: () => ({recordingDraftId, drafts: draftStates}),
   };
 };

@@ -36,7 +36,6 @@ export const createVoice = context => {
 
   const isInterrupted = () => options.isInCall || options.isSuspended;
   const canUseMicrophone = () => options.isVisible && !isInterrupted();
-  const isRecording = () => recorder.getState().recorderStatus === 'recording';
 
   const parts = {
     ...context,
@@ -64,7 +63,8 @@ export const createVoice = context => {
   };
 
   const walkie = createWalkie(parts, {
-    canPlay: () => !isInterrupted() && !options.isSilenced && !isRecording(),
+    canPlay: () =>
+      !isInterrupted() && !options.isSilenced && !recorder.isRecording(),
     onUpdate: publishState,
   });
   const clipPlayer = createClipPlayer(parts, {onChange: publishState});
@@ -106,7 +106,7 @@ export const createVoice = context => {
 
   const startTalking = recipientId => {
     checkNotInterrupted();
-    if (canUseMicrophone() && !isRecording()) {
+    if (canUseMicrophone() && !recorder.isRecording()) {
       isVoxPress = false;
       clipPlayer.pauseClip();
       walkie.beginPress(recipientId);
@@ -156,9 +156,10 @@ export const createVoice = context => {
     cancelTalking: walkie.endPress,
     isPressed: walkie.isPressed,
     startRecording,
-    stopRecording: () => recorder.stopRecording(),
-    discardRecording: recorder.discardRecording,
-    getRecordedMs: recorder.getDurationMs,
+    stopDraft: recorder.stopDraft,
+    finishDraft: recorder.finishDraft,
+    discardDraft: recorder.discardDraft,
+    getDraftMs: recorder.getDraftMs,
     openClip,
     pauseClip: clipPlayer.pauseClip,
     closeClip: clipPlayer.closeClip,

@@ -1,5 +1,6 @@
+import {sendText} from '../../src/redux/conversationThunks';
 import {
-  discardRecorder,
+  discardDraft,
   pauseClip,
   playClip,
   seekClip,
@@ -22,11 +23,11 @@ const recordMessage = async (durationMs, {isPremium = false} = {}) => {
   const {network, phones} = await createPremiumPair({});
   const [sender, recipient] = isPremium ? phones : [...phones].reverse();
   const startedAtMs = network.scheduler.getNowMs();
-  await sender.dispatch(startRecorder());
+  const conversationId = getConversationId(sender, recipient);
+  await sender.dispatch(startRecorder(conversationId));
   await network.advanceTime(durationMs + 1);
-  const sendMessage = () =>
-    sender.dispatch(sendVoiceMessage(getConversationId(sender, recipient)));
-  return {network, sender, recipient, startedAtMs, sendMessage};
+  const sendMessage = () => sender.dispatch(sendVoiceMessage(conversationId));
+  return {network, sender, recipient, conversationId, startedAtMs, sendMessage};
 };
 
 const deliverMessage = async (durationMs, options) => {
@@ -115,9 +116,9 @@ test('keeps live voice out of a recording', async () => {
 });
 
 test('cancelling closes the microphone', async () => {
-  const {network, sender} = await recordMessage(500);
+  const {network, sender, conversationId} = await recordMessage(500);
 
-  sender.dispatch(discardRecorder());
+  sender.dispatch(discardDraft(conversationId));
   await network.advanceTime(0);
 
   expect(sender.fakes.microphone.isOpen).toBe(false);
@@ -131,6 +132,26 @@ test('leaving the app stops the recording and keeps it', async () => {
 
   expect(sender.fakes.microphone.isOpen).toBe(false);
   expect((await sendMessage()).media.durationMs).toBe(1000);
+});
+
+test('keeps a draft while another one is recorded', async () => {
+  const {network, sender, sendMessage} = await recordMessage(1000);
+
+  await sender.dispatch(startRecorder('another conversation'));
+  await network.advanceTime(500);
+
+  expect((await sendMessage()).media.durationMs).toBe(1000);
+});
+
+test('quotes the message that it replies to', async () => {
+  const {sender, conversationId} = await recordMessage(1000);
+  const quoted = await sender.dispatch(sendText({conversationId, text: 'Hi'}));
+
+  const message = await sender.dispatch(
+    sendVoiceMessage(conversationId, quoted.id),
+  );
+
+  expect(message.replyTo.body).toBe('Hi');
 });
 
 test('refuses a recording that is too short', async () => {

@@ -117,7 +117,7 @@ export default {
   'direct-media': async stage => {
     const {rin, aiko} = await openDirectChat(stage, {premium: true});
     await sendLocation(stage, aiko, rin);
-    await aiko.dispatch(startRecorder());
+    await aiko.dispatch(startRecorder(getConversationId(aiko, rin)));
     await stage.advanceTime(12000);
     await stage.awaitResult(
       aiko.dispatch(sendVoiceMessage(getConversationId(aiko, rin))),

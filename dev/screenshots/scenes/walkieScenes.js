@@ -53,11 +53,10 @@ const createWalkieScene = (playScene, options) => async stage => {
 };
 
 const sendVoice = async (stage, phone, recipient, durationMs) => {
-  await phone.dispatch(startRecorder());
+  const conversationId = getDirectConversationId(recipient.id);
+  await phone.dispatch(startRecorder(conversationId));
   await stage.advanceTime(durationMs);
-  await stage.awaitResult(
-    phone.dispatch(sendVoiceMessage(getDirectConversationId(recipient.id))),
-  );
+  await stage.awaitResult(phone.dispatch(sendVoiceMessage(conversationId)));
   await stage.advanceTime(2000);
 };
 

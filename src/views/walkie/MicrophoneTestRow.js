@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import ListRow from '../kit/ListRow';
+import PillButton from '../kit/PillButton';
 import RunningMicrophoneTest from './RunningMicrophoneTest';
 
 /** Records a few seconds and plays them back. Nothing is sent or stored. */
@@ -22,8 +23,15 @@ const MicrophoneTestRow = () => {
       icon="mic"
       title={t('voiceClip.test')}
       subtitle={t('voiceClip.testHint')}
-      trailing={null}
-      onPress={() => setIsRunning(true)}
+      action={
+        <PillButton
+          label={t('sos.alarmTest.start')}
+          accessibilityHint={t('voiceClip.test')}
+          variant="secondary"
+          isCompact
+          onPress={() => setIsRunning(true)}
+        />
+      }
     />
   );
 };

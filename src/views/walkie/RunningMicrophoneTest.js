@@ -3,12 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {showNotice} from '../../redux/appSlice';
-import {playDraftClip} from '../../redux/voiceClipThunks';
+import {discardDraft, playDraft} from '../../redux/voiceClipThunks';
 import {useRunThunk} from '../hooks/useRunThunk';
 import ListRow from '../kit/ListRow';
 import LevelMeter from './LevelMeter';
 import {useRecorder} from './useRecorder';
 
+const DRAFT_ID = 'microphoneTest';
 const TEST_DURATION_MS = 3000;
 
 const RunningMicrophoneTest = ({onEnd}) => {
@@ -17,18 +18,18 @@ const RunningMicrophoneTest = ({onEnd}) => {
   const runThunk = useRunThunk();
   const isClipPlaying = useSelector(state => state.voice.isClipPlaying);
   const [wasPlayed, setWasPlayed] = useState(false);
-  const {status, errorCode} = useRecorder({
+  const {isStopped, errorCode} = useRecorder({
+    draftId: DRAFT_ID,
     maxDurationMs: TEST_DURATION_MS,
-    onLost: onEnd,
+    onGone: onEnd,
   });
-  const isStopped = status === 'stopped';
   const isFinished = wasPlayed && !isClipPlaying;
 
   const playResult = useEffectEvent(async () => {
     if (errorCode) {
       dispatch(showNotice({key: `errors.${errorCode}`}));
     } else {
-      await runThunk(playDraftClip());
+      await runThunk(playDraft(DRAFT_ID));
     }
     setWasPlayed(true);
   });
@@ -44,6 +45,8 @@ const RunningMicrophoneTest = ({onEnd}) => {
       onEnd();
     }
   }, [isFinished, onEnd]);
+
+  useEffect(() => () => dispatch(discardDraft(DRAFT_ID)), [dispatch]);
 
   return (
     <ListRow

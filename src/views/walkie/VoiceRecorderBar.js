@@ -5,9 +5,9 @@ import {useSelector} from 'react-redux';
 import styled from 'styled-components/native';
 
 import {
-  DRAFT_CLIP_ID,
+  discardDraft,
   pauseClip,
-  playDraftClip,
+  playDraft,
   sendVoiceMessage,
   stopRecorder,
 } from '../../redux/voiceClipThunks';
@@ -26,34 +26,41 @@ import {useRecorder} from './useRecorder';
 
 const BAR_PITCH_DP = 5;
 
-const selectIsDraftPlaying = ({voice}) =>
-  voice.clipId === DRAFT_CLIP_ID && voice.isClipPlaying;
-
-/** Replaces the composer while a voice message is recorded and reviewed. */
-const VoiceRecorderBar = ({conversationId, onClose}) => {
+/**
+ * Replaces the composer while a voice message is recorded and reviewed. Leaving
+ * the chat stops the recording and keeps it as a draft.
+ */
+const VoiceRecorderBar = ({conversationId, replyToId, onSent, onClose}) => {
   const {t} = useTranslation();
   const runThunk = useRunThunk();
   const getErrorText = useErrorText();
   const {formatDuration} = useFormat();
   const isFocused = useIsFocused();
   const isCovered = useIsCovered();
-  const isPlaying = useSelector(selectIsDraftPlaying);
-  const {status, errorCode, recordedMs} = useRecorder({onLost: onClose});
+  const isPlaying = useSelector(
+    ({voice}) => voice.clipId === conversationId && voice.isClipPlaying,
+  );
+  const {isRecording, isStopped, errorCode, recordedMs} = useRecorder({
+    draftId: conversationId,
+    onGone: onClose,
+  });
   const limitMs = useSelector(selectMaxMessageMs);
   const {isEnding} = useCountdown(recordedMs, limitMs);
   const [meterWidth, setMeterWidth] = useState(0);
   const [isSending, setIsSending] = useState(false);
-  const isStopped = status === 'stopped';
+  const isHidden = !isFocused || isCovered;
 
   useEffect(() => {
-    if (status === 'recording' && (!isFocused || isCovered)) {
-      runThunk(stopRecorder());
+    if (isHidden && (isRecording || isPlaying)) {
+      runThunk(stopRecorder(conversationId));
     }
-  }, [status, isFocused, isCovered, runThunk]);
+  }, [isHidden, isRecording, isPlaying, conversationId, runThunk]);
 
   const sendMessage = async () => {
     setIsSending(true);
-    await runThunk(sendVoiceMessage(conversationId));
+    if (await runThunk(sendVoiceMessage(conversationId, replyToId))) {
+      onSent();
+    }
     setIsSending(false);
   };
 
@@ -68,7 +75,7 @@ const VoiceRecorderBar = ({conversationId, onClose}) => {
         <IconButton
           icon="delete-outline"
           label={t('voiceClip.discard')}
-          onPress={() => onClose()}
+          onPress={() => runThunk(discardDraft(conversationId))}
         />
         <Pill>
           {!isStopped && (
@@ -100,7 +107,7 @@ const VoiceRecorderBar = ({conversationId, onClose}) => {
               tone="accent"
               isPlaying={isPlaying}
               onPress={() =>
-                runThunk(isPlaying ? pauseClip() : playDraftClip())
+                runThunk(isPlaying ? pauseClip() : playDraft(conversationId))
               }
             />
           ) : (
@@ -109,7 +116,7 @@ const VoiceRecorderBar = ({conversationId, onClose}) => {
               tone="danger"
               size={40}
               label={t('voiceClip.stop')}
-              onPress={() => runThunk(stopRecorder())}
+              onPress={() => runThunk(stopRecorder(conversationId))}
             />
           )}
         </Pill>

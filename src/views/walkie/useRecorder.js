@@ -1,7 +1,8 @@
-import {useEffect, useEffectEvent, useId, useState} from 'react';
-import {useSelector, useStore} from 'react-redux';
+import {useEffect, useEffectEvent, useState} from 'react';
+import {useSelector} from 'react-redux';
 
-import {discardRecorder, startRecorder} from '../../redux/voiceClipThunks';
+import {startRecorder, stopRecorder} from '../../redux/voiceClipThunks';
+import {selectVoiceDraft} from '../../redux/voiceSlice';
 import {useNow} from '../hooks/useNow';
 import {useRunThunk} from '../hooks/useRunThunk';
 import {useRuntimeContext} from '../hooks/useRuntimeContext';
@@ -9,45 +10,48 @@ import {useRuntimeContext} from '../hooks/useRuntimeContext';
 const TICK_MS = 250;
 
 /**
- * Records while the calling component is mounted. Returns the recorder's
- * `{status, errorCode, recordedMs}`.
- * @param onLost The recorder did not start, or no longer holds this recording.
+ * Records `draftId` while the calling component is mounted, unless that draft
+ * exists already. Returns `{isRecording, isStopped, errorCode, recordedMs}`.
+ * @param onGone The recorder did not start, or the draft was sent or discarded.
  */
-export const useRecorder = ({maxDurationMs, onLost}) => {
-  const store = useStore();
+export const useRecorder = ({draftId, maxDurationMs, onGone}) => {
   const runThunk = useRunThunk();
   const {voice} = useRuntimeContext();
-  const ownerId = useId();
   const [isStarting, setIsStarting] = useState(true);
-  const isOwner = useSelector(state => state.voice.recorderOwnerId === ownerId);
-  const status = useSelector(state => state.voice.recorderStatus);
-  const errorCode = useSelector(state => state.voice.recorderErrorCode);
-  useNow(isOwner && status === 'recording' ? TICK_MS : null);
+  const draft = useSelector(state => selectVoiceDraft(state, draftId));
+  const isRecording = useSelector(
+    state => state.voice.recordingDraftId === draftId,
+  );
+  const isGone = !isStarting && draft === null;
+  useNow(isRecording ? TICK_MS : null);
 
   const startRecording = useEffectEvent(async signal => {
-    await runThunk(startRecorder({maxDurationMs, ownerId, signal}));
+    if (draft === null) {
+      await runThunk(startRecorder(draftId, {maxDurationMs, signal}));
+    }
     setIsStarting(false);
   });
-  const reportLoss = useEffectEvent(() => onLost());
+  const reportGone = useEffectEvent(() => onGone());
 
   useEffect(() => {
     const controller = new AbortController();
     startRecording(controller.signal);
     return () => {
       controller.abort();
-      if (store.getState().voice.recorderOwnerId === ownerId) {
-        store.dispatch(discardRecorder());
-      }
+      runThunk(stopRecorder(draftId));
     };
-  }, [store, ownerId]);
+  }, [runThunk, draftId]);
 
   useEffect(() => {
-    if (!isStarting && !isOwner) {
-      reportLoss();
+    if (isGone) {
+      reportGone();
     }
-  }, [isStarting, isOwner]);
+  }, [isGone]);
 
-  return isOwner
-    ? {status, errorCode, recordedMs: voice.getRecordedMs()}
-    : {status: 'idle', errorCode: null, recordedMs: 0};
+  return {
+    isRecording,
+    isStopped: draft !== null && !isRecording,
+    errorCode: draft?.errorCode ?? null,
+    recordedMs: voice.getDraftMs(draftId),
+  };
 };

@@ -7,7 +7,6 @@ import {renderPhones} from '../../support/renderPhones';
 import {
   createPremiumPair,
   getSpeakerId,
-  getVoice,
   pressTalk,
   talkFor,
 } from '../../voice/support/voiceHelpers';
@@ -218,11 +217,6 @@ describe('a voice message', () => {
     await advanceTime(1010);
 
     expect(app.getByText('0:01 / 0:30')).toBeOnTheScreen();
-    expect(
-      app.getAllByLabelText('Send voice message', {
-        includeHiddenElements: true,
-      }),
-    ).toHaveLength(1);
   });
 
   test('stops recording when its chat is left', async () => {
@@ -230,7 +224,23 @@ describe('a voice message', () => {
 
     await app.pressControl('Chats');
 
-    expect(getVoice(app.phone).recorderStatus).toBe('stopped');
+    expect(app.phone.fakes.microphone.isOpen).toBe(false);
+  });
+
+  test('is still there after leaving its chat and coming back', async () => {
+    const {app, other, advanceTime} = await renderPair();
+    await app.openRoute('DirectChat', {peerId: other.id});
+    await app.pressControl(app.phone.runtime.context.i18n.t('composer.record'));
+    await advanceTime(2010);
+    await app.pressControl('Back');
+    await advanceTime(5000);
+
+    await app.openRoute('DirectChat', {peerId: other.id});
+    await app.pressControl('Send voice message');
+
+    expect(await readAllMessages(app.phone, other)).toMatchObject([
+      {media: {durationMs: 2000}},
+    ]);
   });
 });
 
@@ -238,7 +248,7 @@ test('the microphone test plays back what it heard, and ends', async () => {
   const {app, advanceTime} = await renderPair();
   await app.openRoute('ConnectionCheck');
 
-  await app.pressControl(/Test microphone/);
+  await app.fireOn(app.getByHintText('Test microphone'), 'press');
   await advanceTime(3100);
   await advanceTime(3100);
 

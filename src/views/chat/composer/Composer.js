@@ -1,11 +1,12 @@
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import styled from 'styled-components/native';
 import * as v from 'valibot';
 
 import {TEXT_SCHEMA} from '../../../messaging/textRules';
 import {reportTyping, sendText} from '../../../redux/conversationThunks';
+import {selectVoiceDraft} from '../../../redux/voiceSlice';
 import {useRunThunk} from '../../hooks/useRunThunk';
 import FieldMessage from '../../kit/FieldMessage';
 import IconButton from '../../kit/IconButton';
@@ -35,6 +36,9 @@ const Composer = ({conversationId, label, replyTo, onClearReply}) => {
   const attachmentActions = useAttachmentActions(destination);
   const [text, setText] = useDraft(conversationId);
   const [openTool, setOpenTool] = useState(null);
+  const hasVoiceDraft = useSelector(
+    state => selectVoiceDraft(state, conversationId) !== null,
+  );
   const isSending = useRef(false);
   const hasText = text.trim() !== '';
   const isTooLong = hasText && !v.is(TEXT_SCHEMA, text);
@@ -68,7 +72,7 @@ const Composer = ({conversationId, label, replyTo, onClearReply}) => {
     isSending.current = false;
   };
 
-  if (openTool === 'recorder') {
+  if (openTool === 'recorder' || hasVoiceDraft) {
     return <VoiceRecorderBar {...destination} onClose={closeTool} />;
   }
 
