@@ -216,7 +216,5 @@ export const createMesh = context => {
     sendPacketToLink: (peerId, packet, options) =>
       transport.send(packet, peerId, options),
     sendFrame: transport.sendFrame,
-    getSendStats: transport.getSendStats,
-    getQueuedBytes: transport.getQueuedBytes,
   };
 };

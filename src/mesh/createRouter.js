@@ -1,6 +1,6 @@
 import {createRateLimiter} from './createRateLimiter';
 import {createSeenCache} from './createSeenCache';
-import {BROADCAST_ID, MAX_TTL, PacketType} from './packetTypes';
+import {BROADCAST_ID, MAX_TTL, PacketType, Priority} from './packetTypes';
 import {
   canForwardPacket,
   getRelayPriority,
@@ -9,8 +9,8 @@ import {
   shouldForwardDuplicate,
 } from './routingRules';
 
-export const LINK_RATE_LIMIT = {burstCount: 2000, countPerSecond: 400};
-export const ROUTED_RATE_LIMIT = {burstCount: 1000, countPerSecond: 200};
+const LINK_RATE_LIMIT = {burstCount: 2000, countPerSecond: 400};
+const ROUTED_RATE_LIMIT = {burstCount: 1000, countPerSecond: 200};
 export const FLOODED_RATE_LIMIT = {burstCount: 200, countPerSecond: 5};
 // A flooded packet costs one token, plus one for each full kilobyte.
 const FLOODED_BYTES_PER_TOKEN = 1024;
@@ -72,8 +72,9 @@ export const createRouter = ({
   };
 
   // Each packet type has its own flood budget, so chat cannot use up SOS's.
+  // Routed packets that go before voice draw on it too, or they could starve it.
   const takeSourceTokens = ({packet, isFlooded}) =>
-    isFlooded
+    isFlooded || getRelayPriority(packet) < Priority.VOICE
       ? takeFloodedTokens(
           packet.srcId + packet.type,
           1 + Math.floor(packet.payload.length / FLOODED_BYTES_PER_TOKEN),

@@ -49,7 +49,7 @@ test('replaces a link on which a write never settles', async () => {
   expect(nodes[1].getTexts()).toEqual(['hello']);
 });
 
-test('links when Nearby refuses requests until a leftover connection is closed', async () => {
+test('links when Nearby refuses requests until a stale connection is closed', async () => {
   const {nodes, addNode, advanceTime} = createMeshNetwork();
   for (const {fakes} of [await addNode(), await addNode()]) {
     const request = jest
@@ -128,3 +128,18 @@ test('lets no SOS overtake the last handshake frame on a busy radio', async () =
 
   expect(radio.getTotals().totalConnectionCount).toBe(2);
 });
+
+test.each([1, 2, 3])(
+  'links within 30 s after a long time in discovery range only (seed %i)',
+  async seed => {
+    const {nodes, radio, advanceTime, waitUntil} = await createMeshChain(2, {
+      seed,
+      radio: {connectFailureRate: 1},
+    });
+    await advanceTime(900000);
+
+    radio.options.connectFailureRate = 0;
+
+    expect(await waitUntil(() => areAllReachable(nodes))).toBeLessThan(30000);
+  },
+);

@@ -206,6 +206,28 @@ describe('a source that floods without pause', () => {
   });
 });
 
+test.each([
+  ['SOS', PacketType.SOS],
+  ['PTT', PacketType.PTT],
+])(
+  'holds routed %s packets, which go before voice, to the flood limit',
+  async (_, type) => {
+    const {faulty, victim, advanceTime} = await createFaultyChain();
+    const handlePacket = jest.fn();
+    victim.mesh.onPacket(type, 0, handlePacket);
+
+    for (let index = 0; index < 400; index += 1) {
+      faulty.mesh.sendPacket(faulty.createText('noise', victim, {type}));
+    }
+    await advanceTime(2000);
+
+    const {burstCount, countPerSecond} = FLOODED_RATE_LIMIT;
+    expect(handlePacket.mock.calls.length).toBeLessThanOrEqual(
+      burstCount + 2 * countPerSecond,
+    );
+  },
+);
+
 test('keeps relaying after arbitrary frames of every type', async () => {
   const {faulty, receiver, victim, advanceTime} = await createFaultyChain();
   const frameArbitrary = fc.tuple(

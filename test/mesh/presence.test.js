@@ -15,7 +15,11 @@ import {
 import {DAY_MS} from '../../src/utils/time';
 import {firstIdentity, thirdIdentity} from '../crypto/testIdentities';
 import {nodeCrypto} from '../fakes/nodeCrypto';
-import {createMeshChain, FAR_AWAY_M} from './support/createMeshNetwork';
+import {
+  createMeshChain,
+  createSettledMesh,
+  FAR_AWAY_M,
+} from './support/createMeshNetwork';
 import {createTestPacketCrypto} from './support/createTestPacketCrypto';
 
 const PRESENCE = {
@@ -88,6 +92,24 @@ test('emits no peersChanged while nothing changes', async () => {
   expect(handleChange).not.toHaveBeenCalled();
 });
 
+test('reports the changes of a large mesh together', async () => {
+  const {nodes, advanceTime} = await createSettledMesh(Array(34).fill({}));
+  const reportedCounts = [];
+  nodes[0].mesh.on('peersChanged', () =>
+    reportedCounts.push(
+      getNames(nodes[0]).filter(name => name === 'Noor').length,
+    ),
+  );
+
+  for (const node of nodes.slice(1, 4)) {
+    node.mesh.setProfile({name: 'Noor', color: 1});
+    await advanceTime(200);
+  }
+  await advanceTime(5000);
+
+  expect(reportedCounts).toEqual([3]);
+});
+
 test('repairs a record lost in an outage that closed no link', async () => {
   const {nodes, advanceTime} = await createMeshChain(3);
   nodes[0].moveTo(FAR_AWAY_M, 0);
@@ -125,7 +147,7 @@ describe('a phone that lost both its clock and its sequence number', () => {
     node.mesh.setProfile({name: 'Noor', color: 1});
   };
 
-  test('outnumbers the old record that its neighbor holds', async () => {
+  test('supersedes the old record that its neighbor holds', async () => {
     const {nodes, advanceTime} = await createMeshChain(3);
 
     await resetSequence(nodes[2]);
@@ -134,7 +156,7 @@ describe('a phone that lost both its clock and its sequence number', () => {
     expect(getNames(nodes[0])).toEqual(['P1', 'Noor']);
   });
 
-  test('outnumbers an old record that only a farther phone holds', async () => {
+  test('supersedes an old record that only a farther phone holds', async () => {
     const {nodes, addNode, advanceTime} = await createMeshChain(2);
     await nodes[1].mesh.stop();
     await addNode({x: 40});

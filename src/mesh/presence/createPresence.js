@@ -27,7 +27,7 @@ export const createPresence = ({
     clock,
     ownId,
     packetCrypto,
-    onOwnRecordOutnumbered: sequenceNumber => {
+    onSequenceConflict: sequenceNumber => {
       sequenceCounter.skipPast(sequenceNumber);
       schedulePublish();
     },

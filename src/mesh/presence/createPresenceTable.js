@@ -16,14 +16,14 @@ const isPresencePacket = packet =>
 
 /**
  * The newest verified presence record of each phone, this one included.
- * `onOwnRecordOutnumbered(sequenceNumber)` runs when a record that this phone
+ * `onSequenceConflict(sequenceNumber)` runs when a record that this phone
  * signed before a restart would hide its current one.
  */
 export const createPresenceTable = ({
   clock,
   ownId,
   packetCrypto,
-  onOwnRecordOutnumbered,
+  onSequenceConflict,
 }) => {
   const records = new Map();
   const takeSourceToken = createRateLimiter(clock, SOURCE_RATE_LIMIT);
@@ -73,7 +73,7 @@ export const createPresenceTable = ({
     const isAdmitted = () =>
       packetCrypto.isAuthentic(packet) && takeSourceToken(id);
     if (id === ownId && sequenceNumber >= heldNumber && isAdmitted()) {
-      onOwnRecordOutnumbered(sequenceNumber);
+      onSequenceConflict(sequenceNumber);
     }
     const isNew = id !== ownId && sequenceNumber > heldNumber && isAdmitted();
     if (isNew) {

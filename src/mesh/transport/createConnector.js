@@ -41,7 +41,9 @@ export const createConnector = options => {
   const requests = createLinkRequests({
     ...options,
     onFailure: endpoint => {
-      endpoints.recordFailure(endpoint);
+      endpoints.recordFailedRequest(endpoint, {
+        hasLinks: links.listOpenLinks().length > 0,
+      });
       schedulePlan();
     },
   });

@@ -2,7 +2,9 @@ export const MAX_ENDPOINT_COUNT = 128;
 // Nearby often fails to report a loss, so an endpoint expires after two scans.
 const ENDPOINT_LIFETIME_MS = 60000;
 const FIRST_RETRY_DELAY_MS = 500;
-const MAX_RETRY_DELAY_MS = 300000;
+// A phone can be found from farther away than it can be connected, so requests
+// stay frequent. Connections that keep closing point to a faulty phone.
+const MAX_RETRY_DELAY_MS = {ALONE: 20000, LINKED: 60000, AFTER_CLOSE: 300000};
 // An endpoint that a whole scan missed was away, so its failures say nothing.
 const ABSENCE_MS = 35000;
 const INITIATOR_FALLBACK_MS = 2500;
@@ -69,15 +71,21 @@ export const createEndpointTable = ({clock, random, ownToken}) => {
     endpoint.seenAtMs = nowMs;
   };
 
-  const recordFailure = endpoint => {
+  const delayRetry = (endpoint, maxDelayMs) => {
     const delayMs = Math.min(
-      MAX_RETRY_DELAY_MS,
+      maxDelayMs,
       FIRST_RETRY_DELAY_MS * 2 ** endpoint.failureCount,
     );
     endpoint.failureCount += 1;
     endpoint.retryAtMs =
       clock.getMonotonicMs() + delayMs * (0.5 + random.getFloat() / 2);
   };
+
+  const recordFailedRequest = (endpoint, {hasLinks}) =>
+    delayRetry(
+      endpoint,
+      hasLinks ? MAX_RETRY_DELAY_MS.LINKED : MAX_RETRY_DELAY_MS.ALONE,
+    );
 
   /** Nearby does not report an endpoint again after a disconnect, so it is kept. */
   const recordClosedLink = (link, wasStable) => {
@@ -89,7 +97,7 @@ export const createEndpointTable = ({clock, random, ownToken}) => {
     if (wasStable) {
       endpoint.failureCount = 0;
     }
-    recordFailure(endpoint);
+    delayRetry(endpoint, MAX_RETRY_DELAY_MS.AFTER_CLOSE);
     endpoint.retryAtMs += getInitiatorDelayMs(link.token);
   };
 
@@ -102,7 +110,7 @@ export const createEndpointTable = ({clock, random, ownToken}) => {
   return {
     recordSighting,
     removeOldTokens,
-    recordFailure,
+    recordFailedRequest,
     clearFailures,
     recordClosedLink,
     recordLoss: lostId =>

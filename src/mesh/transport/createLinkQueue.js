@@ -5,35 +5,35 @@ export const MAX_QUEUED_FRAME_COUNT = 1024;
 
 /** The frames waiting for one link: a bounded FIFO per priority. */
 export const createLinkQueue = () => {
-  const lanes = Object.values(Priority).map(() => ({frames: [], byteCount: 0}));
-  let totalByteCount = 0;
+  const fifos = Object.values(Priority).map(() => ({frames: [], byteCount: 0}));
+  let frameCount = 0;
 
   /** Returns false if the frame's priority has no room. */
   const addFrame = frame => {
-    const lane = lanes[frame.priority];
+    const fifo = fifos[frame.priority];
     const hasRoom =
-      lane.frames.length < MAX_QUEUED_FRAME_COUNT &&
-      lane.byteCount + frame.bytes.length <= MAX_QUEUED_BYTES;
+      fifo.frames.length < MAX_QUEUED_FRAME_COUNT &&
+      fifo.byteCount + frame.bytes.length <= MAX_QUEUED_BYTES;
     if (hasRoom) {
-      lane.frames.push(frame);
-      lane.byteCount += frame.bytes.length;
-      totalByteCount += frame.bytes.length;
+      fifo.frames.push(frame);
+      fifo.byteCount += frame.bytes.length;
+      frameCount += 1;
     }
     return hasRoom;
   };
 
   const takeFrame = priority => {
-    const lane = lanes[priority];
-    const frame = lane.frames.shift();
-    lane.byteCount -= frame.bytes.length;
-    totalByteCount -= frame.bytes.length;
+    const fifo = fifos[priority];
+    const frame = fifo.frames.shift();
+    fifo.byteCount -= frame.bytes.length;
+    frameCount -= 1;
     return frame;
   };
 
   /** Returns the first frame of each priority, after failing the expired. */
   const listFirstFrames = nowMs => {
     const firstFrames = [];
-    lanes.forEach(({frames}, priority) => {
+    fifos.forEach(({frames}, priority) => {
       while (frames.length > 0 && frames[0].expiresAtMs < nowMs) {
         takeFrame(priority).resolve(false);
       }
@@ -45,15 +45,17 @@ export const createLinkQueue = () => {
   };
 
   const failFrames = () =>
-    lanes.forEach(({frames}, priority) => {
+    fifos.forEach(({frames}, priority) => {
       while (frames.length > 0) {
         takeFrame(priority).resolve(false);
       }
     });
 
-  /** Without `priority`, returns the total. */
-  const getQueuedBytes = priority =>
-    priority === undefined ? totalByteCount : lanes[priority].byteCount;
-
-  return {addFrame, takeFrame, listFirstFrames, failFrames, getQueuedBytes};
+  return {
+    addFrame,
+    takeFrame,
+    listFirstFrames,
+    failFrames,
+    isEmpty: () => frameCount === 0,
+  };
 };

@@ -22,11 +22,11 @@ export const createLinkRequests = ({
 
   const requestLink = endpoint => {
     const {endpointId} = endpoint;
-    // While Nearby holds a leftover attempt, it refuses every new request.
-    const failRequest = ({hasLeftover}) => {
+    // While Nearby holds a stale attempt, it refuses every new request.
+    const failRequest = ({hasStaleAttempt}) => {
       if (requests.get(endpointId) === request) {
         endRequest(endpointId);
-        if (hasLeftover) {
+        if (hasStaleAttempt) {
           links.closeLink({endpointId});
         }
         onFailure(endpoint);
@@ -34,7 +34,7 @@ export const createLinkRequests = ({
     };
     const request = {
       cancelTimeout: clock.startTimer(REQUEST_TIMEOUT_MS, () =>
-        failRequest({hasLeftover: true}),
+        failRequest({hasStaleAttempt: true}),
       ),
       releaseWakeLock: clock.acquireWakeLock(),
     };
@@ -43,7 +43,7 @@ export const createLinkRequests = ({
       .requestConnection(endpointId, endpointInfo, {isLowPower: isPowerSaving})
       .catch(({code}) =>
         failRequest({
-          hasLeftover: code === 'STATUS_ALREADY_CONNECTED_TO_ENDPOINT',
+          hasStaleAttempt: code === 'STATUS_ALREADY_CONNECTED_TO_ENDPOINT',
         }),
       );
   };

@@ -25,12 +25,6 @@ export const createSendQueue = ({clock, nearby}) => {
   let releaseWakeLock = null;
   let cancelPoll = null;
 
-  const getQueuedBytes = () =>
-    [...links.values()].reduce(
-      (total, {queue}) => total + queue.getQueuedBytes(),
-      0,
-    );
-
   // A write that hangs blocks its own link, and stops counting against others.
   const listWritableFrames = nowMs => {
     const stalledLinks = new Set();
@@ -48,7 +42,7 @@ export const createSendQueue = ({clock, nearby}) => {
     const isVoiceLive = nowMs - lastVoiceAtMs < VOICE_PAUSE_MS;
     const frames = [];
     for (const link of links.values()) {
-      if (link.queue.getQueuedBytes() > 0 && !stalledLinks.has(link)) {
+      if (!link.queue.isEmpty() && !stalledLinks.has(link)) {
         frames.push(...link.queue.listFirstFrames(nowMs));
       }
     }
@@ -97,7 +91,9 @@ export const createSendQueue = ({clock, nearby}) => {
   };
 
   const updateBackgroundWork = () => {
-    const hasWaitingFrames = getQueuedBytes() > 0;
+    const hasWaitingFrames = [...links.values()].some(
+      ({queue}) => !queue.isEmpty(),
+    );
     if (hasWaitingFrames) {
       cancelPoll ??= clock.startTimer(BLOCKED_POLL_MS, () => {
         cancelPoll = null;
@@ -131,20 +127,12 @@ export const createSendQueue = ({clock, nearby}) => {
       const link = links.get(endpointId);
       const queuedAtMs = clock.getMonotonicMs();
       const expiresAtMs = queuedAtMs + maxQueueMs;
-      if (link?.queue.getQueuedBytes() === 0) {
+      if (link?.queue.isEmpty()) {
         // An idle link saves up no radio time.
         link.airtimeMs = Math.max(link.airtimeMs, servedAirtimeMs);
       }
-      if (
-        !link?.queue.addFrame({
-          link,
-          bytes,
-          priority,
-          queuedAtMs,
-          expiresAtMs,
-          resolve,
-        })
-      ) {
+      const frame = {link, bytes, priority, queuedAtMs, expiresAtMs, resolve};
+      if (!link?.queue.addFrame(frame)) {
         resolve(false);
         return;
       }
@@ -172,15 +160,5 @@ export const createSendQueue = ({clock, nearby}) => {
     writeFrames();
   };
 
-  return {
-    addLink,
-    removeLink,
-    sendBytes,
-    getLinkQueuedBytes: (endpointId, priority) =>
-      links.get(endpointId)?.queue.getQueuedBytes(priority) ?? 0,
-    getStats: () => ({
-      queuedBytes: getQueuedBytes(),
-      bytesPerSecond: radioRate.getBytesPerSecond(),
-    }),
-  };
+  return {addLink, removeLink, sendBytes};
 };

@@ -30,7 +30,7 @@ export const createSlotReleaser = ({
 
   // An endpoint not seen since it lost its path has probably left, and a swap
   // that only shortens paths is not worth a gap in talk.
-  const deservesSlot = candidate => {
+  const isEligible = candidate => {
     const {token, seenAtMs, joinedAtMs, hasFailedHandshake} =
       candidate.endpoint;
     return (
@@ -86,12 +86,12 @@ export const createSlotReleaser = ({
    */
   const updateCandidates = candidates => {
     const nowMs = clock.getMonotonicMs();
-    const deserving = candidates.filter(deservesSlot);
-    const awaited = deserving.find(
+    const eligible = candidates.filter(isEligible);
+    const awaited = eligible.find(
       ({endpoint}) => endpoint.token === waiting?.token,
     );
     if (!awaited) {
-      waiting = deserving.length > 0 ? drawFirstWait(deserving, nowMs) : null;
+      waiting = eligible.length > 0 ? drawFirstWait(eligible, nowMs) : null;
     } else if (nowMs >= waiting.dueAtMs) {
       waiting = null;
       releaseSlot(awaited, nowMs);

@@ -133,11 +133,5 @@ export const createTransport = ({
     getPeerIds,
     requestScan: () => session?.discovery.requestScan(),
     getToken: () => session.ownToken,
-    getSendStats: sendQueue.getStats,
-    getQueuedBytes: (peerId, priority) =>
-      sendQueue.getLinkQueuedBytes(
-        session?.links.getOpenLink(peerId)?.endpointId,
-        priority,
-      ),
   };
 };

@@ -1,7 +1,7 @@
 import {MINUTE_MS} from '../../utils/time';
 
 /** Each scan restarts discovery, because Nearby reports an endpoint only once. */
-export const ScanSchedule = {
+const ScanSchedule = {
   EAGER: {scanMs: 10000, pauseMs: 0},
   ALONE: {scanMs: 5000, pauseMs: 12000},
   CONNECTED: {scanMs: 5000, pauseMs: 22000},

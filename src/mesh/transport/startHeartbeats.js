@@ -2,7 +2,7 @@ import {startInterval} from '../../utils/time';
 import {decodeFields, encodeUint} from '../binaryFields';
 import {FrameType, Priority} from '../packetTypes';
 
-export const HEARTBEAT_INTERVAL_MS = 8000;
+const HEARTBEAT_INTERVAL_MS = 8000;
 const MAX_MISSED_HEARTBEAT_COUNT = 4;
 const DIGEST_BYTES = 4;
 
