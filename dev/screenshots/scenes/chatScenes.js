@@ -175,6 +175,11 @@ export default {
     await openDirectChat(stage);
     await stage.longPress('On our way');
   },
+  'message-delete': async stage => {
+    await openDirectChat(stage);
+    await stage.longPress('On our way');
+    await stage.press(stage.t('common.delete'));
+  },
   attachments: async stage => {
     await openDirectChat(stage);
     await stage.press(stage.t('composer.attach'));

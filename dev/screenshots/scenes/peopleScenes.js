@@ -1,5 +1,5 @@
 import {goOffline} from '../../../src/redux/connectionThunks';
-import {updatePeer} from '../../../src/redux/peerThunks';
+import {getSafetyNumber, updatePeer} from '../../../src/redux/peerThunks';
 import {peersChanged, selectPeerById} from '../../../src/redux/peersSlice';
 import {encodeHex} from '../../../src/utils/bytes';
 import {PROFILE_COLOR_COUNT} from '../../../src/utils/profile';
@@ -113,6 +113,11 @@ export default {
   'safety-number-verified': async stage => {
     await openSafetyNumber(stage);
     await stage.press(stage.t('safety.markVerified'));
+  },
+  'safety-number-mismatch': async stage => {
+    const {rin, aiko, mateo} = await stage.addCast(['aiko', 'mateo']);
+    await stage.openRoute('ScanSafetyNumber', {peerId: mateo.id});
+    rin.fakes.views.scanCode(aiko.dispatch(getSafetyNumber(rin.id)).qrText);
   },
   'safety-number-foreign-code': async stage => {
     const {rin} = await openSafetyNumber(stage);

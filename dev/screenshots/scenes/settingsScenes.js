@@ -40,6 +40,13 @@ export default {
     await stage.press(stage.t('settings.days', {count: 7}));
   },
   'erase-confirm': pressSetting('settings.erase'),
+  'erase-during-sos': async stage => {
+    await openSettings(stage);
+    await stage.press(stage.t('common.sos'));
+    await stage.advanceTime(4000);
+    await stage.press(stage.t('common.back'));
+    await stage.press(stage.t('settings.erase'));
+  },
   snackbar: async stage => {
     const {fakes} = await openSettings(stage);
     fakes.keyValueStore.isFull = true;

@@ -57,7 +57,7 @@ const Button = styled(Touchable)`
   align-items: center;
   gap: 8px;
   min-height: 44px;
-  padding: 0 14px;
+  padding: 4px 14px;
   border-radius: 22px;
   background-color: ${({theme}) => theme.colors.background};
 `;

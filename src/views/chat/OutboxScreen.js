@@ -43,7 +43,12 @@ const OutboxScreen = () => {
         />
       }
     >
-      <AppText variant="secondary" tone="secondaryText" numberOfLines={1}>
+      <AppText
+        variant="secondary"
+        tone="secondaryText"
+        numberOfLines={1}
+        isUserText
+      >
         {describeMessage(t, message)}
       </AppText>
     </MessageSummaryRow>

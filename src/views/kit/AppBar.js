@@ -72,6 +72,8 @@ const Bar = styled.View`
   align-items: center;
   min-height: ${({$topInset}) => $topInset + 60}px;
   padding: ${({$topInset}) => $topInset + 4}px 4px 4px;
+  border-bottom-width: 1px;
+  border-color: ${({theme}) => theme.colors.headerControl};
   background-color: ${({theme}) => theme.colors.header};
 `;
 

@@ -7,6 +7,7 @@ import {getTypography} from './typography';
 /**
  * All text in the app. `tone` is a key of the theme's colors, and `color` a
  * value from the theme. `maxScale` caps enlargement where space is fixed.
+ * `isUserText` takes the writing `direction` from the text instead of the app.
  */
 const AppText = ({
   variant = 'body',
@@ -17,6 +18,7 @@ const AppText = ({
   isBold,
   isCentered,
   isUserText,
+  direction,
   isTabular,
   style,
   children,
@@ -25,7 +27,8 @@ const AppText = ({
   const theme = useTheme();
   const typography = getTypography(theme, {variant, isBold, maxScale, size});
   const contentDirection =
-    isUserText && typeof children === 'string' && getTextDirection(children);
+    direction ??
+    (isUserText && typeof children === 'string' && getTextDirection(children));
 
   return (
     <Text

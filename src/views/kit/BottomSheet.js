@@ -35,7 +35,12 @@ const BottomSheet = ({
         <View {...handleProps}>
           <Handle />
           <TitleRow>
-            <Title role="heading" variant="heading" numberOfLines={2}>
+            <Title
+              role="heading"
+              variant="heading"
+              maxScale={1.3}
+              numberOfLines={3}
+            >
               {title}
             </Title>
             <IconButton

@@ -1,12 +1,13 @@
 import styled, {useTheme} from 'styled-components/native';
 
-import {useIsShortWindow} from '../hooks/useIsShortWindow';
+import {useScaledWindow} from '../hooks/useScaledWindow';
 import AppText from './AppText';
 import Halo from './Halo';
 import Icon from './Icon';
 import ScrollBody from './ScrollBody';
 
 const HALO_SIZE_DP = 144;
+const MIN_ILLUSTRATED_HEIGHT_DP = 540;
 
 /** Fills its parent, and scrolls if it must. `children` are the next actions. */
 const EmptyState = ({
@@ -18,11 +19,12 @@ const EmptyState = ({
   children,
 }) => {
   const {colors} = useTheme();
-  const isShortWindow = useIsShortWindow();
+  const fitsIllustration =
+    useScaledWindow().height >= MIN_ILLUSTRATED_HEIGHT_DP;
   return (
     <ScrollBody>
       <Column>
-        {!isShortWindow &&
+        {fitsIllustration &&
           (illustration ?? (
             <Halo size={HALO_SIZE_DP} color={colors[tone]} hasDisc>
               <Icon name={icon} size={40} tone={tone} />

@@ -1,6 +1,7 @@
 import {ActivityIndicator} from 'react-native';
 import styled, {useTheme} from 'styled-components/native';
 
+import {useRowDensity} from '../hooks/useRowDensity';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -25,6 +26,7 @@ const PillButton = ({
   ...touchableProps
 }) => {
   const {colors} = useTheme();
+  const {fitsIcon} = useRowDensity();
   const {tone} = VARIANTS[variant];
   return (
     <Pill
@@ -38,7 +40,7 @@ const PillButton = ({
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator color={colors[tone]} />}
-      {icon && !isLoading && (
+      {icon && fitsIcon && !isLoading && (
         <Icon name={icon} size={isCompact ? 18 : 20} tone={tone} />
       )}
       <Label

@@ -15,7 +15,7 @@ const PeerName = ({peerId}) => {
   const keyChange = useSelector(state => selectKeyChange(state, peerId));
   return (
     <Row>
-      <Name variant="label" numberOfLines={1} ellipsizeMode="middle">
+      <Name variant="label" numberOfLines={1} ellipsizeMode="middle" isUserText>
         {label}
       </Name>
       {keyChange && (

@@ -1,6 +1,7 @@
 import {fireEvent} from '@testing-library/react-native';
 
 import {savePhrase} from '../../../src/redux/phraseThunks';
+import {createPhotoFile} from '../../media/support/photoFiles';
 import {deliverText, readBodies} from '../../messaging/messagingHelpers';
 import {
   getFieldText,
@@ -91,6 +92,22 @@ test('quotes the message that is replied to', async () => {
 
   expect(app.queryByLabelText('Cancel reply')).toBeNull();
   expect(app.getAllByText('Left or right?')).toHaveLength(2);
+});
+
+test('sends a photo as a reply', async () => {
+  const app = await renderDirectChat({
+    prepare: ({network, rin, aiko}) =>
+      deliverText(network, aiko, rin, 'Which sign?'),
+  });
+  app.rin.fakes.pickers.nextFile = createPhotoFile();
+  await openMessageMenu(app, 'Which sign?');
+  await app.pressControl('Reply');
+
+  await app.pressControl('Camera');
+  await app.waitUntil(() => app.queryByLabelText('Photo'));
+
+  expect(app.queryByLabelText('Cancel reply')).toBeNull();
+  expect(app.getAllByText('Which sign?')).toHaveLength(2);
 });
 
 test('sends a phrase with one tap', async () => {

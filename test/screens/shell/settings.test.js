@@ -125,7 +125,7 @@ test('warns that erasing ends an active SOS', async () => {
   const app = await renderSettings();
   await app.pressControl('SOS');
   await app.waitForText('Your SOS is active');
-  await app.pressControl('Close');
+  await app.pressControl('Back');
 
   await app.pressText('Erase everything');
 

@@ -79,6 +79,15 @@ const MessageList = ({
     }
   }, [isScrolledUp, isVisible]);
 
+  // The keyboard or a taller composer must not hide the latest message.
+  const lastHeight = useRef(0);
+  const keepEndInView = ({nativeEvent: {layout}}) => {
+    if (layout.height < lastHeight.current && !isScrolledUp) {
+      ref.current.scrollToEnd({animated: false});
+    }
+    lastHeight.current = layout.height;
+  };
+
   const renderRow = ({item: {isFirstOfDay, ...row}, index}) => (
     <>
       {index === 0 && !hasOlder && intro}
@@ -92,7 +101,7 @@ const MessageList = ({
   );
 
   return (
-    <Container>
+    <Container onLayout={keepEndInView}>
       <FlashList
         ref={ref}
         data={rows}

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
 import BottomSheet from '../../kit/BottomSheet';
-import Icon from '../../kit/Icon';
 import PeerRow from '../../people/PeerRow';
 
 /** Lists who acknowledged a group `message`; hidden without one. */
@@ -15,11 +14,7 @@ const ReceiversSheet = ({message, onClose}) => {
       onClose={onClose}
     >
       {message?.receiverIds.map(peerId => (
-        <PeerRow
-          key={peerId}
-          peerId={peerId}
-          trailing={<Icon name="done-all" size={20} tone="success" />}
-        />
+        <PeerRow key={peerId} peerId={peerId} />
       ))}
     </BottomSheet>
   );

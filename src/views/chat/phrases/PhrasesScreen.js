@@ -29,7 +29,6 @@ const PhrasesScreen = () => {
 
   const renderRow = phrase => (
     <ListRow
-      icon="bolt"
       title={phrase.text}
       trailing={<Icon name="edit" size={20} />}
       onPress={() => editPhrase(phrase)}
@@ -54,7 +53,7 @@ const PhrasesScreen = () => {
           message={t('phrases.empty')}
         />
       ) : (
-        <PanelList items={phrases} dividerInset={64} renderRow={renderRow} />
+        <PanelList items={phrases} dividerInset={16} renderRow={renderRow} />
       )}
       <PhraseEditorSheet
         key={editor.key}

@@ -1,7 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
 
 import {describeMessage} from '../../../redux/describeMessage';
+import {getTextDirection} from '../../../utils/text';
 import AppText from '../../kit/AppText';
 import {usePeerLabel} from '../../people/usePeer';
 import MessageSummaryRow from '../MessageSummaryRow';
@@ -22,24 +24,35 @@ const SearchResultRow = ({message, query}) => {
       ? navigation.popTo('Home', {screen: 'Group', params: {messageId}})
       : navigation.navigate('DirectChat', {peerId, messageId}, {pop: true});
 
-  const leadingText =
-    isOwn || scope === 'group'
-      ? t('messages.fromSender', {
-          name: isOwn ? t('common.you') : senderName,
-          text: before,
-        })
-      : before;
   return (
     <MessageSummaryRow message={message} onPress={openMessage}>
-      <AppText variant="secondary" tone="secondaryText" numberOfLines={3}>
-        {leadingText}
-        <AppText variant="secondary" tone="accent" isBold>
-          {match}
+      {(isOwn || scope === 'group') && (
+        <AppText
+          variant="caption"
+          tone="secondaryText"
+          numberOfLines={1}
+          isBold
+        >
+          {isOwn ? t('common.you') : senderName}
         </AppText>
+      )}
+      <AppText
+        variant="secondary"
+        tone="secondaryText"
+        direction={getTextDirection(before + match + after)}
+        numberOfLines={3}
+      >
+        {before}
+        <Match>{match}</Match>
         {after}
       </AppText>
     </MessageSummaryRow>
   );
 };
+
+const Match = styled.Text`
+  font-weight: 600;
+  color: ${({theme}) => theme.colors.accent};
+`;
 
 export default SearchResultRow;
