@@ -51,18 +51,15 @@ const ScanInviteScreen = ({navigation}) => {
   };
 
   return (
-    <ScreenLayout
-      title={t('invite.scan')}
-      footer={
+    <ScreenLayout title={t('invite.scan')}>
+      <QrScanView onCode={handleCode}>
         <Notice
           variant={isForeign ? 'danger' : 'info'}
           icon="qr-code-2"
           title={isForeign && t('invite.foreign')}
           message={t('invite.scanHint')}
         />
-      }
-    >
-      <QrScanView onCode={handleCode} />
+      </QrScanView>
       {invite && (
         <ConfirmDialog
           isVisible

@@ -18,9 +18,9 @@ const REPEAT_INTERVAL_MS = 2000;
 
 /**
  * Fills its parent with the camera, after asking for the permission. A code
- * that stays in view is reported once.
+ * that stays in view is reported once. `children` go under a running camera.
  */
-const QrScanView = ({onCode}) => {
+const QrScanView = ({onCode, children}) => {
   const {t} = useTranslation();
   const {views, clock, system} = useServices();
   const runThunk = useRunThunk();
@@ -72,28 +72,37 @@ const QrScanView = ({onCode}) => {
     );
   }
   return (
-    <Viewport>
-      {isForeground && !isCovered && (
-        <views.QrCamera
-          style={StyleSheet.absoluteFill}
-          onCode={handleCode}
-          onError={() => setHasFailed(true)}
-        />
-      )}
-      <View pointerEvents="none">
-        <ScanReticle />
-      </View>
-    </Viewport>
+    <>
+      <Viewport>
+        {isForeground && !isCovered && (
+          <views.QrCamera
+            style={StyleSheet.absoluteFill}
+            onCode={handleCode}
+            onError={() => setHasFailed(true)}
+          />
+        )}
+        <View pointerEvents="none">
+          <ScanReticle />
+        </View>
+      </Viewport>
+      <Caption>{children}</Caption>
+    </>
   );
 };
 
 const Viewport = styled.View`
   flex: 1;
-  min-height: 240px;
   overflow: hidden;
   align-items: center;
   justify-content: center;
   background-color: ${({theme}) => theme.colors.qrForeground};
+`;
+
+const Caption = styled.View`
+  align-self: center;
+  width: 100%;
+  max-width: 640px;
+  padding: 12px 16px;
 `;
 
 export default QrScanView;

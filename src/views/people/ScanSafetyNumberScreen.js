@@ -26,16 +26,13 @@ const ScanSafetyNumberScreen = ({navigation, route}) => {
   };
 
   return (
-    <ScreenLayout
-      title={t('safety.scan')}
-      footer={
+    <ScreenLayout title={t('safety.scan')}>
+      <QrScanView onCode={verifyCode}>
         <Notice
           variant={failureKey ? 'danger' : 'info'}
           message={t(failureKey ?? 'safety.scanHint', {name})}
         />
-      }
-    >
-      <QrScanView onCode={verifyCode} />
+      </QrScanView>
     </ScreenLayout>
   );
 };
