@@ -1,15 +1,22 @@
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 
 import {isPhoneInRange, placePhone} from '../phonePlacement';
 import NotificationList from './NotificationList';
 import PanelButton from './PanelButton';
 
-const PhoneFrame = ({phone, index}) => {
+const PhoneFrame = ({phone, index, isSelected}) => {
   const {letter, launchCount} = phone;
   const {system, vibrator} = phone.fakes;
   const isInRange = isPhoneInRange(phone);
   const isScreenOn = system.isForeground();
   const {isShownOverLockScreen} = system;
+  const articleRef = useRef(null);
+
+  useEffect(() => {
+    if (isSelected) {
+      articleRef.current.scrollIntoView({block: 'nearest', inline: 'nearest'});
+    }
+  }, [isSelected]);
 
   // An SOS wakes the display.
   useEffect(() => {
@@ -19,9 +26,12 @@ const PhoneFrame = ({phone, index}) => {
   }, [system, isShownOverLockScreen]);
 
   return (
-    <article className="phone" aria-label={`Phone ${letter}`}>
+    <article ref={articleRef} className="phone" aria-label={`Phone ${letter}`}>
       <header className="buttons">
-        <span className="letter">{letter}</span>
+        <span className="owner">
+          <b>{letter}</b>
+          {phone.getState().profile.name}
+        </span>
         <PanelButton
           icon="sensors"
           label="In range"

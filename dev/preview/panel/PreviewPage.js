@@ -1,6 +1,7 @@
 import {useEffect, useReducer, useState} from 'react';
 
 import {MAX_PHONE_COUNT} from '../startPreview';
+import {getPhoneScale} from './getPhoneScale';
 import PanelButton from './PanelButton';
 import PhoneControls from './PhoneControls';
 import PhoneFrame from './PhoneFrame';
@@ -77,9 +78,14 @@ const PreviewPage = ({preview}) => {
           phones={phones}
         />
       </aside>
-      <main>
+      <main style={{'--scale': getPhoneScale(phones.length)}}>
         {phones.map((phone, index) => (
-          <PhoneFrame key={phone.letter} phone={phone} index={index} />
+          <PhoneFrame
+            key={phone.letter}
+            phone={phone}
+            index={index}
+            isSelected={index === selectedIndex}
+          />
         ))}
       </main>
     </div>

@@ -164,7 +164,7 @@ nav button[aria-selected='true'] {
 main {
   display: flex;
   flex: 1;
-  align-items: center;
+  align-items: safe center;
   justify-content: safe center;
   gap: 10px;
   padding: 0 12px;
@@ -172,21 +172,32 @@ main {
 }
 
 .phone header {
-  margin: 0 12px 10px;
+  flex-wrap: nowrap;
+  margin: 0 8px 10px;
+  white-space: nowrap;
 }
 
-.letter {
+.owner {
   flex: 1;
+  width: 0;
+  overflow: hidden;
+  color: var(--secondary-text);
+  text-overflow: ellipsis;
+}
+
+.owner b {
+  margin-right: 6px;
+  color: var(--text);
   font-size: 19px;
   font-weight: 800;
 }
 
 .display {
   position: relative;
-  width: clamp(320px, (100vw - 384px) / 3, 360px);
-  height: clamp(560px, 100vh - 84px, 780px);
-  overflow: hidden;
-  border: 7px solid #2b2421;
+  width: calc(360px * var(--scale));
+  height: clamp(700px * var(--scale), 100vh - 84px, 780px * var(--scale));
+  overflow: clip;
+  border: 7px solid light-dark(#2b2421, #574c46);
   border-radius: 32px;
   background: var(--inset);
   transition: border-color 200ms;
@@ -197,9 +208,12 @@ main {
 }
 
 iframe {
-  width: 100%;
-  height: 100%;
+  position: absolute;
+  width: 360px;
+  height: calc(100% / var(--scale));
   border: 0;
+  transform: scale(var(--scale));
+  transform-origin: 0 0;
 }
 
 .shade .entry:not(.sos) {

@@ -38,23 +38,27 @@ const AlertActions = ({senderId, name}) => {
     runThunk(blockSosSender(senderId));
   };
 
+  const renderAction = ({id, icon, onPress}) => (
+    <Action key={id} label={t(`sos.alert.${id}`)} onPress={onPress}>
+      <Icon name={icon} tone="onPrimary" />
+      <AppText
+        variant="caption"
+        size={13}
+        maxScale={1.2}
+        tone="onPrimary"
+        isBold
+        isCentered
+      >
+        {t(`sos.alert.${id}`)}
+      </AppText>
+    </Action>
+  );
+
+  // Long labels wrap into two rows of two.
   return (
     <Row>
-      {actions.map(({id, icon, onPress}) => (
-        <Action key={id} label={t(`sos.alert.${id}`)} onPress={onPress}>
-          <Icon name={icon} tone="onPrimary" />
-          <AppText
-            variant="caption"
-            size={13}
-            maxScale={1.2}
-            tone="onPrimary"
-            isBold
-            isCentered
-          >
-            {t(`sos.alert.${id}`)}
-          </AppText>
-        </Action>
-      ))}
+      <Pair>{actions.slice(0, 2).map(renderAction)}</Pair>
+      <Pair>{actions.slice(2).map(renderAction)}</Pair>
       <ConfirmDialog
         isVisible={isConfirmingBlock}
         title={t('people.blockTitle', {name})}
@@ -71,7 +75,12 @@ const AlertActions = ({senderId, name}) => {
 const Row = styled.View`
   flex-direction: row;
   flex-wrap: wrap;
-  margin: 0 -16px;
+  margin: 0 -8px -16px;
+`;
+
+const Pair = styled.View`
+  flex-grow: 1;
+  flex-direction: row;
 `;
 
 const Action = styled(Touchable)`

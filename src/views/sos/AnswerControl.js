@@ -62,8 +62,9 @@ const Row = styled.View`
   align-items: center;
   gap: 6px;
   min-height: 52px;
-  padding: 6px;
+  padding-vertical: 6px;
   padding-start: 14px;
+  padding-end: 6px;
   border-radius: 28px;
   background-color: ${({theme}) => theme.colors.headerControl};
 `;

@@ -20,8 +20,8 @@ const BannerRow = ({icon, fill = 'dangerFill', title, detail, onPress}) => (
       <AppText
         variant="secondary"
         tone="onPrimary"
-        maxScale={1.3}
-        numberOfLines={1}
+        maxScale={1.1}
+        numberOfLines={2}
       >
         {detail}
       </AppText>

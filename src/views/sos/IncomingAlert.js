@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {useTheme} from 'styled-components/native';
 
 import {selectHasOtherAlerts} from '../../redux/sosSlice';
 import {answerSos, closeAlert, silenceAlarm} from '../../redux/sosThunks';
@@ -18,10 +17,9 @@ import AnswerControl from './AnswerControl';
 import CompassDial from './CompassDial';
 import DirectionFinder from './DirectionFinder';
 import EmergencyFrame from './EmergencyFrame';
+import {useIsCompactHeight} from './useIsCompactHeight';
 import {joinDetails, useLocationText} from './useLocationText';
 import {useSenderLabel} from './useSenderLabel';
-
-const MIN_LABEL_HEIGHT_DP = 700;
 
 const describeHistory = (t, alert, {nowMs, formatTimeSince}) =>
   joinDetails(
@@ -42,20 +40,22 @@ const IncomingAlert = ({alert}) => {
   const isRinging = useSelector(state => state.sos.isRinging);
   const errorCode = useSelector(state => state.connection.errorCode);
   const hasOtherAlerts = useSelector(selectHasOtherAlerts);
-  const {height, fontScale} = useWindowDimensions();
-  const textScale = useTheme().textScale * fontScale;
-  // The way to the sender matters more than the large "SOS".
-  const hasRoomForLabel =
-    !hasOtherAlerts && height / textScale >= MIN_LABEL_HEIGHT_DP;
+  // Where space is short, the way to the sender comes before all else.
+  const isCompact = useIsCompactHeight();
   const title = t('sos.alert.title', {name});
   useAnnouncement(joinDetails(t('common.sos'), title));
+
+  const history = (
+    <AppText variant="secondary" tone="onPrimary" isCentered>
+      {describeHistory(t, alert, locationText)}
+    </AppText>
+  );
 
   return (
     <EmergencyFrame
       header={<AlertSwitcher openSenderId={senderId} />}
       footer={
         <>
-          <AlertActions senderId={senderId} name={name} />
           <AnswerControl
             name={name}
             isOnWay={isOnWay}
@@ -70,17 +70,20 @@ const IncomingAlert = ({alert}) => {
       }
     >
       <View>
-        {hasRoomForLabel && (
+        {!isCompact && !hasOtherAlerts && (
           <AppText variant="display" tone="onPrimary" isCentered>
             {t('common.sos')}
           </AppText>
         )}
-        <AppText role="heading" variant="title" tone="onPrimary" isCentered>
+        <AppText
+          role="heading"
+          variant={isCompact ? 'heading' : 'title'}
+          tone="onPrimary"
+          isCentered
+        >
           {title}
         </AppText>
-        <AppText variant="secondary" tone="onPrimary" isCentered>
-          {describeHistory(t, alert, locationText)}
-        </AppText>
+        {!isCompact && history}
       </View>
       {errorCode && (
         <Notice variant="danger" message={getErrorText(errorCode)} />
@@ -95,6 +98,8 @@ const IncomingAlert = ({alert}) => {
           </AppText>
         </>
       )}
+      {isCompact && history}
+      <AlertActions senderId={senderId} name={name} />
     </EmergencyFrame>
   );
 };

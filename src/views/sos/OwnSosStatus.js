@@ -19,6 +19,7 @@ import PillButton from '../kit/PillButton';
 import EmergencyFrame from './EmergencyFrame';
 import OwnPosition from './OwnPosition';
 import ReceiverList from './ReceiverList';
+import {useIsCompactHeight} from './useIsCompactHeight';
 import {joinDetails} from './useLocationText';
 import {useOwnSosSummary} from './useOwnSosSummary';
 
@@ -35,6 +36,7 @@ const OwnSosStatus = ({own}) => {
   const errorCode = useSelector(state => state.connection.errorCode);
   const isStorageFailing = useSelector(state => state.sos.isStorageFailing);
   const {isOffline, title, progress} = useOwnSosSummary(own);
+  const isCompact = useIsCompactHeight();
   const hasReceivers = own.receivers.length > 0;
   useAnnouncement(joinDetails(title, getErrorText(errorCode), progress));
 
@@ -66,13 +68,15 @@ const OwnSosStatus = ({own}) => {
       }
     >
       <Heading>
-        <Halo size={HALO_SIZE_DP} color={colors.onPrimary}>
-          <Icon
-            name={isOffline ? 'portable-wifi-off' : 'wifi-tethering'}
-            size={48}
-            tone="onPrimary"
-          />
-        </Halo>
+        {!isCompact && (
+          <Halo size={HALO_SIZE_DP} color={colors.onPrimary}>
+            <Icon
+              name={isOffline ? 'portable-wifi-off' : 'wifi-tethering'}
+              size={48}
+              tone="onPrimary"
+            />
+          </Halo>
+        )}
         <AppText role="heading" variant="title" tone="onPrimary" isCentered>
           {title}
         </AppText>

@@ -14,6 +14,7 @@ import AppText from '../kit/AppText';
 import Halo, {HALO_CORE_RATIO} from '../kit/Halo';
 import PillButton from '../kit/PillButton';
 import EmergencyFrame from './EmergencyFrame';
+import {useIsCompactHeight} from './useIsCompactHeight';
 
 const MAX_HALO_SIZE_DP = 262;
 
@@ -26,7 +27,9 @@ const SosCountdown = ({secondsLeft}) => {
   const {channel, errorCode} = useSelector(state => state.connection);
   const count = useSelector(selectReachableCount);
   const canLocate = !useSelector(selectLocationErrorCode);
-  const haloSize = Math.min(MAX_HALO_SIZE_DP, useWindowDimensions().height / 3);
+  const isCompact = useIsCompactHeight();
+  const {height} = useWindowDimensions();
+  const haloSize = Math.min(MAX_HALO_SIZE_DP, height / (isCompact ? 4 : 3));
   const reachText =
     count > 0
       ? t('sos.countdown.reach', {count, number: channel.number})
@@ -43,7 +46,7 @@ const SosCountdown = ({secondsLeft}) => {
         />
       }
     >
-      <Column>
+      <Column $gap={isCompact ? 10 : 26}>
         <AppText role="heading" variant="title" tone="onPrimary" isCentered>
           {t('sos.countdown.title')}
         </AppText>
@@ -58,7 +61,7 @@ const SosCountdown = ({secondsLeft}) => {
             </AppText>
           </Disc>
         </Halo>
-        <AppText size={17} tone="onPrimary" isCentered>
+        <AppText size={isCompact ? 15 : 17} tone="onPrimary" isCentered>
           {getErrorText(errorCode) ?? reachText}
         </AppText>
       </Column>
@@ -73,7 +76,7 @@ const SosCountdown = ({secondsLeft}) => {
 
 const Column = styled.View`
   align-items: center;
-  gap: 26px;
+  gap: ${({$gap}) => $gap}px;
   padding: 0 8px;
 `;
 
