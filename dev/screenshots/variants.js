@@ -5,23 +5,22 @@ const DEFAULTS = {
   languageTag: 'en-US',
   direction: 'ltr',
   hasLargestText: false,
+  uses24HourClock: false,
 };
+
+const NARROW = {width: 320, height: 640};
+const LARGE = {hasLargestText: true};
+const GERMAN = {languageTag: 'de-DE', uses24HourClock: true};
 
 /** The conditions that a scene is rendered under, by name. Sizes are in dp. */
 export const VARIANTS = {
   light: DEFAULTS,
   dark: {...DEFAULTS, colorScheme: 'dark'},
-  narrow: {...DEFAULTS, width: 320, height: 640},
+  narrow: {...DEFAULTS, ...NARROW},
   wide: {...DEFAULTS, width: 412, height: 892},
   landscape: {...DEFAULTS, width: 780, height: 360},
-  large: {...DEFAULTS, hasLargestText: true},
-  german: {...DEFAULTS, languageTag: 'de-DE'},
-  worstCase: {
-    ...DEFAULTS,
-    width: 320,
-    height: 640,
-    languageTag: 'de-DE',
-    hasLargestText: true,
-  },
+  large: {...DEFAULTS, ...LARGE},
+  german: {...DEFAULTS, ...GERMAN},
+  worstCase: {...DEFAULTS, ...NARROW, ...LARGE, ...GERMAN},
   arabic: {...DEFAULTS, languageTag: 'ar-EG', direction: 'rtl'},
 };

@@ -36,7 +36,6 @@ const SHARED_COLORS = {
   successFill: '#1B7A43',
   dangerFill: '#B3122B',
   online: '#34B36B',
-  scrim: 'rgba(20, 12, 8, 0.6)',
   qrForeground: '#161210',
   qrBackground: WHITE,
 };
@@ -54,6 +53,7 @@ const LIGHT_COLORS = {
   danger: '#B3122B',
   dangerContainer: '#FDE4E7',
   headerControl: 'rgba(0, 0, 0, 0.2)',
+  scrim: 'rgba(20, 12, 8, 0.6)',
   ripple: 'rgba(34, 26, 23, 0.14)',
 };
 
@@ -70,6 +70,7 @@ const DARK_COLORS = {
   danger: '#FF8A98',
   dangerContainer: '#47191F',
   headerControl: 'rgba(255, 255, 255, 0.14)',
+  scrim: 'rgba(0, 0, 0, 0.72)',
   ripple: 'rgba(255, 255, 255, 0.16)',
 };
 

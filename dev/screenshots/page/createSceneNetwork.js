@@ -41,8 +41,9 @@ export const createSceneNetwork = variant => {
   });
   const {phones, waitUntil} = network;
 
-  const setSystemLanguage = ({fakes}) => {
+  const setSystemLocale = ({fakes}) => {
     fakes.system.languageTags = [variant.languageTag];
+    fakes.system.uses24HourClock = () => variant.uses24HourClock;
     fakes.system.isRightToLeft = variant.direction === 'rtl';
   };
 
@@ -51,7 +52,7 @@ export const createSceneNetwork = variant => {
       return addToNetwork(options);
     }
     const onLaunch = launchingPhone => {
-      setSystemLanguage(launchingPhone);
+      setSystemLocale(launchingPhone);
       options?.onLaunch?.(launchingPhone);
     };
     const phone = await addToNetwork({

@@ -16,7 +16,7 @@ import LogoHalo from './LogoHalo';
 
 const HELP_DELAY_MS = 30 * SECOND_MS;
 
-/** Explains an empty channel. With people in reach, it renders `children`. */
+/** Explains an empty channel. With people in range, it renders `children`. */
 const ChannelEmptyState = ({children = null}) => {
   const {t} = useTranslation();
   const runThunk = useRunThunk();

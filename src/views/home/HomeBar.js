@@ -39,6 +39,8 @@ const Bar = styled.View`
   align-items: center;
   padding: ${({$topInset, $isCompact}) =>
     $isCompact ? `${$topInset + 4}px 8px 4px` : `${$topInset}px 12px 6px`};
+  border-bottom-width: 1px;
+  border-color: ${({theme}) => theme.colors.headerControl};
   background-color: ${({theme}) => theme.colors.header};
 `;
 

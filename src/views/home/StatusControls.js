@@ -32,7 +32,7 @@ const useRowOverflow = () => {
   return {hasOverflowed: overflowedKey === layoutKey, handleLayout};
 };
 
-/** The online switch and the number of people in reach. */
+/** The online switch and the number of people in range. */
 const StatusControls = ({isCompact}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();

@@ -8,22 +8,31 @@ const SCROLL_ANCHOR = {disabled: true};
 
 /** A virtualized list that looks like a `Panel`, for any number of rows. */
 const PanelList = ({items, header, empty, dividerInset = 68, renderRow}) => (
-  <FlashList
-    data={items}
-    keyExtractor={item => item.id}
-    renderItem={({item, index}) => (
-      <Cell $isFirst={index === 0} $isLast={index === items.length - 1}>
-        {index > 0 && <Divider inset={dividerInset} />}
-        {renderRow(item)}
-      </Cell>
-    )}
-    ListHeaderComponent={header && <HeaderColumn>{header}</HeaderColumn>}
-    ListEmptyComponent={empty}
-    contentContainerStyle={CONTENT_STYLE}
-    maintainVisibleContentPosition={SCROLL_ANCHOR}
-    keyboardShouldPersistTaps="handled"
-  />
+  <Column>
+    <FlashList
+      data={items}
+      keyExtractor={item => item.id}
+      renderItem={({item, index}) => (
+        <Cell $isFirst={index === 0} $isLast={index === items.length - 1}>
+          {index > 0 && <Divider inset={dividerInset} />}
+          {renderRow(item)}
+        </Cell>
+      )}
+      ListHeaderComponent={header && <HeaderColumn>{header}</HeaderColumn>}
+      ListEmptyComponent={empty}
+      contentContainerStyle={CONTENT_STYLE}
+      maintainVisibleContentPosition={SCROLL_ANCHOR}
+      keyboardShouldPersistTaps="handled"
+    />
+  </Column>
 );
+
+const Column = styled.View`
+  flex: 1;
+  align-self: center;
+  width: 100%;
+  max-width: 640px;
+`;
 
 const HeaderColumn = styled.View`
   gap: 12px;

@@ -5,7 +5,6 @@ import Icon from './Icon';
 
 const VARIANTS = {
   neutral: {tone: 'secondaryText', fill: 'surfaceVariant'},
-  accent: {tone: 'accent', fill: 'accentContainer'},
   success: {tone: 'success', fill: 'successContainer'},
   danger: {tone: 'danger', fill: 'dangerContainer'},
 };

@@ -9,6 +9,7 @@ import {saveMedia, shareMedia} from '../../redux/mediaThunks';
 import {selectPeerLabel} from '../../redux/peersSlice';
 import {selectSettings} from '../../redux/settingsSlice';
 import {useFormat} from '../hooks/useFormat';
+import {useIsShortWindow} from '../hooks/useIsShortWindow';
 import {useRunThunk} from '../hooks/useRunThunk';
 import {useServices} from '../hooks/useServices';
 import ErrorState from '../kit/ErrorState';
@@ -25,43 +26,58 @@ const PhotoViewerScreen = ({route}) => {
   const {formatDay, formatTime} = useFormat();
   const runThunk = useRunThunk();
   const paletteIndex = useSelector(state => selectSettings(state).theme);
-  const senderLabel = useSelector(state => selectPeerLabel(state, message.senderId));
+  const senderLabel = useSelector(state =>
+    selectPeerLabel(state, message.senderId),
+  );
   const uri = useMemo(() => files.getUri(mediaPath), [files, mediaPath]);
   const [isUnreadable, setIsUnreadable] = useState(false);
-  const zoom = usePhotoZoom({width: media.width ?? 1, height: media.height ?? 1});
+  const zoom = usePhotoZoom({
+    width: media.width ?? 1,
+    height: media.height ?? 1,
+  });
 
-  const zoomButton = (
-    <IconButton
-      variant="header"
-      icon={zoom.isZoomed ? 'zoom-out' : 'zoom-in'}
-      label={t(zoom.isZoomed ? 'media.zoomOut' : 'media.zoomIn')}
-      onPress={zoom.toggleZoom}
-    />
-  );
-  const exportButtons = (
+  const isShortWindow = useIsShortWindow();
+
+  const zoomAction = {
+    icon: zoom.isZoomed ? 'zoom-out' : 'zoom-in',
+    label: t(zoom.isZoomed ? 'media.zoomOut' : 'media.zoomIn'),
+    onPress: zoom.toggleZoom,
+  };
+  const exportActions = [
+    {
+      icon: 'save-alt',
+      label: t('common.save'),
+      onPress: () => runThunk(saveMedia(message)),
+    },
+    {
+      icon: 'share',
+      label: t('common.share'),
+      onPress: () => runThunk(shareMedia(message)),
+    },
+  ];
+  const barActions = isShortWindow
+    ? [zoomAction, ...exportActions]
+    : [zoomAction];
+  const barButtons = barActions.map((action, index) => (
+    <IconButton key={index} variant="header" {...action} />
+  ));
+  const footer = !isShortWindow && (
     <ButtonRow>
-      <RowButton
-        variant="secondary"
-        icon="save-alt"
-        label={t('common.save')}
-        onPress={() => runThunk(saveMedia(message))}
-      />
-      <RowButton
-        variant="secondary"
-        icon="share"
-        label={t('common.share')}
-        onPress={() => runThunk(shareMedia(message))}
-      />
+      {exportActions.map(action => (
+        <RowButton key={action.icon} variant="secondary" {...action} />
+      ))}
     </ButtonRow>
   );
 
   return (
-    <ThemeProvider theme={theme => createTheme({...theme, paletteIndex, isDark: true})}>
+    <ThemeProvider
+      theme={theme => createTheme({...theme, paletteIndex, isDark: true})}
+    >
       <ScreenLayout
         title={message.isOwn ? t('common.you') : senderLabel}
         subtitle={`${formatDay(createdAt)} · ${formatTime(createdAt)}`}
-        actions={!isUnreadable && zoomButton}
-        footer={!isUnreadable && exportButtons}
+        actions={!isUnreadable && barButtons}
+        footer={!isUnreadable && footer}
       >
         {isUnreadable ? (
           <ErrorState message={t('errors.IMAGE_UNREADABLE')} />

@@ -5,7 +5,7 @@ import {useSelector} from 'react-redux';
 import {useGoOnline} from '../hooks/useGoOnline';
 import Notice from '../kit/Notice';
 
-/** Says why nobody is in reach, and leaves room for who was seen last. */
+/** Says why nobody is in range, and leaves room for who was seen last. */
 const AloneNotice = () => {
   const {t} = useTranslation();
   const navigation = useNavigation();

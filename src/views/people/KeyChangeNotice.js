@@ -36,9 +36,12 @@ const KeyChangeNotice = ({keyChange}) => {
       />
       <BottomSheet
         isVisible={isReviewing}
-        title={title}
+        title={t('safety.title')}
         onClose={() => setIsReviewing(false)}
       >
+        <AppText variant="label" tone="danger">
+          {title}
+        </AppText>
         <AppText tone="secondaryText">{t('safety.changedMessage')}</AppText>
         <Actions>
           <PillButton

@@ -5,6 +5,7 @@ import {useSelector} from 'react-redux';
 import {foldText} from '../../messaging/textRules';
 import {selectNearbyPeers, selectReachablePeers} from '../../redux/peersSlice';
 import ChannelEmptyState from '../home/ChannelEmptyState';
+import {useIsShortWindow} from '../hooks/useIsShortWindow';
 import ConfirmingActionSheet from '../kit/ConfirmingActionSheet';
 import FieldMessage from '../kit/FieldMessage';
 import Icon from '../kit/Icon';
@@ -33,6 +34,7 @@ const NearbyScreen = ({navigation}) => {
   const peers = useSelector(selectNearbyPeers);
   const reachablePeers = useSelector(selectReachablePeers);
   const channelNumber = useSelector(state => state.connection.channel.number);
+  const isShortWindow = useIsShortWindow();
   const [query, setQuery] = useState('');
   const [menuPeerId, setMenuPeerId] = useState(null);
   const menuTitle = usePeerLabel(menuPeerId);
@@ -55,7 +57,7 @@ const NearbyScreen = ({navigation}) => {
         />
       )}
       {reachablePeers.length === 0 && <AloneNotice />}
-      {reachablePeers.length > 0 && query === '' && (
+      {reachablePeers.length > 0 && query === '' && !isShortWindow && (
         <Panel>
           <MeshDiagram peers={reachablePeers} />
         </Panel>

@@ -13,42 +13,33 @@ const PeerName = ({peerId}) => {
   const peer = usePeer(peerId);
   const label = usePeerLabel(peerId);
   const keyChange = useSelector(state => selectKeyChange(state, peerId));
+  const marks = [
+    keyChange && {
+      name: 'gpp-maybe',
+      tone: 'danger',
+      label: t('safety.changedTitle', {name: label}),
+    },
+    peer?.verified &&
+      !keyChange && {
+        name: 'verified-user',
+        tone: 'success',
+        label: t('people.verified'),
+      },
+    peer?.isDropOutAlertOn && {
+      name: 'wifi-tethering-error',
+      tone: 'accent',
+      label: t('people.alertActive'),
+    },
+    peer?.muted && {name: 'notifications-off', label: t('people.muted')},
+  ].filter(Boolean);
   return (
     <Row>
       <Name variant="label" numberOfLines={1} ellipsizeMode="middle" isUserText>
         {label}
       </Name>
-      {keyChange && (
-        <LabelledIcon
-          name="gpp-maybe"
-          size={16}
-          tone="danger"
-          label={t('safety.changedTitle', {name: label})}
-        />
-      )}
-      {peer?.verified && !keyChange && (
-        <LabelledIcon
-          name="verified-user"
-          size={16}
-          tone="success"
-          label={t('people.verified')}
-        />
-      )}
-      {peer?.isDropOutAlertOn && (
-        <LabelledIcon
-          name="wifi-tethering-error"
-          size={16}
-          tone="accent"
-          label={t('people.alertActive')}
-        />
-      )}
-      {peer?.muted && (
-        <LabelledIcon
-          name="notifications-off"
-          size={16}
-          label={t('people.muted')}
-        />
-      )}
+      {marks.map(mark => (
+        <LabelledIcon key={mark.name} size={16} {...mark} />
+      ))}
     </Row>
   );
 };

@@ -3,6 +3,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import styled from 'styled-components/native';
 
 import {getSafetyNumber} from '../../redux/peerThunks';
+import {useIsShortWindow} from '../hooks/useIsShortWindow';
 import AppText from '../kit/AppText';
 import DirectionView from '../kit/DirectionView';
 import Icon from '../kit/Icon';
@@ -15,6 +16,7 @@ const DIGIT_GROUP_PATTERN = /\d{5}/g;
 /** The digits stay Western and left to right, so any two phones look alike. */
 const SafetyNumberCard = ({peerId}) => {
   const dispatch = useDispatch();
+  const isShortWindow = useIsShortWindow();
   const ownId = useSelector(state => state.profile.id);
   const {digits, qrText} = useMemo(
     () => dispatch(getSafetyNumber(peerId)),
@@ -24,11 +26,13 @@ const SafetyNumberCard = ({peerId}) => {
   const spokenDigits = groups.map(group => [...group].join(' ')).join(', ');
   return (
     <Panel isPadded>
-      <AvatarRow>
-        <PeerAvatar peerId={ownId} size={44} />
-        <Icon name="lock" size={20} />
-        <PeerAvatar peerId={peerId} size={44} />
-      </AvatarRow>
+      {!isShortWindow && (
+        <AvatarRow>
+          <PeerAvatar peerId={ownId} size={44} />
+          <Icon name="lock" size={20} />
+          <PeerAvatar peerId={peerId} size={44} />
+        </AvatarRow>
+      )}
       <QrCodeView value={qrText} size={168} />
       <DigitGrid accessible aria-label={spokenDigits} direction="ltr">
         {groups.map((group, index) => (

@@ -82,7 +82,7 @@ describe('channel sheet', () => {
     expect(getChannel(app).number).toBe(5);
   });
 
-  test('asks before a new group takes the user away from people in reach', async () => {
+  test('asks before a new group takes the user away from people in range', async () => {
     const {network, phones} = await createChain(['Rin', 'Aiko']);
     const {
       screens: [app],

@@ -36,6 +36,7 @@ const Pill = styled.View`
   flex-direction: row;
   align-items: center;
   margin-end: 8px;
+  margin-bottom: 4px;
   padding-start: 18px;
   border-radius: 24px;
   background-color: ${({theme}) => theme.colors.background};
