@@ -17,6 +17,7 @@ const RoundControl = ({icon, caption, label, isActive, isPremium, onPress}) => (
       tone={isActive ? 'accent' : 'secondaryText'}
       maxScale={1}
       numberOfLines={1}
+      adjustsFontSizeToFit
     >
       {caption}
     </AppText>
@@ -24,10 +25,11 @@ const RoundControl = ({icon, caption, label, isActive, isPremium, onPress}) => (
 );
 
 const Column = styled(Touchable)`
+  flex-shrink: 1;
   align-items: center;
   gap: 2px;
   min-width: 52px;
-  max-width: 80px;
+  max-width: 96px;
   border-radius: 12px;
 `;
 

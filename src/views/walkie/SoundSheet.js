@@ -7,8 +7,8 @@ import {chooseRogerBeep} from '../../redux/voiceThunks';
 import {usePremiumGate} from '../hooks/usePremiumGate';
 import {useRunThunk} from '../hooks/useRunThunk';
 import BottomSheet from '../kit/BottomSheet';
+import Chip from '../kit/Chip';
 import ListRow from '../kit/ListRow';
-import SegmentedControl from '../kit/SegmentedControl';
 import SwitchRow from '../kit/SwitchRow';
 import {useSetting} from './useSetting';
 
@@ -37,6 +37,7 @@ const SoundSheet = ({isVisible, onClose}) => {
     gateAction(action)(value);
   };
   const chooseBeep = index => runThunk(chooseRogerBeep(index));
+  const choosePremiumBeep = gateAndClose(chooseBeep);
 
   return (
     <BottomSheet
@@ -71,24 +72,32 @@ const SoundSheet = ({isVisible, onClose}) => {
       />
       <ListRow icon="music-note" title={t('walkie.sound.beep')} isPremium />
       <BeepRow>
-        <SegmentedControl
-          label={t('walkie.sound.beep')}
-          options={BEEP_KEYS.map((key, value) => ({
-            value,
-            label: t(`walkie.sound.${key}`),
-          }))}
-          value={beep}
-          onChange={index =>
-            (index === 0 ? chooseBeep : gateAndClose(chooseBeep))(index)
-          }
-        />
+        {BEEP_KEYS.map((key, index) => (
+          <BeepChip
+            key={key}
+            label={t(`walkie.sound.${key}`)}
+            isSelected={index === beep}
+            onPress={() =>
+              (index === 0 ? chooseBeep : choosePremiumBeep)(index)
+            }
+          />
+        ))}
       </BeepRow>
     </BottomSheet>
   );
 };
 
 const BeepRow = styled.View`
-  padding: 0 16px 8px;
+  flex-direction: row;
+  flex-wrap: wrap;
+  gap: 8px;
+  padding: 4px 16px 8px;
+`;
+
+const BeepChip = styled(Chip)`
+  flex-grow: 1;
+  min-width: 40%;
+  justify-content: center;
 `;
 
 export default SoundSheet;

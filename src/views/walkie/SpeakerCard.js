@@ -12,7 +12,7 @@ import PersonAvatar from './PersonAvatar';
 import {useElapsedMs} from './useElapsedMs';
 import {usePerson} from './usePerson';
 
-const SpeakerCard = ({transmission}) => {
+const SpeakerCard = ({transmission, maxScale}) => {
   const {t} = useTranslation();
   const {nameColors, shadows} = useTheme();
   const {formatDuration} = useFormat();
@@ -26,13 +26,13 @@ const SpeakerCard = ({transmission}) => {
     <Surface accessible style={{boxShadow: shadows.card}}>
       <PersonAvatar personId={speakerId} size={44} />
       <TextColumn>
-        <AppText variant="label" maxScale={1.3} numberOfLines={2} isBold>
+        <AppText variant="label" maxScale={maxScale} numberOfLines={2} isBold>
           {describeSpeaker(t, transmission, label)}
         </AppText>
         <AppText
           variant="secondary"
           tone="secondaryText"
-          maxScale={1.3}
+          maxScale={maxScale}
           isTabular
         >
           {`${note} · ${elapsed}`}

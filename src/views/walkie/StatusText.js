@@ -7,7 +7,7 @@ import {describeStatus} from './describeWalkie';
 import {useCountdown} from './useCountdown';
 import {useElapsedMs} from './useElapsedMs';
 
-const StatusText = ({view}) => {
+const StatusText = ({view, maxScale}) => {
   const {t} = useTranslation();
   const {title, detail} = describeStatus(t, view);
   const isTalking = view.status === 'talking';
@@ -19,7 +19,7 @@ const StatusText = ({view}) => {
       <AppText
         variant="heading"
         tone={isTalking ? talkTone : 'text'}
-        maxScale={1.3}
+        maxScale={maxScale}
         isCentered
       >
         {title}
@@ -27,7 +27,7 @@ const StatusText = ({view}) => {
       <AppText
         variant="secondary"
         tone={countdown.isEnding ? 'danger' : 'secondaryText'}
-        maxScale={1.3}
+        maxScale={maxScale}
         isBold={countdown.isEnding}
         isCentered
         isTabular={isTalking}

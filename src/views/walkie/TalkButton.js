@@ -71,6 +71,7 @@ const TalkButton = ({view, haloSize}) => {
             tone={tone}
             maxScale={isCompact ? 1 : 1.15}
             numberOfLines={caption ? 2 : 3}
+            adjustsFontSizeToFit
             isCentered
           >
             {label}

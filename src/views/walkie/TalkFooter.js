@@ -9,16 +9,17 @@ import LastTalkChip from './LastTalkChip';
 export const FOOTER_HEIGHT_DP = 52;
 
 /** Under the talk button: advice while waiting, otherwise who talked last. */
-const TalkFooter = ({view, onOpenHistory}) => {
+const TalkFooter = ({view, maxScale, onOpenHistory}) => {
   const {t} = useTranslation();
-  const {status, isPressed, incoming, isVoxListening} = view;
+  const {status, isPressed, incoming, isVoxListening, wasOverruled} = view;
   return (
     <Row>
       {status === 'waiting' && (
         <AppText
           variant="secondary"
-          tone="secondaryText"
-          maxScale={1.3}
+          tone={wasOverruled ? 'danger' : 'secondaryText'}
+          isBold={wasOverruled}
+          maxScale={maxScale}
           isCentered
         >
           {describeWaitHint(t, view)}

@@ -13,8 +13,13 @@ import TalkFooter, {FOOTER_HEIGHT_DP} from './TalkFooter';
 import {useWalkieView} from './useWalkieView';
 
 const STATUS_HEIGHT_DP = 76;
-const MIN_HALO_DP = 168;
+const MIN_HALO_DP = 160;
 const MAX_HALO_DP = 300;
+const MIN_LARGE_TEXT_HEIGHT_DP = 360;
+
+// On a small screen, enlarged text would push the button out of view.
+const getMaxTextScale = ({height}) =>
+  height < MIN_LARGE_TEXT_HEIGHT_DP ? 1 : 1.3;
 
 const getHaloSize = ({width, height}, isBesideText) => {
   const fittingSize = isBesideText
@@ -36,16 +41,23 @@ const TalkStage = ({header, footer, onOpenHistory}) => {
   useAnnouncement(describeAnnouncement(t, view));
 
   const handleLayout = ({nativeEvent}) => setLayout(nativeEvent.layout);
+  const maxScale = getMaxTextScale(layout);
   const button = (
     <TalkButton view={view} haloSize={getHaloSize(layout, isShortWindow)} />
   );
-  const textBelow = <TalkFooter view={view} onOpenHistory={onOpenHistory} />;
+  const textBelow = (
+    <TalkFooter view={view} maxScale={maxScale} onOpenHistory={onOpenHistory} />
+  );
   const textAbove = (
     <StatusSlot>
       {incoming && status !== 'inCall' ? (
-        <SpeakerCard key={incoming.id} transmission={incoming} />
+        <SpeakerCard
+          key={incoming.id}
+          transmission={incoming}
+          maxScale={maxScale}
+        />
       ) : (
-        <StatusText view={view} />
+        <StatusText view={view} maxScale={maxScale} />
       )}
     </StatusSlot>
   );

@@ -1,39 +1,31 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
 import styled from 'styled-components/native';
 
-import {stopTalking} from '../../redux/voiceThunks';
 import {usePremiumGate} from '../hooks/usePremiumGate';
-import SegmentedControl from '../kit/SegmentedControl';
+import ModeControl from './ModeControl';
 import RoundControl from './RoundControl';
 import {useSetting} from './useSetting';
 
-const PTT_MODES = ['hold', 'toggle'];
+const MAX_ONE_LINE_HEIGHT_DP = 100;
 
 const WalkieControls = ({onOpenSheet}) => {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
   const gateAction = usePremiumGate();
-  const [pttMode, setPttMode] = useSetting('pttMode');
   const [voxLevel] = useSetting('voxLevel');
   const [isSilenced] = useSetting('isVoiceSilenced');
+  const [isCompact, setIsCompact] = useState(false);
 
-  const changeMode = mode => {
-    dispatch(stopTalking());
-    setPttMode(mode);
+  // A second line would take its height from the talk button.
+  const handleLayout = ({nativeEvent: {layout}}) => {
+    if (layout.height > MAX_ONE_LINE_HEIGHT_DP) {
+      setIsCompact(true);
+    }
   };
 
   return (
-    <Row>
-      <ModeSwitch
-        label={t('walkie.mode.label')}
-        options={PTT_MODES.map(value => ({
-          value,
-          label: t(`walkie.mode.${value}`),
-        }))}
-        value={pttMode}
-        onChange={changeMode}
-      />
+    <Row $isCompact={isCompact} onLayout={handleLayout}>
+      <ModeControl isCompact={isCompact} />
       <RoundControl
         icon="graphic-eq"
         caption={t('walkie.vox.short')}
@@ -60,18 +52,14 @@ const WalkieControls = ({onOpenSheet}) => {
 
 const Row = styled.View`
   flex-direction: row;
-  flex-wrap: wrap;
+  flex-wrap: ${({$isCompact}) => ($isCompact ? 'nowrap' : 'wrap')};
   align-items: flex-start;
-  justify-content: center;
+  justify-content: space-evenly;
   align-self: center;
   width: 100%;
   max-width: 480px;
   gap: 4px;
   padding: 4px 12px 8px;
-`;
-
-const ModeSwitch = styled(SegmentedControl)`
-  flex-grow: 1;
 `;
 
 export default WalkieControls;

@@ -52,6 +52,17 @@ describe('the Walkie tab', () => {
     expect(getSpeakerId(other)).toBeNull();
   });
 
+  test('keeps the mode within reach when its switch does not fit', async () => {
+    const {app} = await openWalkie();
+    await app.fireOn(app.getControl('Recent'), 'layout', {
+      nativeEvent: {layout: {width: 320, height: 150}},
+    });
+
+    await app.pressControl('Talk mode, Hold');
+
+    expect(app.getControl(/Tap to talk/)).toBeOnTheScreen();
+  });
+
   test('lets TalkBack talk in hold mode without holding', async () => {
     const {app, other, advanceTime} = await openWalkie();
 
