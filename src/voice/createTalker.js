@@ -56,14 +56,13 @@ export const createTalker = (parts, {floor, onChange}) => {
     press = null;
   };
 
-  /** Ends the press with no warning to follow. */
-  const cancelPress = () => {
+  const endPressWithoutCheck = () => {
     endPress();
     outcomeCheck.stopCheck();
   };
 
   const failPress = errorCode => {
-    cancelPress();
+    endPressWithoutCheck();
     reportFailure(errorCode);
     onChange();
   };
@@ -95,8 +94,8 @@ export const createTalker = (parts, {floor, onChange}) => {
     };
   };
 
-  /** Ends a press that waits, and repeats the warning if words were lost. */
-  const abandonPress = () => {
+  /** Repeats the warning about lost words, which leaves the screen with the press. */
+  const endWaitingPress = () => {
     const wasOverruled = press?.wasOverruled;
     endPress();
     if (wasOverruled) {
@@ -106,7 +105,7 @@ export const createTalker = (parts, {floor, onChange}) => {
 
   const releasePress = () => {
     if (!press?.transmitter) {
-      abandonPress();
+      endWaitingPress();
     } else if (!tailTimer.isPending()) {
       tailTimer.setDeadline(clock.getMonotonicMs() + RELEASE_TAIL_MS);
     }
@@ -169,7 +168,7 @@ export const createTalker = (parts, {floor, onChange}) => {
     press.wasOverruled = true;
     cues.signalDenied();
     if (tailTimer.isPending()) {
-      abandonPress();
+      endWaitingPress();
     }
   };
 
@@ -177,7 +176,7 @@ export const createTalker = (parts, {floor, onChange}) => {
     getPress: () => press,
     isReleased: tailTimer.isPending,
     checkEndedPress: outcomeCheck.checkClaim,
-    cancelPress,
+    endPressWithoutCheck,
     beginPress,
     releasePress,
     endPress,

@@ -63,7 +63,7 @@ export const createWalkie = (parts, {canPlay, onUpdate}) => {
     getContenders().some(incoming => shouldYieldTo(claim, incoming));
 
   // After one-to-one talk, the recipient's own talk is an answer, not an overlap.
-  const wasOverruled = claim =>
+  const isEndedClaimOverruled = claim =>
     isGroupClaim(claim) ? isOverruled(claim) : floor.isBusy(claim.recipientId);
 
   const updateAttended = () => {
@@ -124,7 +124,7 @@ export const createWalkie = (parts, {canPlay, onUpdate}) => {
 
   const updateWalkie = () => {
     blockerId = null;
-    talker.checkEndedPress(wasOverruled);
+    talker.checkEndedPress(isEndedClaimOverruled);
     if (isTransmitting() && isOverruled(talker.getPress().claim)) {
       talker.yieldFloor();
     }
@@ -163,7 +163,7 @@ export const createWalkie = (parts, {canPlay, onUpdate}) => {
     }
   });
   mesh.on('stopped', () => {
-    talker.cancelPress();
+    talker.endPressWithoutCheck();
     receiver.endAllTransmissions();
     updateWalkie();
   });

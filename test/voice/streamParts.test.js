@@ -1,3 +1,4 @@
+import {createDeliveryReports} from '../../src/mesh/streams/createDeliveryReports';
 import {
   createSequenceWindow,
   UNSEEN_TTL,
@@ -81,6 +82,17 @@ describe('the stream tree', () => {
 
     expect(tree.shouldSendToLink('child', 3)).toBe(true);
   });
+});
+
+test('passes on each delivery report once, and none for an unsent packet', () => {
+  const sequenceWindow = createSequenceWindow();
+  sequenceWindow.recordPacket(9, 6);
+  const onReport = jest.fn();
+  const {handleReport} = createDeliveryReports({sequenceWindow, onReport});
+
+  [5, 5, 4, 11, 10].forEach(handleReport);
+
+  expect(onReport.mock.calls).toEqual([[5], [10]]);
 });
 
 test('a source with too many streams evicts only its own', () => {

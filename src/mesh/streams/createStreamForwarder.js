@@ -1,5 +1,6 @@
 import {BROADCAST_ID, FrameType, MAX_TTL, Priority} from '../packetTypes';
 import {createCongestionDetector} from './createCongestionDetector';
+import {createDeliveryReports} from './createDeliveryReports';
 import {createLiveRepair, STALL_TIMEOUT_MS} from './createLiveRepair';
 import {createReceptionStatus} from './createReceptionStatus';
 import {createSequenceWindow} from './createSequenceWindow';
@@ -8,7 +9,6 @@ import {ControlKind, encodeStreamControl} from './streamControl';
 
 const MAX_LIVE_QUEUE_MS = 1500;
 const BULK_PRUNE_LIFETIME_MS = 3000;
-const DELIVERY_INTERVAL_MS = 500;
 const RESEND_INTERVAL_MS = STALL_TIMEOUT_MS / 2;
 
 /**
@@ -29,8 +29,6 @@ export const createStreamForwarder = (
   let usesTree = dstId === BROADCAST_ID;
   let upstreamId = null;
   let firstUnconfirmedNumber = 0;
-  let deliveredNumber = 0;
-  let lastDeliveryAtMs = -Infinity;
 
   const sendControl = (linkPeerId, kind, value = 0) =>
     mesh.sendFrame(
@@ -50,6 +48,15 @@ export const createStreamForwarder = (
   const congestion = createCongestionDetector(clock, () =>
     isOwn ? onCongestion?.() : sendControl(upstreamId, ControlKind.CONGESTED),
   );
+
+  const deliveryReports = createDeliveryReports({
+    clock,
+    sequenceWindow,
+    onReport: number =>
+      isOwn
+        ? reception.recordDelivery()
+        : sendControl(upstreamId, ControlKind.DELIVERED, number),
+  });
 
   const writePacket = async (linkPeerId, packet, options) => {
     const startMs = clock.getMonotonicMs();
@@ -146,31 +153,6 @@ export const createStreamForwarder = (
     return sendPacket(packet, options);
   };
 
-  const reportDelivery = () => {
-    const nowMs = clock.getMonotonicMs();
-    if (nowMs - lastDeliveryAtMs >= DELIVERY_INTERVAL_MS) {
-      lastDeliveryAtMs = nowMs;
-      sendControl(
-        upstreamId,
-        ControlKind.DELIVERED,
-        sequenceWindow.getNextNumber(),
-      );
-    }
-  };
-
-  // Only a rising number is passed on, so a report cannot circle.
-  const handleDelivery = number => {
-    if (number <= deliveredNumber || number > sequenceWindow.getNextNumber()) {
-      return;
-    }
-    deliveredNumber = number;
-    if (isOwn) {
-      reception.recordDelivery();
-    } else {
-      sendControl(upstreamId, ControlKind.DELIVERED, number);
-    }
-  };
-
   const handleFirstCopy = (copy, isLast) => {
     const {packet, linkPeerId, isFlooded} = copy;
     followFloodFlag(copy);
@@ -188,7 +170,7 @@ export const createStreamForwarder = (
       );
     }
     if (isLive && dstId === identity.id) {
-      reportDelivery();
+      deliveryReports.reportDelivery();
     }
   };
 
@@ -231,7 +213,7 @@ export const createStreamForwarder = (
         reception.recordConfirmation();
         return repair?.cancelConfirmTimer();
       case ControlKind.DELIVERED:
-        return handleDelivery(value);
+        return deliveryReports.handleReport(value);
       default:
         return congestion.reportCongestion();
     }
