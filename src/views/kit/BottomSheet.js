@@ -93,6 +93,7 @@ const TitleRow = styled.View`
 
 const Title = styled(AppText)`
   flex: 1;
+  padding: 8px 0;
 `;
 
 const Content = styled.View`

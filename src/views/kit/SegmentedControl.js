@@ -34,6 +34,7 @@ const SegmentedControl = ({options, value, onChange, label, style}) => (
 
 const Track = styled.View`
   flex-direction: row;
+  flex-wrap: wrap;
   padding: 4px;
   border-radius: 24px;
   background-color: ${({theme}) => theme.colors.surfaceVariant};
@@ -41,7 +42,6 @@ const Track = styled.View`
 
 const Segment = styled(Touchable)`
   flex-grow: 1;
-  flex-shrink: 1;
   min-height: 40px;
   justify-content: center;
   padding: 2px 10px;
