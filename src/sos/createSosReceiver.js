@@ -9,8 +9,8 @@ import {
 } from './alertRules';
 import {createGuardedEvents} from './createGuardedEvents';
 import {createSosReplier} from './createSosReplier';
-import {getNextVersion} from './getNextVersion';
 import {SOS_PAYLOAD_SCHEMA, SOS_SUBTYPE} from './sosPayloads';
+import {getNextVersion} from './versions';
 
 /**
  * Keeps one alert per sender. Events: `changed(alerts)`, and for a packet

@@ -1,16 +1,11 @@
 import {createRateLimiter} from '../mesh/createRateLimiter';
-import {
-  BROADCAST_ID,
-  PacketType,
-  Priority,
-  StorageClass,
-} from '../mesh/packetTypes';
+import {PacketType, Priority} from '../mesh/packetTypes';
 import {createUuid} from '../utils/createUuid';
-import {decodeJson, encodeJson} from '../utils/json';
+import {decodeJson} from '../utils/json';
 import {DAY_MS, MINUTE_MS} from '../utils/time';
 import {createClockStepMeter} from './createClockStepMeter';
 import {createGuardedEvents} from './createGuardedEvents';
-import {getNextVersion, MAX_CLOCK_VERSION} from './getNextVersion';
+import {createSosPacket} from './createSosPacket';
 import {
   addReceiver,
   isReceiverOutOfSync,
@@ -21,10 +16,9 @@ import {
   createSosPayload,
   REPLY_PAYLOAD_SCHEMA,
   SOS_REPLY_SUBTYPE,
-  SOS_SLOT_ID,
-  SOS_SUBTYPE,
 } from './sosPayloads';
 import {trackPosition} from './trackPosition';
+import {getNextVersion, getVersionAbove} from './versions';
 
 const UPDATE_INTERVAL_MS = MINUTE_MS;
 const END_ANNOUNCEMENT_MS = DAY_MS;
@@ -67,19 +61,12 @@ export const createSosSender = (
 
   // Sending starts before storing, and neither depends on the other.
   const sendState = async () => {
-    const nowMs = clock.getWallClockMs();
-    updateOwn({version: getNextVersion(own.version, nowMs)});
-    const packet = mesh.createPacket({
-      type: PacketType.SOS,
-      subtype: SOS_SUBTYPE,
-      dstId: BROADCAST_ID,
-      payload: encodeJson(createSosPayload(own, getSenderDetails(), nowMs)),
-      storage: {
-        storageClass: StorageClass.SOS,
-        slotId: SOS_SLOT_ID,
-        version: own.version,
-      },
-    });
+    const sos = createSosPayload(
+      own,
+      getSenderDetails(),
+      clock.getWallClockMs(),
+    );
+    const packet = createSosPacket(mesh, own.version, sos);
     await Promise.all([
       mesh.sendPacket(packet, {priority: Priority.SOS}),
       packetStore.addPacket(packet),
@@ -92,7 +79,10 @@ export const createSosSender = (
     if (!mesh.isOnline()) {
       return;
     }
+    // A repeated end keeps its version, so it cannot end a later SOS that a
+    // restart on a full disk has lost.
     if (own.isActive) {
+      updateOwn({version: getNextVersion(own.version, clock.getWallClockMs())});
       cancelUpdate = clock.startTimer(UPDATE_INTERVAL_MS, publishState);
     }
     sendState().catch(logger.logErrorIn('sos'));
@@ -143,9 +133,11 @@ export const createSosSender = (
       return;
     }
     stopTracking();
+    const nowMs = clock.getWallClockMs();
     updateOwn({
       isActive: false,
-      endedAtMs: clock.getWallClockMs(),
+      version: getNextVersion(own.version, nowMs),
+      endedAtMs: nowMs,
       fix: null,
       receivers: [],
     });
@@ -157,12 +149,6 @@ export const createSosSender = (
     own !== null &&
     (own.isActive ||
       clock.getWallClockMs() - own.endedAtMs < END_ANNOUNCEMENT_MS);
-
-  const resendAboveVersion = heldVersion => {
-    const cappedVersion = Math.min(heldVersion, MAX_CLOCK_VERSION);
-    updateOwn({version: Math.max(own.version, cappedVersion)});
-    publishState();
-  };
 
   const recordReceiver = (packet, {name, color, isOnWay}) => {
     const version = packet.storage?.version ?? 0;
@@ -183,8 +169,9 @@ export const createSosSender = (
     if (own.isActive && reply.sosId === own.sosId) {
       recordReceiver(packet, reply);
     }
-    if (isReceiverOutOfSync(own, reply.sosVersion) && takeResendToken('all')) {
-      resendAboveVersion(reply.sosVersion);
+    if (isReceiverOutOfSync(own, reply) && takeResendToken('all')) {
+      updateOwn({version: getVersionAbove(own.version, reply.sosVersion)});
+      publishState();
     }
   };
 

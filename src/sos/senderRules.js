@@ -30,11 +30,16 @@ export const addReceiver = (receivers, receiver) => {
 };
 
 /**
- * Returns true if a receiver that holds `heldVersion` would not learn the state
- * of `own` from the regular updates: it ignores them, or there are no more.
+ * Returns true if the author of `reply` would not learn the state of `own` by
+ * itself: it holds a higher version than the updates have, or missed the end.
  */
-export const isReceiverOutOfSync = (own, heldVersion) =>
-  heldVersion > own.version || (heldVersion < own.version && !own.isActive);
+export const isReceiverOutOfSync = (own, {sosId, sosVersion}) => {
+  if (sosVersion > own.version) {
+    // The user has not ended an SOS that this phone does not remember.
+    return own.isActive || sosId === own.sosId;
+  }
+  return sosVersion < own.version && !own.isActive;
+};
 
 /** Returns `own` with its times moved along with a clock that was set. */
 export const shiftOwnTimes = (own, stepMs) => ({

@@ -70,3 +70,22 @@ test('logs no error while it goes online and sends an SOS', async () => {
   expect(android.native.RNFusedLocation.startObserving).toHaveBeenCalled();
   expect(await context.logger.readEntries()).toEqual([]);
 });
+
+test('keeps location access when the screen goes off in the SOS countdown', async () => {
+  const android = installAndroid();
+  await launchOnlineApp(android);
+  const {AndroidForegroundServiceType} = require('@notifee/react-native');
+
+  android.native.EarshotLaunch.takeAction.mockReturnValueOnce('sos');
+  android.emitEvent('EarshotLaunch.actionPending');
+  await android.advanceTime(1000);
+  android.setForeground(false);
+  await android.advanceTime(5000);
+
+  const service = android.native.NotifeeApiModule.displayNotification.mock.calls
+    .map(([notification]) => notification.android)
+    .findLast(({asForegroundService}) => asForegroundService);
+  expect(service.foregroundServiceTypes).toContain(
+    AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION,
+  );
+});

@@ -45,6 +45,16 @@ describe('a blocked sender', () => {
     expect(getOwnSos(sender).receivers).toEqual([]);
   });
 
+  test('alarms within a minute of being unblocked', async () => {
+    await receiver.dispatch(updatePeer(sender.id, {blocked: true}));
+    await deliverSos(network, sender);
+
+    await receiver.dispatch(updatePeer(sender.id, {blocked: false}));
+    await network.advanceTime(MINUTE_MS);
+
+    expect(getAlarmCount(receiver)).toBe(1);
+  });
+
   test('loses the alert that was showing', async () => {
     await deliverSos(network, sender);
 

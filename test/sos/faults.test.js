@@ -1,5 +1,5 @@
 import {goOffline} from '../../src/redux/connectionThunks';
-import {silenceAlarm} from '../../src/redux/sosThunks';
+import {endSos, silenceAlarm} from '../../src/redux/sosThunks';
 import {MAX_HISTORY_LINES_PER_HOUR} from '../../src/runtime/startSosHistory';
 import {
   ALARM_WINDOW_MS,
@@ -85,6 +85,21 @@ describe('with a full disk', () => {
     await network.advanceTime(MINUTE_MS);
 
     expect(getAlarmCount(receiver)).toBe(2);
+  });
+
+  test('an SOS that a restart lost is not ended by an earlier "I\'m safe"', async () => {
+    await deliverSos(network, sender);
+    await sender.dispatch(endSos());
+    await network.advanceTime(1000);
+    fillDisk(sender);
+    await deliverSos(network, sender);
+    sender.kill();
+    await network.advanceTime(5 * MINUTE_MS);
+
+    await sender.launch();
+    await network.advanceTime(2 * MINUTE_MS);
+
+    expect(getAlert(receiver, sender).isActive).toBe(true);
   });
 });
 

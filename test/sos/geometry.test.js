@@ -44,6 +44,19 @@ describe('across the antimeridian', () => {
   });
 });
 
+describe('across the North Pole', () => {
+  const near = {lat: 89.999, lon: 10};
+  const far = {lat: 89.999, lon: -170};
+
+  test('measures over the pole', () => {
+    expect(computeDistanceM(near, far)).toBeCloseTo(222.39, 1);
+  });
+
+  test('points north', () => {
+    expect(getCardinalDirection(computeBearingDeg(near, far))).toBe('north');
+  });
+});
+
 test.each([
   [{lat: 0.01, lon: 0}, 0, 'north'],
   [{lat: 0.01, lon: 0.01}, 45, 'northEast'],

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import {findAlertToEvict} from '../../src/sos/alertRules';
-import {getNextVersion} from '../../src/sos/getNextVersion';
+import {getNextVersion, getVersionAbove} from '../../src/sos/versions';
 import {
   addReceiver,
   isUrgentFix,
@@ -92,6 +92,10 @@ describe('findAlertToEvict', () => {
 
     expect(findAlertToEvict([other, createAlert({isOnWay: true})])).toBe(other);
   });
+});
+
+test("a faulty receiver's version leaves room for updates", () => {
+  expect(getVersionAbove(5, 2 ** 40)).toBeLessThan(2 ** 32 - 2 ** 20);
 });
 
 describe('payloads', () => {

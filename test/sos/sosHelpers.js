@@ -1,14 +1,8 @@
-import {
-  BROADCAST_ID,
-  PacketType,
-  Priority,
-  StorageClass,
-} from '../../src/mesh/packetTypes';
+import {PacketType, Priority} from '../../src/mesh/packetTypes';
 import {selectAlertBySender} from '../../src/redux/sosSlice';
 import {startSosCountdown} from '../../src/redux/sosThunks';
-import {SOS_SLOT_ID, SOS_SUBTYPE} from '../../src/sos/sosPayloads';
+import {createSosPacket} from '../../src/sos/createSosPacket';
 import {createUuid} from '../../src/utils/createUuid';
-import {encodeJson} from '../../src/utils/json';
 
 export const COUNTDOWN_MS = 3000;
 export const HUT = {lat: 46.57712, lon: 8.00531, accuracyM: 9};
@@ -42,21 +36,15 @@ export const waitForAlert = (network, phone, sender) =>
 
 /** Returns a signed SOS packet with any content, as a faulty phone could make. */
 export const createRawSos = (phone, version, overrides) =>
-  phone.runtime.context.mesh.createPacket({
-    type: PacketType.SOS,
-    subtype: SOS_SUBTYPE,
-    dstId: BROADCAST_ID,
-    storage: {storageClass: StorageClass.SOS, slotId: SOS_SLOT_ID, version},
-    payload: encodeJson({
-      sosId: createUuid(phone.fakes.random),
-      isActive: true,
-      name: phone.name,
-      color: 0,
-      ageMs: 0,
-      fix: null,
-      batteryLevel: null,
-      ...overrides,
-    }),
+  createSosPacket(phone.runtime.context.mesh, version, {
+    sosId: createUuid(phone.fakes.random),
+    isActive: true,
+    name: phone.name,
+    color: 0,
+    ageMs: 0,
+    fix: null,
+    batteryLevel: null,
+    ...overrides,
   });
 
 export const floodPacket = async (network, phone, packet) => {

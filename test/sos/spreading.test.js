@@ -164,6 +164,21 @@ describe('carried by another phone', () => {
   });
 });
 
+test('a new SOS alarms someone who missed the end of the one before', async () => {
+  const {network, phones} = await createChain(['Jonas', 'Rin']);
+  const [sender, receiver] = phones;
+  await deliverSos(network, sender);
+  receiver.dispatch(silenceAlarm());
+  await moveOutOfRange(network, receiver);
+  await sender.dispatch(endSos());
+  await deliverSos(network, sender);
+
+  receiver.moveTo(40, 0);
+  await network.advanceTime(2 * MINUTE_MS);
+
+  expect(getAlarmCount(receiver)).toBe(2);
+});
+
 describe('after a channel change', () => {
   let network, sender, receiver, stranger;
 

@@ -1,7 +1,7 @@
 import {SECOND_MS} from '../utils/time';
 
 // Leaves room in the 32-bit version for updates under an absurd clock.
-export const MAX_CLOCK_VERSION = 2 ** 32 - 2 ** 24;
+const MAX_CLOCK_VERSION = 2 ** 32 - 2 ** 24;
 
 /**
  * Returns the version of the next packet in a slot. It is at least the time in
@@ -12,3 +12,7 @@ export const getNextVersion = (previousVersion, nowMs) =>
     previousVersion + 1,
     Math.min(Math.floor(nowMs / SECOND_MS), MAX_CLOCK_VERSION),
   );
+
+/** Returns `version`, raised above a receiver's `heldVersion` if that leaves room. */
+export const getVersionAbove = (version, heldVersion) =>
+  Math.max(version, Math.min(heldVersion + 1, MAX_CLOCK_VERSION));
