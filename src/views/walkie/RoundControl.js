@@ -30,7 +30,7 @@ const Column = styled(Touchable)`
   gap: 2px;
   min-width: 52px;
   max-width: 96px;
-  border-radius: 12px;
+  border-radius: 4px;
 `;
 
 const Circle = styled.View`

@@ -96,7 +96,7 @@ const BeepRow = styled.View`
 
 const BeepChip = styled(Chip)`
   flex-grow: 1;
-  min-width: 40%;
+  flex-basis: 40%;
   justify-content: center;
 `;
 
