@@ -87,7 +87,7 @@ export const createClipRecorder = (parts, {onChange}) => {
     finishDraft,
     discardDraft,
     isRecording: () => recordingDraftId !== null,
-    getDraftMs: draftId => (drafts.get(draftId)?.frames.length ?? 0) * FRAME_MS,
+    getDraftLevels: draftId => drafts.get(draftId)?.levels ?? [],
     getState: () => ({recordingDraftId, drafts: draftStates}),
   };
 };

@@ -159,7 +159,7 @@ export const createVoice = context => {
     stopDraft: recorder.stopDraft,
     finishDraft: recorder.finishDraft,
     discardDraft: recorder.discardDraft,
-    getDraftMs: recorder.getDraftMs,
+    getDraftLevels: recorder.getDraftLevels,
     openClip,
     pauseClip: clipPlayer.pauseClip,
     closeClip: clipPlayer.closeClip,

@@ -12,6 +12,7 @@ import {
   stopRecorder,
 } from '../../redux/voiceClipThunks';
 import {selectMaxMessageMs} from '../../redux/voiceSlice';
+import {downsampleLevels, FRAME_MS} from '../../voice/audioFormat';
 import {useErrorText} from '../hooks/useErrorText';
 import {useFormat} from '../hooks/useFormat';
 import {useIsCovered} from '../hooks/useIsCovered';
@@ -19,8 +20,10 @@ import {useRunThunk} from '../hooks/useRunThunk';
 import AppText from '../kit/AppText';
 import Icon from '../kit/Icon';
 import IconButton from '../kit/IconButton';
+import Waveform from '../kit/Waveform';
 import LevelMeter from './LevelMeter';
 import PlayButton from './PlayButton';
+import {scaleLevel} from './scaleLevel';
 import {useCountdown} from './useCountdown';
 import {useRecorder} from './useRecorder';
 
@@ -40,14 +43,16 @@ const VoiceRecorderBar = ({conversationId, replyToId, onSent, onClose}) => {
   const isPlaying = useSelector(
     ({voice}) => voice.clipId === conversationId && voice.isClipPlaying,
   );
-  const {isRecording, isStopped, errorCode, recordedMs} = useRecorder({
+  const {isRecording, isStopped, errorCode, levels} = useRecorder({
     draftId: conversationId,
     onGone: onClose,
   });
+  const recordedMs = levels.length * FRAME_MS;
   const limitMs = useSelector(selectMaxMessageMs);
   const {isEnding} = useCountdown(recordedMs, limitMs);
   const [meterWidth, setMeterWidth] = useState(0);
   const [isSending, setIsSending] = useState(false);
+  const barCount = Math.max(1, Math.floor(meterWidth / BAR_PITCH_DP));
   const isHidden = !isFocused || isCovered;
 
   useEffect(() => {
@@ -97,10 +102,14 @@ const VoiceRecorderBar = ({conversationId, replyToId, onSent, onClose}) => {
               setMeterWidth(nativeEvent.layout.width)
             }
           >
-            <LevelMeter
-              barCount={Math.max(1, Math.floor(meterWidth / BAR_PITCH_DP))}
-              tone={isStopped ? 'secondaryText' : 'accent'}
-            />
+            {isStopped ? (
+              <Waveform
+                levels={downsampleLevels(levels, barCount).map(scaleLevel)}
+                tone="secondaryText"
+              />
+            ) : (
+              <LevelMeter barCount={barCount} />
+            )}
           </Meter>
           {isStopped ? (
             <PlayButton

@@ -11,7 +11,8 @@ const TICK_MS = 250;
 
 /**
  * Records `draftId` while the calling component is mounted, unless that draft
- * exists already. Returns `{isRecording, isStopped, errorCode, recordedMs}`.
+ * exists already. Returns `{isRecording, isStopped, errorCode, levels}`,
+ * with one level for each recorded frame.
  * @param onGone The recorder did not start, or the draft was sent or discarded.
  */
 export const useRecorder = ({draftId, maxDurationMs, onGone}) => {
@@ -52,6 +53,6 @@ export const useRecorder = ({draftId, maxDurationMs, onGone}) => {
     isRecording,
     isStopped: draft !== null && !isRecording,
     errorCode: draft?.errorCode ?? null,
-    recordedMs: voice.getDraftMs(draftId),
+    levels: voice.getDraftLevels(draftId),
   };
 };
