@@ -26,7 +26,8 @@ const getCurrentUsage = (usage, nowMs) =>
 export const addUsage = (usage, {senderId, media}, nowMs) => {
   const {startMs, bytesBySender} = getCurrentUsage(usage, nowMs);
   const byteCount =
-    (bytesBySender[senderId] ?? 0) + Math.max(MIN_CHARGED_BYTES, media.sizeBytes);
+    (bytesBySender[senderId] ?? 0) +
+    Math.max(MIN_CHARGED_BYTES, media.sizeBytes);
   return {startMs, bytesBySender: {...bytesBySender, [senderId]: byteCount}};
 };
 

@@ -22,7 +22,8 @@ export const parseBoxHeader = (header, start, parentEnd) => {
   const size32 = header.length >= BOX_HEADER_BYTES ? view.getUint32(0) : null;
   const isLarge = size32 === 1 && header.length >= LARGE_BOX_HEADER_BYTES;
   const size = isLarge ? readUint64(view, BOX_HEADER_BYTES) : size32;
-  const bodyStart = start + (isLarge ? LARGE_BOX_HEADER_BYTES : BOX_HEADER_BYTES);
+  const bodyStart =
+    start + (isLarge ? LARGE_BOX_HEADER_BYTES : BOX_HEADER_BYTES);
   const end = size === 0 ? parentEnd : start + size;
   if (end < bodyStart || end > parentEnd) {
     throw createVideoError(`the box at ${start} has size ${size}`);
@@ -44,7 +45,10 @@ export const listChildBoxes = ({body, bodyStart, end}) => {
   // QuickTime may end a container with four zero bytes.
   for (let start = bodyStart; end - start > 4; start = boxes.at(-1).end) {
     const box = parseBoxHeader(body.subarray(start - bodyStart), start, end);
-    const boxBody = body.subarray(box.bodyStart - bodyStart, box.end - bodyStart);
+    const boxBody = body.subarray(
+      box.bodyStart - bodyStart,
+      box.end - bodyStart,
+    );
     boxes.push({...box, body: boxBody});
     checkChildCount(boxes);
   }

@@ -60,7 +60,9 @@ export const listSampleRanges = track => {
     return {start, end: chunkSizes.reduce((end, size) => end + size, start)};
   });
   if (sampleIndex !== sizes.length) {
-    throw createVideoError(`chunks hold ${sampleIndex} of ${sizes.length} samples`);
+    throw createVideoError(
+      `chunks hold ${sampleIndex} of ${sizes.length} samples`,
+    );
   }
   return ranges;
 };

@@ -1,4 +1,8 @@
-import {getMediaDirectory, getMediaPath, getStagingDirectory} from './mediaPaths';
+import {
+  getMediaDirectory,
+  getMediaPath,
+  getStagingDirectory,
+} from './mediaPaths';
 
 const recoverRecord = async (dependencies, record) => {
   const {services, messaging, storage, downloads} = dependencies;

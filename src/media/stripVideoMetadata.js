@@ -35,7 +35,11 @@ const readTopBoxes = async (files, path, sizeBytes) => {
       if (box.end - start > MAX_CONTAINER_BYTES) {
         throw createVideoError(`${box.type} has ${box.end - start} bytes`);
       }
-      box.body = await files.readBytes(path, box.bodyStart, box.end - box.bodyStart);
+      box.body = await files.readBytes(
+        path,
+        box.bodyStart,
+        box.end - box.bodyStart,
+      );
     }
     boxes.push(box);
     checkChildCount(boxes);
@@ -55,7 +59,10 @@ const isDataTrack = box => {
 
 const listRemovedBoxes = (parentType, boxes) =>
   boxes.flatMap(box => {
-    if (!KEPT_CHILD_TYPES.get(parentType).includes(box.type) || isDataTrack(box)) {
+    if (
+      !KEPT_CHILD_TYPES.get(parentType).includes(box.type) ||
+      isDataTrack(box)
+    ) {
       return [box];
     }
     return KEPT_CHILD_TYPES.has(box.type)
@@ -111,7 +118,11 @@ export const stripVideoMetadata = async (files, path) => {
     throw createVideoError('it has no moov box with a track');
   }
   const removedBoxes = listRemovedBoxes('file', topBoxes);
-  for (const {start, end} of listDataRanges(topBoxes, removedBoxes, sizeBytes)) {
+  for (const {start, end} of listDataRanges(
+    topBoxes,
+    removedBoxes,
+    sizeBytes,
+  )) {
     await writeZeros(files, path, start, end);
   }
   for (const {start, bodyStart, end} of removedBoxes) {

@@ -6,7 +6,7 @@ const {EarshotClock} = NativeModules;
 const getMonotonicMs = () => EarshotClock.getElapsedRealtimeMs();
 
 /** All timers share one native wake-up, which is set for the earliest. */
-const createTimerStarter = () => {
+const createTimers = () => {
   const timers = new Set();
   let wakeUpAtMs = Infinity;
 
@@ -43,11 +43,21 @@ const createTimerStarter = () => {
     );
   };
 
-  DeviceEventEmitter.addListener('EarshotClock.wakeUp', runDueTimers);
+  const finishEvent = eventNumber => {
+    if (getMonotonicMs() >= wakeUpAtMs) {
+      runDueTimers();
+    }
+    EarshotClock.finishEvent(eventNumber);
+  };
+
+  DeviceEventEmitter.addListener('EarshotClock.wakeUp', ({eventNumber}) => {
+    runDueTimers();
+    finishEvent(eventNumber);
+  });
   // Android drops the alarm of an app that it has frozen in the background.
   AppState.addEventListener('change', runDueTimers);
 
-  return (delayMs, callback) => {
+  const startTimer = (delayMs, callback) => {
     const timer = {dueAtMs: getMonotonicMs() + delayMs, callback};
     timers.add(timer);
     scheduleWakeUp(timer.dueAtMs);
@@ -55,6 +65,8 @@ const createTimerStarter = () => {
       timers.delete(timer);
     };
   };
+
+  return {startTimer, finishEvent};
 };
 
 const createWakeLockAcquirer = () => {
@@ -72,10 +84,18 @@ const createWakeLockAcquirer = () => {
   };
 };
 
-/** The `clock` service. React Native's own timers stop with the activity. */
-export const createClock = () => ({
-  getMonotonicMs,
-  getWallClockMs: () => Date.now(),
-  startTimer: createTimerStarter(),
-  acquireWakeLock: createWakeLockAcquirer(),
-});
+/**
+ * Returns the `clock` service; React Native's own timers stop with the activity.
+ * `finishEvent(eventNumber)` runs the timers that deep sleep delayed, and ends
+ * the wake lock that Kotlin took for a handled event.
+ */
+export const createClock = () => {
+  const {startTimer, finishEvent} = createTimers();
+  const clock = {
+    getMonotonicMs,
+    getWallClockMs: () => Date.now(),
+    startTimer,
+    acquireWakeLock: createWakeLockAcquirer(),
+  };
+  return {clock, finishEvent};
+};

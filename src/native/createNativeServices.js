@@ -29,7 +29,7 @@ const DATABASE_NAME = 'earshot';
 /** Returns the phone's implementation of every service in docs/services.md. */
 export const createNativeServices = () => {
   const system = createSystem();
-  const clock = createClock();
+  const {clock, finishEvent} = createClock();
   const random = createRandom();
   const files = createFiles();
   const permissions = createPermissions();
@@ -43,7 +43,7 @@ export const createNativeServices = () => {
     crypto: quickCrypto,
     keyValueStore: createAsyncStorage(DATABASE_NAME),
     keychain: createKeychain(),
-    nearby: createNearby(),
+    nearby: createNearby({clock, finishEvent}),
     microphone: createMicrophone({headsetLink}),
     player: createPlayer({clock, headsetLink}),
     opus: createOpus(),

@@ -20,11 +20,15 @@ export const startTransfers = async context => {
     getGroupConversationId: () => selectGroupConversationId(getState()),
   });
   transfers.on('progress', transfer => {
-    if (isVisibleChange(selectTransfer(getState(), transfer.messageId), transfer)) {
+    if (
+      isVisibleChange(selectTransfer(getState(), transfer.messageId), transfer)
+    ) {
       dispatch(transferChanged(transfer));
     }
   });
-  transfers.on('transferEnded', messageId => dispatch(transferEnded(messageId)));
+  transfers.on('transferEnded', messageId =>
+    dispatch(transferEnded(messageId)),
+  );
   await transfers.recover();
   return transfers;
 };

@@ -35,7 +35,10 @@ export const openTransferStorage = async database => {
     addRecord: async (record, nextUsage = usage) => {
       records.set(record.mediaId, record);
       try {
-        await database.write({[FILES_KEY]: getRecords(), [USAGE_KEY]: nextUsage});
+        await database.write({
+          [FILES_KEY]: getRecords(),
+          [USAGE_KEY]: nextUsage,
+        });
       } catch (error) {
         records.delete(record.mediaId);
         throw error;

@@ -32,7 +32,9 @@ const createFakePickers = (permissions, writeCacheFile) => {
 const createFakeResizer = (files, writeCacheFile) => {
   const readImage = async path => {
     try {
-      return decodeJpeg(await files.readBytes(path, 0, await files.getSize(path)));
+      return decodeJpeg(
+        await files.readBytes(path, 0, await files.getSize(path)),
+      );
     } catch {
       throw createNativeError('IMAGE_UNREADABLE');
     }

@@ -50,8 +50,8 @@ export const redrawImage = (source, maxSidePx) => {
   const getSourcePoint = SOURCE_POINTS[orientation - 1];
   const sides = [source.width, source.height];
   const scale = Math.min(1, maxSidePx / Math.max(...sides));
-  const [width, height] = (orientation > 4 ? sides.reverse() : sides).map(side =>
-    Math.max(1, Math.round(side * scale)),
+  const [width, height] = (orientation > 4 ? sides.reverse() : sides).map(
+    side => Math.max(1, Math.round(side * scale)),
   );
   const sourcePixels = new Uint32Array(source.data.buffer);
   const pixels = new Uint32Array(width * height).map((_, index) => {
@@ -60,7 +60,8 @@ export const redrawImage = (source, maxSidePx) => {
       (Math.floor(index / width) + 0.5) / height,
     );
     return sourcePixels[
-      Math.floor(y * source.height) * source.width + Math.floor(x * source.width)
+      Math.floor(y * source.height) * source.width +
+        Math.floor(x * source.width)
     ];
   });
   return {width, height, data: new Uint8Array(pixels.buffer)};

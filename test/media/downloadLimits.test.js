@@ -26,8 +26,14 @@ const getRefusal = overrides =>
   });
 
 const OVER_QUOTA_CASES = [
-  ["the sender's daily bytes", {usage: {bytesBySender: {a: MAX_DAILY_BYTES_PER_SENDER + 1}}}],
-  ["everyone's daily bytes", {usage: {bytesBySender: {a: 1, b: MAX_DAILY_BYTES}}}],
+  [
+    "the sender's daily bytes",
+    {usage: {bytesBySender: {a: MAX_DAILY_BYTES_PER_SENDER + 1}}},
+  ],
+  [
+    "everyone's daily bytes",
+    {usage: {bytesBySender: {a: 1, b: MAX_DAILY_BYTES}}},
+  ],
   [
     "the sender's pending files",
     {pendingMessages: Array(MAX_PENDING_PER_SENDER).fill(createMessage())},
@@ -47,12 +53,17 @@ test.each(OVER_QUOTA_CASES)('pauses a download past %s', (_, overrides) => {
   expect(getRefusal(overrides)).toBe('DOWNLOAD_PAUSED');
 });
 
-test.each(OVER_QUOTA_CASES)('lets the user download past %s', (_, overrides) => {
-  expect(getRefusal({...overrides, isManual: true})).toBeNull();
-});
+test.each(OVER_QUOTA_CASES)(
+  'lets the user download past %s',
+  (_, overrides) => {
+    expect(getRefusal({...overrides, isManual: true})).toBeNull();
+  },
+);
 
 test('refuses even the user a file that does not fit', () => {
-  expect(getRefusal({freeBytes: MEGABYTE, isManual: true})).toBe('STORAGE_FULL');
+  expect(getRefusal({freeBytes: MEGABYTE, isManual: true})).toBe(
+    'STORAGE_FULL',
+  );
 });
 
 test.each([
@@ -62,7 +73,9 @@ test.each([
 ])('a second file %i ms later brings the usage to %i', (nowMs, expected) => {
   const usage = addUsage(null, createMessage(), 0);
 
-  expect(addUsage(usage, createMessage(), nowMs).bytesBySender.a).toBe(expected);
+  expect(addUsage(usage, createMessage(), nowMs).bytesBySender.a).toBe(
+    expected,
+  );
 });
 
 describe('while two large files of one sender are active', () => {

@@ -57,7 +57,10 @@ test('leaves a video without metadata unchanged', async () => {
 
 test('leaves a well-formed file behind', async () => {
   const stripped = await stripBytes(
-    createMp4({hasLocationTrack: true, movieBoxes: [createLocationBox('udta')]}),
+    createMp4({
+      hasLocationTrack: true,
+      movieBoxes: [createLocationBox('udta')],
+    }),
   );
 
   expect(await stripBytes(stripped)).toEqual(stripped);
@@ -77,7 +80,9 @@ test.each([
     createMp4({hasLocationTrack: true, locationOffset: 4e9}),
   ],
 ])('refuses %s', async (_, bytes) => {
-  await expect(stripBytes(bytes)).rejects.toMatchObject({code: 'VIDEO_UNSUPPORTED'});
+  await expect(stripBytes(bytes)).rejects.toMatchObject({
+    code: 'VIDEO_UNSUPPORTED',
+  });
 });
 
 test('refuses a damaged video or keeps its length', async () => {

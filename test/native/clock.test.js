@@ -49,7 +49,7 @@ test('does not fire a timer on an early wake-up', async () => {
   const callback = jest.fn();
   clock.startTimer(50, callback);
 
-  emitEvent('EarshotClock.wakeUp');
+  emitEvent('EarshotClock.wakeUp', {eventNumber: 1});
 
   expect(callback).not.toHaveBeenCalled();
 });

@@ -1,3 +1,5 @@
+import {FrameType} from '../../src/mesh/packetTypes';
+import {encodeBase64} from '../../src/utils/bytes';
 import {startServices} from './support/installAndroid';
 
 test('sends only the bytes of a view, in base64', async () => {
@@ -27,6 +29,7 @@ test('decodes the byte fields of an event', async () => {
     endpointId: 'AB12',
     endpointInfo: 'AQ==',
     authenticationToken: 'Ag==',
+    eventNumber: 1,
     isIncoming: true,
   });
 
@@ -48,4 +51,48 @@ test('reports a radio change once, however often Android broadcasts', async () =
   emitEvent('EarshotRadio.stateChanged', {...state});
 
   expect(listener.mock.calls).toEqual([[state]]);
+});
+
+describe('wake lock', () => {
+  const receivePayload = async bytes => {
+    const phone = await startServices();
+    phone.emitEvent('EarshotNearby.payloadReceived', {
+      endpointId: 'AB12',
+      bytes: encodeBase64(bytes),
+      eventNumber: 7,
+    });
+    return phone;
+  };
+
+  test('ends as soon as a heartbeat is handled', async () => {
+    const {native} = await receivePayload(Uint8Array.of(FrameType.HEARTBEAT));
+
+    expect(native.EarshotClock.finishEvent).toHaveBeenCalledWith(7);
+    expect(native.EarshotClock.setWakeLockHeld).not.toHaveBeenCalled();
+  });
+
+  test('is taken and released again after any other frame', async () => {
+    const {native, advanceTime} = await receivePayload(
+      Uint8Array.of(FrameType.STORE_SYNC),
+    );
+
+    await advanceTime(200);
+
+    expect(native.EarshotClock.setWakeLockHeld.mock.calls).toEqual([
+      [true],
+      [false],
+    ]);
+  });
+});
+
+test('runs a timer that deep sleep delayed at the next event', async () => {
+  const {clock, native, emitEvent, advanceTime} = await startServices();
+  const callback = jest.fn();
+  native.EarshotClock.scheduleWakeUp.mockImplementation(() => {});
+  clock.startTimer(10, callback);
+  await advanceTime(20);
+
+  emitEvent('EarshotNearby.endpointLost', {endpointId: 'AB12', eventNumber: 1});
+
+  expect(callback).toHaveBeenCalledTimes(1);
 });

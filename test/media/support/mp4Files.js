@@ -1,11 +1,17 @@
-import {concatBytes, createDataView, encodeUtf8} from '../../../src/utils/bytes';
+import {
+  concatBytes,
+  createDataView,
+  encodeUtf8,
+} from '../../../src/utils/bytes';
 
 export const LOCATION_TEXT = '+46.5586+008.5610/';
 export const PICTURE_TEXT = 'picture-samples';
 
 export const encodeUint32s = (...values) => {
   const bytes = new Uint8Array(values.length * 4);
-  values.forEach((value, index) => createDataView(bytes).setUint32(index * 4, value));
+  values.forEach((value, index) =>
+    createDataView(bytes).setUint32(index * 4, value),
+  );
   return bytes;
 };
 
@@ -51,7 +57,10 @@ export const createMp4 = ({
 } = {}) =>
   concatBytes(
     FILE_TYPE_BOX,
-    createBox('mdat', encodeUtf8(PICTURE_TEXT + (hasLocationTrack ? LOCATION_TEXT : ''))),
+    createBox(
+      'mdat',
+      encodeUtf8(PICTURE_TEXT + (hasLocationTrack ? LOCATION_TEXT : '')),
+    ),
     createBox(
       'moov',
       createBox('mvhd', new Uint8Array(100)),

@@ -38,7 +38,7 @@ const setKotlinDefaults = (spies, scheduler, emitEvent) => {
   spies.EarshotClock.scheduleWakeUp.mockImplementation(dueAtMs => {
     cancelWakeUp?.();
     cancelWakeUp = scheduler.startTimer(dueAtMs - scheduler.getNowMs(), () =>
-      emitEvent('EarshotClock.wakeUp'),
+      emitEvent('EarshotClock.wakeUp', {eventNumber: 1}),
     );
   });
   spies.EarshotAudioRoute.getState.mockReturnValue({
