@@ -2,7 +2,7 @@ import {selectIsPremium} from '../../src/redux/settingsSlice';
 import {watchState} from '../../src/runtime/watchState';
 import {createFakeNetwork} from '../../test/support/createFakeNetwork';
 import {openPreviewDatabase} from './openPreviewDatabase';
-import {placePhone} from './phonePlacement';
+import {setPhonePosition} from './phonePositions';
 import {createAudioHardware} from './services/createAudioHardware';
 import {createBrowserServices} from './services/createBrowserServices';
 import {nobleCrypto} from './services/nobleCrypto';
@@ -57,7 +57,7 @@ export const startPreview = async () => {
       phone.launchCount = 0;
       phone.relayedPackets = watchRelayTraffic(phone);
       phone.fakes.system.languageTags = [...navigator.languages];
-      placePhone(phone, index, true);
+      setPhonePosition(phone, index, true);
     }
     phone.launchCount += 1;
     phone.runtime.context.logger.on('error', ({scope, error}) =>

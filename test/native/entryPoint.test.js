@@ -89,3 +89,24 @@ test('keeps location access when the screen goes off in the SOS countdown', asyn
     AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION,
   );
 });
+
+test('rings for an SOS in the background although notifications fail', async () => {
+  const android = installAndroid();
+  const {store, context} = await launchOnlineApp(android);
+  const {createRawSos} = require('../sos/sosHelpers');
+  const {createTestNetwork} = require('../support/createTestNetwork');
+  const channel = store.getState().connection.channel.number;
+  const sender = await createTestNetwork().addPhone({name: 'Jonas', channel});
+  const packet = createRawSos(sender, 1);
+  const {EarshotAlarm, NotifeeApiModule, RNSound} = android.native;
+  NotifeeApiModule.displayNotification.mockRejectedValue(new Error('Refused'));
+  android.setForeground(false);
+
+  context.mesh.verifyPacket(packet);
+  await context.mesh.deliverStoredPacket(packet, {ageMs: 0});
+  await android.flushPromises();
+  await new Promise(setImmediate);
+
+  expect(RNSound.play).toHaveBeenCalled();
+  expect(EarshotAlarm.vibrate).toHaveBeenCalledWith(expect.any(Array), true);
+});

@@ -1,6 +1,6 @@
 import {useEffect, useRef} from 'react';
 
-import {isPhoneInRange, placePhone} from '../phonePlacement';
+import {isPhoneInRange, setPhonePosition} from '../phonePositions';
 import NotificationList from './NotificationList';
 import PanelButton from './PanelButton';
 
@@ -36,7 +36,7 @@ const PhoneFrame = ({phone, index, isSelected}) => {
           icon="sensors"
           label="In range"
           isOn={isInRange}
-          onClick={() => placePhone(phone, index, !isInRange)}
+          onClick={() => setPhonePosition(phone, index, !isInRange)}
         />
         <PanelButton
           icon="light_mode"

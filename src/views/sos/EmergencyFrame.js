@@ -8,16 +8,17 @@ import ScrollBody from '../kit/ScrollBody';
 const EmergencyFrame = ({fill = 'dangerFill', header, footer, children}) => {
   const insets = useSafeAreaInsets();
   const isLandscape = useIsShortWindow();
+  const buttons = <Footer $isRow={isLandscape}>{footer}</Footer>;
   return (
     <Screen $fill={fill} $insets={insets}>
       {header}
       <Split $isRow={isLandscape}>
         <Body>
-          <ScrollBody persistentScrollbar>
+          <ScrollBody persistentScrollbar footer={!isLandscape && buttons}>
             <Center>{children}</Center>
           </ScrollBody>
         </Body>
-        <Footer $isRow={isLandscape}>{footer}</Footer>
+        {isLandscape && buttons}
       </Split>
     </Screen>
   );

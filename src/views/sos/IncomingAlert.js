@@ -70,8 +70,13 @@ const IncomingAlert = ({alert}) => {
       }
     >
       <View>
-        {!isCompact && !hasOtherAlerts && (
-          <AppText variant="display" tone="onPrimary" isCentered>
+        {!hasOtherAlerts && (
+          <AppText
+            variant="display"
+            size={isCompact ? 28 : undefined}
+            tone="onPrimary"
+            isCentered
+          >
             {t('common.sos')}
           </AppText>
         )}

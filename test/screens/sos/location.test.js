@@ -72,6 +72,20 @@ describe('sharing', () => {
     expect(await readAllMessages(view.aiko, view.rin)).toMatchObject([MEADOW]);
   });
 
+  test('quotes the message that is replied to', async () => {
+    const view = await renderPair({passphrase: 'owl'});
+    await view.receiveLocation(HUT);
+    await view.screen.longPressControl(/860 m/);
+    await view.screen.pressControl('Reply');
+    await openShareDialog(view);
+
+    await view.screen.pressControl('Share');
+    await view.advanceTime(500);
+
+    const messages = await readAllMessages(view.rin);
+    expect(messages.at(-1).replyTo.senderId).toBe(view.aiko.id);
+  });
+
   test('waits for a fix', async () => {
     const view = await renderPair();
     view.rin.fakes.location.position = null;
@@ -186,7 +200,7 @@ test('the alarm test rings on this phone only, and stops by itself', async () =>
   const {screen, advanceTime, rin, aiko} = await renderPair();
   await screen.openRoute('ConnectionCheck');
 
-  await screen.pressControl(/^Test$/);
+  await screen.fireOn(screen.getByHintText('Test the alarm'), 'press');
   await advanceTime(4000);
 
   expect(rin.fakes.sounds).toMatchObject({

@@ -5,7 +5,7 @@ const METERS_PER_DEGREE_LAT = 111195;
 const METERS_PER_DEGREE_LON = 76430;
 
 /** Puts phone `index` in a line with the others, or far from all of them. */
-export const placePhone = (phone, index, isInRange) => {
+export const setPhonePosition = (phone, index, isInRange) => {
   const x = index * SPACING_M;
   const y = isInRange ? 0 : OUT_OF_RANGE_M + index * 2 * SPACING_M;
   phone.moveTo(x, y);
