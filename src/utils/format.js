@@ -19,10 +19,12 @@ const getDateLocale = (language, systemTags) =>
 export const createFormatters = (i18n, {clock, system}) => {
   const {t, language} = i18n;
   const dateLocale = getDateLocale(language, system.getLanguageTags());
-  const createDateFormat = options =>
-    new Intl.DateTimeFormat(dateLocale, options);
   const createNumberFormat = options =>
     new Intl.NumberFormat(language, options);
+  // A region can have other digits than its language, as ar-EG has.
+  const {numberingSystem} = createNumberFormat().resolvedOptions();
+  const createDateFormat = options =>
+    new Intl.DateTimeFormat(dateLocale, {...options, numberingSystem});
   const timeFormat = createDateFormat({
     hour: 'numeric',
     minute: '2-digit',

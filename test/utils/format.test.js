@@ -58,6 +58,12 @@ test.each([
   expect(formatters.formatAge(ageMs)).toBe(expected);
 });
 
+test('writes times and numbers with the same digits', () => {
+  const {formatTime} = createPhoneFormatters({languageTag: 'en-u-nu-arab'});
+
+  expect(formatTime(NOW_MS)).toMatch(/^12:05/);
+});
+
 test('pads the seconds of a duration', () => {
   expect(formatters.formatDuration(64900)).toBe('1:04');
 });
