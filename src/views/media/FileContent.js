@@ -18,7 +18,11 @@ const ICONS_BY_TYPE = new Map([
 ]);
 
 const OWN_TONES = {text: 'onPrimary', detail: 'onPrimary', accent: 'onPrimary'};
-const RECEIVED_TONES = {text: 'text', detail: 'secondaryText', accent: 'accent'};
+const RECEIVED_TONES = {
+  text: 'text',
+  detail: 'secondaryText',
+  accent: 'accent',
+};
 
 const FileContent = ({message, onLongPress}) => {
   const {t} = useTranslation();
@@ -51,7 +55,9 @@ const FileContent = ({message, onLongPress}) => {
         onLongPress={onLongPress}
       >
         <Icon
-          name={ICONS_BY_TYPE.get(media.mimeType.split('/')[0]) ?? 'description'}
+          name={
+            ICONS_BY_TYPE.get(media.mimeType.split('/')[0]) ?? 'description'
+          }
           size={30}
           tone={tones.accent}
         />

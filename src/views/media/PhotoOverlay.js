@@ -12,7 +12,9 @@ const PhotoOverlay = ({action, text, progress}) => (
       <AppText variant="caption" tone="onPrimary" isTabular>
         {text}
       </AppText>
-      {progress !== null && <ProgressBar progress={progress} tone="onPrimary" />}
+      {progress !== null && (
+        <ProgressBar progress={progress} tone="onPrimary" />
+      )}
     </Strip>
   </Layer>
 );

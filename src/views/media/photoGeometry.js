@@ -37,9 +37,13 @@ export const describeTouches = ([first, second = first]) => ({
  */
 export const transformView = (view, {from, to, factor}, {photo, frame}) => {
   const scale = clampValue(view.scale * factor, 1, MAX_SCALE);
-  const fitScale = Math.min(frame.width / photo.width, frame.height / photo.height);
+  const fitScale = Math.min(
+    frame.width / photo.width,
+    frame.height / photo.height,
+  );
   const getOffset = (axis, side) => {
-    const maxOffset = Math.max(0, photo[side] * fitScale * scale - frame[side]) / 2;
+    const maxOffset =
+      Math.max(0, photo[side] * fitScale * scale - frame[side]) / 2;
     const offset = to[axis] - ((from[axis] - view[axis]) * scale) / view.scale;
     return clampValue(offset, -maxOffset, maxOffset);
   };

@@ -32,14 +32,22 @@ export const usePhotoZoom = photo => {
     setIsZoomed(gesture.view.scale > 1);
     Object.entries(gesture.view).forEach(([name, toValue]) =>
       duration > 0
-        ? Animated.timing(values[name], {toValue, duration, useNativeDriver: true}).start()
+        ? Animated.timing(values[name], {
+            toValue,
+            duration,
+            useNativeDriver: true,
+          }).start()
         : values[name].setValue(toValue),
     );
   };
 
   const toggleZoomAt = point =>
     applyChange(
-      {from: point, to: point, factor: gesture.view.scale > 1 ? 0 : TOGGLE_SCALE},
+      {
+        from: point,
+        to: point,
+        factor: gesture.view.scale > 1 ? 0 : TOGGLE_SCALE,
+      },
       isMotionReduced ? 0 : MOTION_DURATION_MS,
     );
 
@@ -67,17 +75,24 @@ export const usePhotoZoom = photo => {
     const {touches: from, tap} = gesture;
     const to = readTouches(nativeEvent);
     gesture.touches = to;
-    if (tap && (to.count > 1 || Math.hypot(to.x - tap.x, to.y - tap.y) > TAP_SLOP_DP)) {
+    if (
+      tap &&
+      (to.count > 1 || Math.hypot(to.x - tap.x, to.y - tap.y) > TAP_SLOP_DP)
+    ) {
       gesture.tap = null;
     }
     // A finger that lands or lifts moves the center without any drag.
     if (from.count === to.count) {
-      applyChange({from, to, factor: from.span > 0 ? to.span / from.span : 1}, 0);
+      applyChange(
+        {from, to, factor: from.span > 0 ? to.span / from.span : 1},
+        0,
+      );
     }
   };
 
   const handleRelease = ({nativeEvent: {timestamp}}) => {
-    const isDoubleTap = gesture.tap && timestamp - gesture.lastTapMs < DOUBLE_TAP_MS;
+    const isDoubleTap =
+      gesture.tap && timestamp - gesture.lastTapMs < DOUBLE_TAP_MS;
     gesture.lastTapMs = gesture.tap && !isDoubleTap ? timestamp : -Infinity;
     if (isDoubleTap) {
       toggleZoomAt(gesture.tap);
@@ -87,7 +102,11 @@ export const usePhotoZoom = photo => {
   return {
     isZoomed,
     toggleZoom: () => toggleZoomAt(CENTER),
-    transform: [{translateX: values.x}, {translateY: values.y}, {scale: values.scale}],
+    transform: [
+      {translateX: values.x},
+      {translateY: values.y},
+      {scale: values.scale},
+    ],
     frameProps: {
       // Touch locations then count from the frame, not from the moving photo.
       pointerEvents: 'box-only',
