@@ -17,7 +17,7 @@ const recordRadioInput = phone => {
   );
 };
 
-const readEverythingHeld = phone => {
+const readAllStoredText = phone => {
   const {keyValueStore, files} = phone.fakes;
   const decoder = new TextDecoder();
   return [
@@ -92,7 +92,7 @@ export const CHECKS = {
 
   'B relayed it and holds only ciphertext': async ({b}) => {
     const packets = await b.readPhone(phone => phone.relayedPackets);
-    const heldText = await b.readPhone(readEverythingHeld);
+    const heldText = await b.readPhone(readAllStoredText);
     assert.ok(packets.some(({typeName}) => typeName === 'MSG'));
     assert.ok(
       heldText.includes(GROUP_TEXT),

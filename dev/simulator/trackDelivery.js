@@ -40,13 +40,13 @@ const collectDelivery = async (action, message, getArrivalMs) => {
 };
 
 /**
- * Calls `sendMessage(conversationId)` and returns the collector of its entry.
+ * Calls `submitMessage(conversationId)` and returns the collector of its entry.
  * `getArrivalMs(receiver, copy)` returns null for a copy that does not count.
  * A send that the app refuses is reported as `failed`, with its `errorCode`.
  */
 export const trackDelivery = async (
   action,
-  sendMessage,
+  submitMessage,
   getArrivalMs = (receiver, copy) =>
     getReceiptTimeMs(action.simulation, receiver, copy),
 ) => {
@@ -55,7 +55,7 @@ export const trackDelivery = async (
     await introducePeer(phone, recipient);
   }
   try {
-    const message = await sendMessage(getConversationId(phone, recipient));
+    const message = await submitMessage(getConversationId(phone, recipient));
     return () => collectDelivery(action, message, getArrivalMs);
   } catch (error) {
     if (!(error instanceof AppError)) {

@@ -43,7 +43,7 @@ export const createIdentity = (crypto, privateKeyHex) => {
   };
 };
 
-const loadPrivateKey = async ({keychain, random}) => {
+const readOrCreatePrivateKey = async ({keychain, random}) => {
   const storedKeyHex = await keychain.getSecret(IDENTITY_SECRET_NAME);
   if (storedKeyHex === null) {
     const privateKeyHex = generatePrivateKey(random);
@@ -62,7 +62,10 @@ const loadPrivateKey = async ({keychain, random}) => {
  */
 export const loadIdentity = async services => {
   try {
-    return createIdentity(services.crypto, await loadPrivateKey(services));
+    return createIdentity(
+      services.crypto,
+      await readOrCreatePrivateKey(services),
+    );
   } catch (cause) {
     throw new AppError(
       'KEYCHAIN_UNREADABLE',

@@ -64,7 +64,7 @@ export const createMediaSender = ({
     });
     try {
       await files.moveFile(path, mediaPath);
-      return await messaging.sendMessage({
+      return await messaging.submitMessage({
         ...fields,
         id,
         mediaPath,

@@ -1,19 +1,19 @@
 import {DAY_MS} from '../utils/time';
-import {MEGABYTE} from './mediaLimits';
+import {BYTES_PER_MIB} from './mediaLimits';
 
-export const MAX_DAILY_BYTES_PER_SENDER = 100 * MEGABYTE;
-export const MAX_DAILY_BYTES = 300 * MEGABYTE;
+export const MAX_DAILY_BYTES_PER_SENDER = 100 * BYTES_PER_MIB;
+export const MAX_DAILY_BYTES = 300 * BYTES_PER_MIB;
 export const MAX_PENDING_PER_SENDER = 50;
 export const MAX_PENDING_COUNT = 200;
 export const MAX_PENDING_MS = 7 * DAY_MS;
-const AUTOMATIC_RESERVE_BYTES = 200 * MEGABYTE;
-const MANUAL_RESERVE_BYTES = 10 * MEGABYTE;
+const AUTOMATIC_RESERVE_BYTES = 200 * BYTES_PER_MIB;
+const MANUAL_RESERVE_BYTES = 10 * BYTES_PER_MIB;
 // Small files count as this much, which bounds their number too.
 const MIN_CHARGED_BYTES = 64 * 1024;
 
 const MAX_ACTIVE_COUNT = 16;
-const MAX_ACTIVE_PER_LANE = 2;
-const LARGE_FILE_BYTES = MEGABYTE;
+const MAX_ACTIVE_PER_QUEUE = 2;
+const LARGE_FILE_BYTES = BYTES_PER_MIB;
 
 const sumValues = values => values.reduce((sum, value) => sum + value, 0);
 
@@ -57,14 +57,14 @@ export const getDownloadRefusal = ({
   return isOverQuota && !isManual ? 'DOWNLOAD_PAUSED' : null;
 };
 
-const getLane = ({senderId, media}) =>
+const getQueueKey = ({senderId, media}) =>
   `${senderId}:${media.sizeBytes > LARGE_FILE_BYTES}`;
 
 /**
- * Each sender has a lane for large files and one for small ones, so that a
+ * Each sender has a queue for large files and one for small ones, so that a
  * voice message never waits behind a video, or behind someone else's files.
  */
 export const hasFreeSlot = (message, activeMessages) =>
   activeMessages.length < MAX_ACTIVE_COUNT &&
-  activeMessages.filter(active => getLane(active) === getLane(message)).length <
-    MAX_ACTIVE_PER_LANE;
+  activeMessages.filter(active => getQueueKey(active) === getQueueKey(message))
+    .length < MAX_ACTIVE_PER_QUEUE;

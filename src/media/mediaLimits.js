@@ -1,6 +1,6 @@
 // Sizes are binary, so that a file which any system labels "20 MB" is accepted.
-export const MEGABYTE = 1024 * 1024;
-export const MAX_FILE_BYTES = 20 * MEGABYTE;
+export const BYTES_PER_MIB = 1024 * 1024;
+export const MAX_FILE_BYTES = 20 * BYTES_PER_MIB;
 export const FREE_PHOTO_SIDE_PX = 1280;
 export const PREMIUM_PHOTO_SIDE_PX = 2560;
 export const THUMBNAIL_SIDE_PX = 32;

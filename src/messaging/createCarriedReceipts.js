@@ -46,8 +46,8 @@ export const createCarriedReceipts = dependencies => {
   /** Joins one receipt per sender, which is stored if they stay unreachable. */
   const carryGroupReceipt = (peerId, wireId) => {
     const batch = batchesByPeerId.get(peerId);
-    const hasRoom = batch?.length < MAX_RECEIPT_BATCH_SIZE;
-    (hasRoom ? batch : startBatch(peerId)).push(wireId);
+    const hasCapacity = batch?.length < MAX_RECEIPT_BATCH_SIZE;
+    (hasCapacity ? batch : startBatch(peerId)).push(wireId);
   };
 
   return {carryDirectReceipt, carryGroupReceipt};

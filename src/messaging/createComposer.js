@@ -82,7 +82,7 @@ export const createComposer = dependencies => {
    * Resolves the message once it is stored. The outbox sends it from there.
    * `input.id` is an optional new UUID, for a caller that needs it beforehand.
    */
-  const sendMessage = async input => {
+  const submitMessage = async input => {
     const content = parseInput(CONTENT_SCHEMA, input, 'message');
     const peerId = getConversationPeerId(input.conversationId);
     if (peerId) {
@@ -150,5 +150,5 @@ export const createComposer = dependencies => {
       }
     });
 
-  return {addLocalMessage, retryMessage, saveDraft, sendMessage};
+  return {addLocalMessage, retryMessage, saveDraft, submitMessage};
 };

@@ -114,7 +114,7 @@ export const createConversationEditor = (transaction, conversation) => {
     editor.removedIds.push(...ids);
   };
 
-  const removeMessages = async (orderKeys, messages) => {
+  const removeMessageBatch = async (orderKeys, messages) => {
     await detachMessages(orderKeys, messages);
     await eraseMessages(
       transaction,
@@ -183,7 +183,7 @@ export const createConversationEditor = (transaction, conversation) => {
     readMessageRecord: id => readMessageRecord(transaction, id),
     readMessages: readIndexedMessages,
     rebuildConversation,
-    removeMessages,
+    removeMessageBatch,
     removeQuote,
     saveMessage,
     updateConversation,

@@ -33,7 +33,7 @@ export const createHistoryCleaner = ({
   const eraseMessages = async (editor, orderKeys, messages) => {
     if (orderKeys.length > 0) {
       await Promise.all(messages.map(removeAttachments));
-      await editor.removeMessages(orderKeys, messages);
+      await editor.removeMessageBatch(orderKeys, messages);
     }
     return messages;
   };

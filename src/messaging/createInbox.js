@@ -40,7 +40,7 @@ export const createInbox = dependencies => {
     return peerId !== null && lastMessageId !== null && !isTrusted(peerId);
   };
 
-  const hasRoomForConversation = ({id, lastMessageId}, senderId) =>
+  const hasCapacityForConversation = ({id, lastMessageId}, senderId) =>
     lastMessageId !== null ||
     getConversationPeerId(id) === null ||
     isTrusted(senderId) ||
@@ -50,7 +50,7 @@ export const createInbox = dependencies => {
   const requireSpace = (conversation, senderId, payloadBytes) => {
     const request = {senderId, payloadBytes, isTrusted: isTrusted(senderId)};
     if (
-      !hasRoomForConversation(conversation, senderId) ||
+      !hasCapacityForConversation(conversation, senderId) ||
       !reserveSpace(request)
     ) {
       throw new AppError(

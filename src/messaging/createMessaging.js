@@ -20,9 +20,9 @@ const recordSharedLocation = (peers, message) => {
   }
 };
 
-const forgetSharedLocation = (peers, {senderId, lat, lon}) => {
+const clearSharedLocation = (peers, {senderId, lat, lon}) => {
   if (lat !== null) {
-    peers.forgetLocations(
+    peers.clearLocations(
       (location, peerId) =>
         peerId === senderId && location.lat === lat && location.lon === lon,
     );
@@ -75,9 +75,7 @@ export const createMessaging = async (context, session) => {
     events.on('messageReceived', message =>
       recordSharedLocation(peers, message),
     );
-    events.on('messageDeleted', message =>
-      forgetSharedLocation(peers, message),
-    );
+    events.on('messageDeleted', message => clearSharedLocation(peers, message));
     listenForReceipts(dependencies);
     shareGroupCounter(dependencies);
     outbox.startOutbox(waitingMessages);
@@ -87,7 +85,7 @@ export const createMessaging = async (context, session) => {
   /** Deletes what this phone stored before `cutoffMs`, in wall-clock time. */
   const runAutoDelete = async cutoffMs => {
     events.emit('autoDelete', cutoffMs);
-    peers.forgetLocations(({measuredAtMs}) => measuredAtMs < cutoffMs);
+    peers.clearLocations(({measuredAtMs}) => measuredAtMs < cutoffMs);
     await deleteExpiredMessages(cutoffMs);
     await deleteExport();
   };

@@ -72,7 +72,7 @@ export const createPeerDirectory = async (context, session) => {
     }
   };
 
-  /** Returns the known or new peer of `sighting`, under its current name. */
+  /** Returns the known or new peer of `observation`, under its current name. */
   const resolvePeer = ({id, name, color, publicKey}) => {
     const known = peers.get(id);
     if (!known && peers.size >= MAX_PEER_COUNT) {
@@ -94,8 +94,8 @@ export const createPeerDirectory = async (context, session) => {
     channelId: session.getChannel().id,
   });
 
-  const applySighting = sighting => {
-    const {id, name, color, hops, nextHopId, parentId} = sighting;
+  const applyObservation = observation => {
+    const {id, name, color, hops, nextHopId, parentId} = observation;
     const known = peers.get(id);
     const identity = {name, color, isReachable: true};
     const route = {hops, nextHopId, parentId};
@@ -104,21 +104,23 @@ export const createPeerDirectory = async (context, session) => {
       return [];
     }
     return putPeer(
-      {...resolvePeer(sighting), ...identity, ...route, ...getSeenFields()},
+      {...resolvePeer(observation), ...identity, ...route, ...getSeenFields()},
       {shouldSave},
     );
   };
 
   /** Takes the complete list of peers that the mesh can reach now. */
-  const setReachablePeers = sightings => {
-    const reachableIds = new Set(sightings.map(sighting => sighting.id));
+  const setReachablePeers = observations => {
+    const reachableIds = new Set(
+      observations.map(observation => observation.id),
+    );
     const lastSeen = clock.getWallClockMs();
     const changedPeers = listPeers()
       .filter(peer => peer.isReachable && !reachableIds.has(peer.id))
       .map(peer =>
         putPeer({...peer, isReachable: false, lastSeen}, {shouldSave: true}),
       )
-      .concat(sightings.flatMap(applySighting));
+      .concat(observations.flatMap(applyObservation));
     if (changedPeers.length > 0) {
       events.emit('changed', changedPeers);
       savePeers().catch(logError);
@@ -138,9 +140,9 @@ export const createPeerDirectory = async (context, session) => {
    * Adds the unknown source of a packet made `ageMs` ago, and resolves once it
    * is stored. A packet may be old, so only presence changes a known peer.
    */
-  const recordPeer = async ({ageMs = 0, ...sighting}) => {
-    if (!peers.has(sighting.id)) {
-      const peer = {...resolvePeer(sighting), ...getSeenFields(ageMs)};
+  const recordPeer = async ({ageMs = 0, ...observation}) => {
+    if (!peers.has(observation.id)) {
+      const peer = {...resolvePeer(observation), ...getSeenFields(ageMs)};
       events.emit('changed', [putPeer(peer, {shouldSave: true})]);
     }
     await savePeers();
@@ -182,7 +184,7 @@ export const createPeerDirectory = async (context, session) => {
   };
 
   /** Forgets each last location for which `isMatch(location, peerId)` holds. */
-  const forgetLocations = isMatch => {
+  const clearLocations = isMatch => {
     listPeers()
       .filter(({id, lastLocation}) => lastLocation && isMatch(lastLocation, id))
       .forEach(({id}) => applyChanges(id, {lastLocation: null}));
@@ -210,7 +212,7 @@ export const createPeerDirectory = async (context, session) => {
 
   return {
     on: events.on.bind(events),
-    forgetLocations,
+    clearLocations,
     getPeer: id => peers.get(id) ?? null,
     getPublicKey: id =>
       peers.has(id) ? decodeHex(peers.get(id).publicKey) : null,

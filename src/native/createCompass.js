@@ -4,7 +4,7 @@ import {reportUncaughtError} from './reportUncaughtError';
 
 const {EarshotGeo} = NativeModules;
 
-const MIN_CHANGE_DEGREES = 1;
+const MIN_CHANGE_DEG = 1;
 
 /** The `compass` service. The library has one listener, so watchers share it. */
 export const createCompass = () => {
@@ -20,7 +20,7 @@ export const createCompass = () => {
     watchHeading: onHeading => {
       const watcher = {onHeading};
       if (watchers.add(watcher).size === 1) {
-        CompassHeading.start(MIN_CHANGE_DEGREES, reportHeading).catch(
+        CompassHeading.start(MIN_CHANGE_DEG, reportHeading).catch(
           reportUncaughtError,
         );
       }

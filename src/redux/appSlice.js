@@ -19,7 +19,7 @@ const appSlice = createSlice({
       state.launchStatus = 'error';
       state.launchErrorCode = errorCode;
     },
-    setLocked: (state, {payload: isLocked}) => {
+    setLockState: (state, {payload: isLocked}) => {
       state.isLocked = isLocked;
     },
     setForeground: (state, {payload: isForeground}) => {
@@ -48,7 +48,7 @@ export const {
   launchSucceeded,
   requestRoute,
   setForeground,
-  setLocked,
+  setLockState,
   showNotice,
 } = appSlice.actions;
 

@@ -1,6 +1,6 @@
 import {requestErasure} from '../storage/eraseStorage';
 import {encodeUtf8} from '../utils/bytes';
-import {setLocked} from './appSlice';
+import {setLockState} from './appSlice';
 import {goOffline} from './connectionThunks';
 
 const CRASH_LOG_FILE_NAME = 'earshot-crash-log.txt';
@@ -19,13 +19,13 @@ export const unlockApp =
       !(await biometrics.isAvailable()) ||
       (await biometrics.authenticate(i18n.t('appLock.prompt')));
     if (isAllowed) {
-      dispatch(setLocked(false));
+      dispatch(setLockState(false));
     }
     return isAllowed;
   };
 
 /** Erases all messages, files, keys and settings, and restarts at onboarding. */
-export const eraseEverything =
+export const eraseAllData =
   () =>
   async (dispatch, getState, {services}) => {
     await dispatch(goOffline());

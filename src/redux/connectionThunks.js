@@ -34,7 +34,7 @@ export const createPrivateGroup =
   (dispatch, getState, {services}) =>
     dispatch(changeChannel(createPrivateChannel(services.random)));
 
-export const forgetChannel =
+export const removeRecentChannel =
   channelId =>
   (dispatch, getState, {channels}) =>
-    channels.forgetChannel(channelId);
+    channels.removeRecentChannel(channelId);

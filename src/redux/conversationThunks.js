@@ -78,7 +78,7 @@ export const setConversationVisible = (id, isVisible) =>
 export const sendText =
   ({conversationId, text, replyToId}) =>
   async (dispatch, getState, {messaging}) => {
-    const message = await messaging.sendMessage({
+    const message = await messaging.submitMessage({
       conversationId,
       kind: 'text',
       body: text,

@@ -125,7 +125,7 @@ export const blockSosSender = senderId => async (dispatch, getState) => {
 export const shareLocation =
   (conversationId, fix, replyToId) =>
   (dispatch, getState, {messaging, services}) =>
-    messaging.sendMessage({
+    messaging.submitMessage({
       conversationId,
       kind: 'location',
       replyToId,

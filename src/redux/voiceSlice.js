@@ -10,7 +10,7 @@ const voiceSlice = createSlice({
     talkStatus: 'idle',
     talkStartedAt: null,
     isLatched: false,
-    wasOverruled: false,
+    wasPreempted: false,
     isUnheard: false,
     blockerId: null,
     incoming: null,

@@ -1,4 +1,4 @@
-import {setForeground, setLocked} from '../redux/appSlice';
+import {setForeground, setLockState} from '../redux/appSlice';
 import {SECOND_MS} from '../utils/time';
 import {watchState} from './watchState';
 
@@ -11,7 +11,7 @@ export const startAppLock = ({services: {system, clock}, store}) => {
 
   const lockIfEnabled = () => {
     if (store.getState().settings.lock) {
-      store.dispatch(setLocked(true));
+      store.dispatch(setLockState(true));
     }
   };
 

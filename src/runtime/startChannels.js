@@ -55,7 +55,7 @@ export const startChannels = async ({services: {crypto, keychain}, store}) => {
           MAX_CHANNEL_COUNT,
         ),
       ),
-    forgetChannel: channelId =>
+    removeRecentChannel: channelId =>
       saveChannels(
         channels.filter(({id}, index) => index === 0 || id !== channelId),
       ),

@@ -14,7 +14,7 @@ export const startDropOutAlerts = (context, peers, session) => {
 
   const getLabel = peerId => selectPeerLabel(store.getState(), peerId);
 
-  const describeLastSighting = ({lastSeen, parentId, lastLocation}) => {
+  const describeLastSeen = ({lastSeen, parentId, lastLocation}) => {
     const {formatTime, formatAge} = createFormatters(i18n, services);
     const time = formatTime(lastSeen);
     const lines = [
@@ -35,7 +35,7 @@ export const startDropOutAlerts = (context, peers, session) => {
       ? [i18n.t('dropOut.hiddenTitle'), i18n.t('dropOut.hiddenBody')]
       : [
           i18n.t('dropOut.title', {name: getLabel(peer.id)}),
-          describeLastSighting(peer),
+          describeLastSeen(peer),
         ];
     const route = {name: 'DirectChat', params: {peerId: peer.id}};
     notifier

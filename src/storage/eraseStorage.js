@@ -3,7 +3,7 @@ import {CHANNELS_SECRET_NAME} from './channelStorage';
 
 const ERASE_REQUEST_KEY = 'eraseRequest';
 
-const eraseData = async ({keyValueStore, keychain, files, notifier}) => {
+const clearAllStores = async ({keyValueStore, keychain, files, notifier}) => {
   await notifier.cancelAll();
   for (const directory of [files.documentDirectory, files.cacheDirectory]) {
     await files.deletePath(directory);
@@ -25,7 +25,7 @@ export const requestErasure = async services => {
   try {
     await writeMark();
   } catch {
-    await eraseData(services);
+    await clearAllStores(services);
     // The data is already gone; the mark only covers writes made since.
     await writeMark().catch(() => {});
   }
@@ -33,6 +33,6 @@ export const requestErasure = async services => {
 
 export const eraseIfRequested = async services => {
   if ((await services.keyValueStore.getItem(ERASE_REQUEST_KEY)) !== null) {
-    await eraseData(services);
+    await clearAllStores(services);
   }
 };

@@ -3,8 +3,8 @@ import {isSameYear} from 'date-fns/isSameYear';
 
 import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from './time';
 
-const KILOBYTE = 1000;
-const MEGABYTE = 1000 * KILOBYTE;
+const BYTES_PER_KB = 1000;
+const BYTES_PER_MB = 1000 * BYTES_PER_KB;
 const DAYS_PER_WEEK = 7;
 
 /** Returns the phone's regional form of `language`, such as en-GB, if it has one. */
@@ -88,10 +88,10 @@ export const createFormatters = (i18n, {clock, system}) => {
   };
 
   const formatBytes = byteCount => {
-    const kilobytes = Math.ceil(byteCount / KILOBYTE);
-    return kilobytes * KILOBYTE < MEGABYTE
+    const kilobytes = Math.ceil(byteCount / BYTES_PER_KB);
+    return kilobytes * BYTES_PER_KB < BYTES_PER_MB
       ? t('format.kilobytes', {value: formatNumber(kilobytes)})
-      : t('format.megabytes', {value: formatNumber(byteCount / MEGABYTE)});
+      : t('format.megabytes', {value: formatNumber(byteCount / BYTES_PER_MB)});
   };
 
   return {

@@ -9,9 +9,12 @@ const START_PATTERN_MS = [0, 40];
 const DENIED_PATTERN_MS = [0, 70, 70, 70, 70, 70];
 
 /** The sounds and vibrations around a transmission. */
-export const createCues = ({services: {sounds, vibrator}, logger}, isQuiet) => {
+export const createCues = (
+  {services: {sounds, vibrator}, logger},
+  areCuesMuted,
+) => {
   const playSound = name => {
-    if (!isQuiet()) {
+    if (!areCuesMuted()) {
       sounds.playSound(name).catch(logger.logErrorIn('voice'));
     }
   };

@@ -32,9 +32,9 @@ export const createOutcomeCheck = (clock, onLoss) => {
     }
   };
 
-  /** `isOverruled(claim)` tells whether the ended press had lost the floor. */
-  const checkClaim = isOverruled => {
-    if (endedPress && isOverruled(endedPress.claim)) {
+  /** `isPreempted(claim)` tells whether the ended press had lost the floor. */
+  const checkClaim = isPreempted => {
+    if (endedPress && isPreempted(endedPress.claim)) {
       stopCheck();
       onLoss('TALK_OVERRULED');
     }

@@ -89,16 +89,16 @@ export const createTalker = (parts, {floor, onChange}) => {
       startedAt: null,
       firstFrameAtMs: null,
       hasWaited: false,
-      wasOverruled: false,
+      wasPreempted: false,
       isUnheard: false,
     };
   };
 
   /** Repeats the warning about lost words, which leaves the screen with the press. */
   const endWaitingPress = () => {
-    const wasOverruled = press?.wasOverruled;
+    const wasPreempted = press?.wasPreempted;
     endPress();
-    if (wasOverruled) {
+    if (wasPreempted) {
       events.emit('talkFailed', 'TALK_OVERRULED');
     }
   };
@@ -116,7 +116,7 @@ export const createTalker = (parts, {floor, onChange}) => {
       return;
     }
     // VOX presses once the user has spoken, so its first words are lost here.
-    press.wasOverruled ||= press.preRoll.length > 0;
+    press.wasPreempted ||= press.preRoll.length > 0;
     Object.assign(press, {hasWaited: true, preRoll: []});
     cues.signalWarning();
     floor.sendRequest(press.claim);
@@ -141,7 +141,7 @@ export const createTalker = (parts, {floor, onChange}) => {
     outcomeCheck.stopCheck();
     const owner = press;
     // Callbacks arrive after encoding, when a later press may have begun.
-    const whileCurrent = callback => argument => {
+    const guardCurrentPress = callback => argument => {
       if (press === owner && press.transmitter === transmitter) {
         callback(argument);
       }
@@ -149,23 +149,23 @@ export const createTalker = (parts, {floor, onChange}) => {
     const transmitter = createTransmitter(parts, {
       claim: press.claim,
       preRoll: press.preRoll,
-      onFirstFrame: whileCurrent(() => {
+      onFirstFrame: guardCurrentPress(() => {
         press.startedAt = clock.getWallClockMs();
         press.firstFrameAtMs = clock.getMonotonicMs();
         cues.signalStart(press);
         onChange();
       }),
-      onReception: whileCurrent(updateReception),
-      onLimit: whileCurrent(() => failPress('TALK_LIMIT')),
-      onError: whileCurrent(failPress),
+      onReception: guardCurrentPress(updateReception),
+      onLimit: guardCurrentPress(() => failPress('TALK_LIMIT')),
+      onError: guardCurrentPress(failPress),
     });
-    Object.assign(press, {transmitter, preRoll: [], wasOverruled: false});
+    Object.assign(press, {transmitter, preRoll: [], wasPreempted: false});
   };
 
   /** Stops transmitting for another speaker. A held press then waits. */
   const yieldFloor = () => {
     stopTransmitting({isYielded: true});
-    press.wasOverruled = true;
+    press.wasPreempted = true;
     cues.signalDenied();
     if (tailTimer.isPending()) {
       endWaitingPress();

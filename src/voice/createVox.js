@@ -8,7 +8,7 @@ const THRESHOLD_LEVELS = {
 };
 
 const PRE_ROLL_MS = 300;
-const HANG_MS = 1200;
+const HANGOVER_MS = 1200;
 const ATTACK_MS = 60;
 // Covers the roger beep and the room's echo.
 const PLAYBACK_HOLDOFF_MS = 700;
@@ -31,7 +31,7 @@ export const createVox = (
     return session.holdoffMs === 0 && level >= session.thresholdLevel;
   };
 
-  const rememberCapture = capture => {
+  const bufferCapture = capture => {
     session.preRoll =
       session.holdoffMs > 0
         ? []
@@ -42,11 +42,11 @@ export const createVox = (
     const isLoud = isSpeech(capture);
     session.speechMs = isLoud ? session.speechMs + FRAME_MS : 0;
     session.silenceMs = isLoud ? 0 : session.silenceMs + FRAME_MS;
-    rememberCapture(capture);
+    bufferCapture(capture);
     if (!session.isTriggered && session.speechMs >= ATTACK_MS) {
       session.isTriggered = true;
       onSpeechStart(session.preRoll);
-    } else if (session.isTriggered && session.silenceMs >= HANG_MS) {
+    } else if (session.isTriggered && session.silenceMs >= HANGOVER_MS) {
       session.isTriggered = false;
       onSpeechEnd();
     }

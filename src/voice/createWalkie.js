@@ -14,14 +14,14 @@ export const createWalkie = (parts, {canPlay, onUpdate}) => {
   const {mesh, peers, services, events} = parts;
   const {clock} = services;
   const refusedTransmissions = new WeakSet();
-  let attended = null;
+  let selected = null;
   let blockerId = null;
   let wasEngaged = false;
 
   const onChange = () => updateWalkie();
   const isTransmitting = () => Boolean(talker.getPress()?.transmitter);
   const isEngaged = () =>
-    isTransmitting() || (attended !== null && !isDemoted(attended));
+    isTransmitting() || (selected !== null && !isDemoted(selected));
 
   // While it runs, the floor is kept for the first phone that waits.
   const turnTimer = createDeadlineTimer(clock, onChange);
@@ -58,29 +58,29 @@ export const createWalkie = (parts, {canPlay, onUpdate}) => {
       ? mesh.getReachablePeers().length > 0
       : mesh.getRoute(recipientId) !== null;
 
-  const isOverruled = claim =>
+  const isPreempted = claim =>
     floor.isBusy(claim.recipientId) ||
     getContenders().some(incoming => shouldYieldTo(claim, incoming));
 
   // After one-to-one talk, the recipient's own talk is an answer, not an overlap.
-  const isEndedClaimOverruled = claim =>
-    isGroupClaim(claim) ? isOverruled(claim) : floor.isBusy(claim.recipientId);
+  const isEndedClaimPreempted = claim =>
+    isGroupClaim(claim) ? isPreempted(claim) : floor.isBusy(claim.recipientId);
 
-  const updateAttended = () => {
+  const updateSelectedTransmission = () => {
     const chooseAmong = transmissions =>
-      chooseTransmission({transmissions, current: attended, isMuted});
-    attended = isTransmitting()
+      chooseTransmission({transmissions, current: selected, isMuted});
+    selected = isTransmitting()
       ? null
       : chooseAmong(getContenders()) ??
         chooseAmong(receiver.getTransmissions());
-    livePlayer.selectTransmission(attended, isAudible);
-    if (attended && isGroupClaim(attended)) {
-      floor.recordHolder(attended);
+    livePlayer.selectTransmission(selected, isAudible);
+    if (selected && isGroupClaim(selected)) {
+      floor.recordHolder(selected);
     }
   };
 
   const findBlockerId = claim => {
-    const heard = attended ?? livePlayer.getPlayingTransmission();
+    const heard = selected ?? livePlayer.getPlayingTransmission();
     const isRecipientBusy = floor.isBusy(claim.recipientId);
     if (heard && !isRecipientBusy) {
       floor.recordBlocker(claim, heard);
@@ -101,7 +101,7 @@ export const createWalkie = (parts, {canPlay, onUpdate}) => {
       talker.startWaiting();
     } else if (hasListener(claim.recipientId)) {
       talker.startTransmitting();
-      updateAttended();
+      updateSelectedTransmission();
     } else {
       talker.failPress('TALK_UNREACHABLE');
     }
@@ -110,7 +110,7 @@ export const createWalkie = (parts, {canPlay, onUpdate}) => {
   const answerCallers = () => {
     if (isEngaged()) {
       getContenders()
-        .filter(claim => !isGroupClaim(claim) && claim !== attended)
+        .filter(claim => !isGroupClaim(claim) && claim !== selected)
         .filter(claim => !refusedTransmissions.has(claim))
         .forEach(claim => {
           refusedTransmissions.add(claim);
@@ -124,11 +124,11 @@ export const createWalkie = (parts, {canPlay, onUpdate}) => {
 
   const updateWalkie = () => {
     blockerId = null;
-    talker.checkEndedPress(isEndedClaimOverruled);
-    if (isTransmitting() && isOverruled(talker.getPress().claim)) {
+    talker.checkEndedPress(isEndedClaimPreempted);
+    if (isTransmitting() && isPreempted(talker.getPress().claim)) {
       talker.yieldFloor();
     }
-    updateAttended();
+    updateSelectedTransmission();
     if (talker.getPress() && !isTransmitting()) {
       advancePress(talker.getPress());
     }
@@ -145,11 +145,11 @@ export const createWalkie = (parts, {canPlay, onUpdate}) => {
 
   const getState = () => {
     const press = talker.getPress();
-    const heard = livePlayer.getPlayingTransmission() ?? attended;
+    const heard = livePlayer.getPlayingTransmission() ?? selected;
     return {
       talkStatus: getTalkStatus(),
       talkStartedAt: press?.startedAt ?? null,
-      wasOverruled: press?.wasOverruled ?? false,
+      wasPreempted: press?.wasPreempted ?? false,
       isUnheard: press?.isUnheard ?? false,
       blockerId,
       incoming: heard,

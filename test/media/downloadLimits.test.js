@@ -7,10 +7,10 @@ import {
   MAX_PENDING_COUNT,
   MAX_PENDING_PER_SENDER,
 } from '../../src/media/downloadLimits';
-import {MEGABYTE} from '../../src/media/mediaLimits';
+import {BYTES_PER_MIB} from '../../src/media/mediaLimits';
 import {DAY_MS} from '../../src/utils/time';
 
-const createMessage = (senderId = 'a', sizeBytes = MEGABYTE) => ({
+const createMessage = (senderId = 'a', sizeBytes = BYTES_PER_MIB) => ({
   senderId,
   media: {sizeBytes},
 });
@@ -19,7 +19,7 @@ const getRefusal = overrides =>
   getDownloadRefusal({
     message: createMessage(),
     pendingMessages: [],
-    usage: {bytesBySender: {a: MEGABYTE}},
+    usage: {bytesBySender: {a: BYTES_PER_MIB}},
     freeBytes: 8e9,
     isManual: false,
     ...overrides,
@@ -42,7 +42,7 @@ const OVER_QUOTA_CASES = [
     "everyone's pending files",
     {pendingMessages: Array(MAX_PENDING_COUNT).fill(createMessage('b'))},
   ],
-  ['the free space reserve', {freeBytes: 200 * MEGABYTE}],
+  ['the free space reserve', {freeBytes: 200 * BYTES_PER_MIB}],
 ];
 
 test('admits a download within every limit', () => {
@@ -61,15 +61,15 @@ test.each(OVER_QUOTA_CASES)(
 );
 
 test('refuses even the user a file that does not fit', () => {
-  expect(getRefusal({freeBytes: MEGABYTE, isManual: true})).toBe(
+  expect(getRefusal({freeBytes: BYTES_PER_MIB, isManual: true})).toBe(
     'STORAGE_FULL',
   );
 });
 
 test.each([
-  [DAY_MS - 1, 2 * MEGABYTE],
-  [DAY_MS, MEGABYTE],
-  [-DAY_MS, MEGABYTE],
+  [DAY_MS - 1, 2 * BYTES_PER_MIB],
+  [DAY_MS, BYTES_PER_MIB],
+  [-DAY_MS, BYTES_PER_MIB],
 ])('a second file %i ms later brings the usage to %i', (nowMs, expected) => {
   const usage = addUsage(null, createMessage(), 0);
 
@@ -79,7 +79,7 @@ test.each([
 });
 
 describe('while two large files of one sender are active', () => {
-  const video = createMessage('a', 20 * MEGABYTE);
+  const video = createMessage('a', 20 * BYTES_PER_MIB);
 
   test.each([
     ['a third large file waits', video, false],

@@ -55,16 +55,16 @@ const describeChat = async (phone, other) => {
 };
 
 /** Returns both chats after a death, or null if there was no such write. */
-const runWithDeath = async (victimIndex, writeNumber) => {
+const runWithDeath = async (killedIndex, writeNumber) => {
   const {network, phones} = await createPremiumChain(['A', 'B'], {
     radio: RADIO,
   });
   const [sender, recipient] = phones;
   await network.advanceTime(1000);
-  const hasDied = killAfterWrite(network, phones[victimIndex], writeNumber);
+  const wasKilled = killAfterWrite(network, phones[killedIndex], writeNumber);
   sendFile(sender, recipient, FILE);
   await network.advanceTime(2000);
-  if (!hasDied()) {
+  if (!wasKilled()) {
     return null;
   }
   await network.advanceTime(60000);
@@ -74,10 +74,10 @@ const runWithDeath = async (victimIndex, writeNumber) => {
   ];
 };
 
-const runWithEachDeath = async victimIndex => {
+const runWithEachDeath = async killedIndex => {
   const outcomes = [];
   let outcome;
-  while ((outcome = await runWithDeath(victimIndex, outcomes.length + 1))) {
+  while ((outcome = await runWithDeath(killedIndex, outcomes.length + 1))) {
     outcomes.push(outcome);
   }
   return outcomes;

@@ -87,9 +87,12 @@ describe('the handshake', () => {
   });
 
   test('refuses a public key without its private key', () => {
-    const impostor = {...firstIdentity, signBytes: thirdIdentity.signBytes};
+    const forgedIdentity = {
+      ...firstIdentity,
+      signBytes: thirdIdentity.signBytes,
+    };
 
-    expect(runHandshake(createSide(impostor, false))).toBeNull();
+    expect(runHandshake(createSide(forgedIdentity, false))).toBeNull();
   });
 
   test('refuses the own identity', () => {

@@ -174,7 +174,7 @@ test('orders candidates by gain, then distance, then failures', () => {
 });
 
 describe('selectLinkToClose', () => {
-  test('takes the link with the shortest detour', () => {
+  test('takes the link with the shortest alternate path', () => {
     expect(
       selectPeerToClose(createTopology('a', 'abxyca', 'adea'), UNJOINED),
     ).toBe('d');

@@ -3,7 +3,7 @@ import {
   createMeshChain,
   createMeshNetwork,
   createSettledMesh,
-  FAR_AWAY_M,
+  OUT_OF_RANGE_M,
 } from './support/createMeshNetwork';
 
 const getLinkCounts = nodes =>
@@ -46,7 +46,7 @@ test('joins 15 phones on a radio that allows only three links', async () => {
   expect(areAllReachable(nodes)).toBe(true);
 });
 
-test('lets a newcomer in when every radio is full at three links', async () => {
+test('lets a joining phone in when every radio is full at three links', async () => {
   const {nodes, addNode, waitUntil} = await createSettledMesh(
     Array(4).fill({}),
     {radio: {maxLinkCount: 3}},
@@ -63,7 +63,7 @@ test.each([
 ])('drops a phone that left within 45 s when %s', async (_, radio) => {
   const {nodes, waitUntil} = await createMeshChain(3, {radio});
 
-  nodes[2].moveTo(FAR_AWAY_M, 0);
+  nodes[2].moveTo(OUT_OF_RANGE_M, 0);
 
   expect(
     await waitUntil(() => !nodes[0].mesh.getRoute(nodes[2].id)),
@@ -73,7 +73,7 @@ test.each([
 test('keeps a link through an outage of 20 s', async () => {
   const {nodes, radio, advanceTime} = await createMeshChain(2);
 
-  nodes[1].moveTo(FAR_AWAY_M, 0);
+  nodes[1].moveTo(OUT_OF_RANGE_M, 0);
   await advanceTime(20000);
   nodes[1].moveTo(40, 0);
   await advanceTime(60000);
@@ -102,7 +102,7 @@ test.each([31, 40, 55, 70, 85, 100, 200, 3600])(
     const {nodes, advanceTime, waitUntil} = await createMeshChain(3, {
       seed: absenceSeconds,
     });
-    nodes[2].moveTo(FAR_AWAY_M, 0);
+    nodes[2].moveTo(OUT_OF_RANGE_M, 0);
     await advanceTime(absenceSeconds * 1000);
 
     nodes[2].moveTo(80, 0);
@@ -152,13 +152,13 @@ test('gives up no link for a neighbor that has left', async () => {
       node.mesh.on('linkClosed', peerId => closedPeerIds.add(peerId)),
     );
 
-  nodes[0].moveTo(FAR_AWAY_M, 0);
+  nodes[0].moveTo(OUT_OF_RANGE_M, 0);
   await advanceTime(120000);
 
   expect([...closedPeerIds]).toEqual([nodes[0].id]);
 });
 
-test('gives up no bridge for a newcomer', async () => {
+test('gives up no bridge for a joining phone', async () => {
   const {nodes, radio, addNode, advanceTime} = await createSettledMesh(
     [0, 72, 144, 216]
       .map(degrees => ({
@@ -197,7 +197,7 @@ describe('25 phones in a room', () => {
     );
   });
 
-  test('let each of several newcomers in within 30 s', async () => {
+  test('let each of several joining phones in within 30 s', async () => {
     const waitsMs = [];
     for (let index = 0; index < 5; index += 1) {
       await network.addNode();
@@ -211,7 +211,10 @@ describe('25 phones in a room', () => {
 });
 
 test('merges two groups within 30 s of meeting', async () => {
-  const positions = [...Array(8).fill({}), ...Array(8).fill({x: FAR_AWAY_M})];
+  const positions = [
+    ...Array(8).fill({}),
+    ...Array(8).fill({x: OUT_OF_RANGE_M}),
+  ];
   const {nodes, advanceTime, waitUntil} = await createSettledMesh(positions);
   await advanceTime(120000);
 

@@ -20,21 +20,22 @@ const GROUP_TEXT = {
   payload: encodeUtf8('forged'),
 };
 
-// The chain is faulty - receiver - victim.
+// The chain is faulty - receiver - honestNode.
 const createFaultyChain = async () => {
   const {nodes, advanceTime} = await createMeshChain(3);
-  const [faulty, receiver, victim] = nodes;
+  const [faulty, receiver, honestNode] = nodes;
   const injectPacket = async packet => {
     faulty.mesh.sendPacketToLink(receiver.id, packet, {isFlooded: true});
     await advanceTime(500);
   };
-  return {faulty, receiver, victim, injectPacket, advanceTime};
+  return {faulty, receiver, honestNode, injectPacket, advanceTime};
 };
 
 test('drops a broadcast signed by one phone in the name of another', async () => {
-  const {faulty, receiver, victim, injectPacket} = await createFaultyChain();
+  const {faulty, receiver, honestNode, injectPacket} =
+    await createFaultyChain();
   const forger = createTestPacketCrypto({
-    ...victim.identity,
+    ...honestNode.identity,
     signBytes: faulty.identity.signBytes,
   });
 
@@ -69,8 +70,8 @@ test('does not forward a forged packet', async () => {
 });
 
 test('delivers a packet after a forged copy of it', async () => {
-  const {receiver, victim, injectPacket} = await createFaultyChain();
-  const packet = victim.createText('genuine');
+  const {receiver, honestNode, injectPacket} = await createFaultyChain();
+  const packet = honestNode.createText('genuine');
 
   await injectPacket({
     ...packet,
@@ -82,8 +83,9 @@ test('delivers a packet after a forged copy of it', async () => {
 });
 
 test('delivers a packet after another source signed one with the same id', async () => {
-  const {faulty, receiver, victim, injectPacket} = await createFaultyChain();
-  const packet = victim.createText('genuine');
+  const {faulty, receiver, honestNode, injectPacket} =
+    await createFaultyChain();
+  const packet = honestNode.createText('genuine');
   const ownPacket = faulty.createText('rival');
   const header = encodeHeader({...ownPacket, id: packet.id});
   const signature = faulty.identity.signBytes(
@@ -97,13 +99,13 @@ test('delivers a packet after another source signed one with the same id', async
 });
 
 test('forwards a packet after a copy whose ttl was cut to zero', async () => {
-  const {faulty, victim, injectPacket} = await createFaultyChain();
+  const {faulty, honestNode, injectPacket} = await createFaultyChain();
   const packet = faulty.createText('hello');
 
   await injectPacket({...packet, ttl: 0});
   await injectPacket(packet);
 
-  expect(victim.getTexts()).toEqual(['hello']);
+  expect(honestNode.getTexts()).toEqual(['hello']);
 });
 
 test('drops a packet with an inflated ttl', async () => {
@@ -115,8 +117,8 @@ test('drops a packet with an inflated ttl', async () => {
 });
 
 test('drops a replayed packet', async () => {
-  const {receiver, victim, injectPacket} = await createFaultyChain();
-  const packet = victim.createText('once');
+  const {receiver, honestNode, injectPacket} = await createFaultyChain();
+  const packet = honestNode.createText('once');
 
   await injectPacket(packet);
   await injectPacket(packet);
@@ -125,12 +127,12 @@ test('drops a replayed packet', async () => {
 });
 
 test('drops a packet made on another channel', async () => {
-  const {receiver, victim, injectPacket} = await createFaultyChain();
+  const {receiver, honestNode, injectPacket} = await createFaultyChain();
 
   await injectPacket(
-    createTestPacketCrypto(victim.identity, {channelNumber: 6}).createPacket(
-      GROUP_TEXT,
-    ),
+    createTestPacketCrypto(honestNode.identity, {
+      channelNumber: 6,
+    }).createPacket(GROUP_TEXT),
   );
 
   expect(receiver.getTexts()).toEqual([]);
@@ -147,11 +149,12 @@ test('drops a direct packet that is sealed with the group key', async () => {
 });
 
 test('drops an acknowledgement forged in the name of the recipient', async () => {
-  const {faulty, receiver, victim, injectPacket} = await createFaultyChain();
+  const {faulty, receiver, honestNode, injectPacket} =
+    await createFaultyChain();
   const handleAck = jest.fn();
   receiver.mesh.onPacket(PacketType.ACK, 0, handleAck);
   const forger = createTestPacketCrypto(
-    {...faulty.identity, id: victim.id},
+    {...faulty.identity, id: honestNode.id},
     {peers: [receiver.identity]},
   );
 
@@ -177,26 +180,26 @@ describe('a source that floods without pause', () => {
   };
 
   test('is held to its rate limit', async () => {
-    const {victim} = await floodChannel();
+    const {honestNode} = await floodChannel();
     const {burstCount, countPerSecond} = FLOODED_RATE_LIMIT;
 
-    expect(victim.getTexts().length).toBeLessThanOrEqual(
+    expect(honestNode.getTexts().length).toBeLessThanOrEqual(
       burstCount + 2 * countPerSecond,
     );
   });
 
   test('does not silence another source', async () => {
-    const {receiver, victim, injectPacket} = await floodChannel();
+    const {receiver, honestNode, injectPacket} = await floodChannel();
 
-    await injectPacket(victim.createText('genuine'));
+    await injectPacket(honestNode.createText('genuine'));
 
     expect(receiver.getTexts().at(-1)).toBe('genuine');
   });
 
   test('can still raise an SOS', async () => {
-    const {faulty, victim, advanceTime} = await floodChannel();
+    const {faulty, honestNode, advanceTime} = await floodChannel();
     const handleSos = jest.fn();
-    victim.mesh.onPacket(PacketType.SOS, 0, handleSos);
+    honestNode.mesh.onPacket(PacketType.SOS, 0, handleSos);
     const sosFields = {type: PacketType.SOS, payload: new Uint8Array(10000)};
 
     faulty.mesh.sendPacket(faulty.createText('', null, sosFields));
@@ -212,12 +215,12 @@ test.each([
 ])(
   'holds routed %s packets, which go before voice, to the flood limit',
   async (_, type) => {
-    const {faulty, victim, advanceTime} = await createFaultyChain();
+    const {faulty, honestNode, advanceTime} = await createFaultyChain();
     const handlePacket = jest.fn();
-    victim.mesh.onPacket(type, 0, handlePacket);
+    honestNode.mesh.onPacket(type, 0, handlePacket);
 
     for (let index = 0; index < 400; index += 1) {
-      faulty.mesh.sendPacket(faulty.createText('noise', victim, {type}));
+      faulty.mesh.sendPacket(faulty.createText('noise', honestNode, {type}));
     }
     await advanceTime(2000);
 
@@ -229,7 +232,7 @@ test.each([
 );
 
 test('keeps relaying after arbitrary frames of every type', async () => {
-  const {faulty, receiver, victim, advanceTime} = await createFaultyChain();
+  const {faulty, receiver, honestNode, advanceTime} = await createFaultyChain();
   const frameArbitrary = fc.tuple(
     fc.nat(FrameType.STREAM_CONTROL + 1),
     fc.uint8Array({maxLength: 250, size: 'max'}),
@@ -244,7 +247,7 @@ test('keeps relaying after arbitrary frames of every type', async () => {
   faulty.sendText('hello');
   await advanceTime(3000);
 
-  expect({texts: victim.getTexts(), errors: receiver.errors}).toEqual({
+  expect({texts: honestNode.getTexts(), errors: receiver.errors}).toEqual({
     texts: ['hello'],
     errors: [],
   });
@@ -255,11 +258,11 @@ test('verifies a group text where its source was never seen', async () => {
     nodes: [sender],
   } = await createMeshChain(1, {seed: 1});
   const {
-    nodes: [stranger],
+    nodes: [otherChannelNode],
   } = await createMeshChain(1, {seed: 2});
 
   expect(
-    stranger.mesh.verifyPacket(
+    otherChannelNode.mesh.verifyPacket(
       decodePacket(encodePacket(sender.createText('hello'))),
     ),
   ).toBe(true);

@@ -15,7 +15,7 @@ import {nodeCrypto} from '../fakes/nodeCrypto';
 import {
   createMeshChain,
   createSettledMesh,
-  FAR_AWAY_M,
+  OUT_OF_RANGE_M,
 } from './support/createMeshNetwork';
 import {createTestPacketCrypto} from './support/createTestPacketCrypto';
 import {PRESENCE} from './support/samplePresence';
@@ -102,7 +102,7 @@ test('reports the changes of a large mesh together', async () => {
 
 test('repairs a record lost in an outage that closed no link', async () => {
   const {nodes, advanceTime} = await createMeshChain(3);
-  nodes[0].moveTo(FAR_AWAY_M, 0);
+  nodes[0].moveTo(OUT_OF_RANGE_M, 0);
   nodes[2].mesh.setProfile({name: 'Noor', color: 1});
   await advanceTime(5000);
 
@@ -172,9 +172,9 @@ describe('a faulty neighbor', () => {
   };
 
   test('cannot rename another phone', async () => {
-    const nodes = await injectRecord(([faulty, , victim]) =>
+    const nodes = await injectRecord(([faulty, , honestNode]) =>
       createRecordEntry({
-        ...victim.identity,
+        ...honestNode.identity,
         signBytes: faulty.identity.signBytes,
       }),
     );
@@ -183,8 +183,8 @@ describe('a faulty neighbor', () => {
   });
 
   test('cannot replay an older record', async () => {
-    const nodes = await injectRecord(([, , victim]) =>
-      createRecordEntry(victim.identity, {sequenceNumber: 1}),
+    const nodes = await injectRecord(([, , honestNode]) =>
+      createRecordEntry(honestNode.identity, {sequenceNumber: 1}),
     );
 
     expect(getNames(nodes[1]).sort()).toEqual(['P0', 'P2']);
@@ -192,23 +192,27 @@ describe('a faulty neighbor', () => {
 
   test("cannot exhaust a phone's sequence numbers with a forged record", async () => {
     const {nodes, advanceTime} = await createMeshChain(3);
-    const [faulty, victim, observer] = nodes;
+    const [faulty, honestNode, observer] = nodes;
     const forgedEntry = createRecordEntry(
-      {...victim.identity, signBytes: faulty.identity.signBytes},
+      {...honestNode.identity, signBytes: faulty.identity.signBytes},
       {sequenceNumber: 2 ** 48 - 1},
     );
-    faulty.mesh.sendFrame(victim.id, FrameType.PRESENCE_RECORDS, forgedEntry);
+    faulty.mesh.sendFrame(
+      honestNode.id,
+      FrameType.PRESENCE_RECORDS,
+      forgedEntry,
+    );
     await advanceTime(1000);
 
-    victim.mesh.setProfile({name: 'Noor', color: 1});
+    honestNode.mesh.setProfile({name: 'Noor', color: 1});
     await advanceTime(2000);
 
     expect(getNames(observer)).toEqual(['Noor', 'P0']);
   });
 
   test('cannot claim a link that the other end does not report', async () => {
-    const nodes = await injectRecord(([, , victim]) =>
-      createRecordEntry(thirdIdentity, {neighborIds: [victim.id]}),
+    const nodes = await injectRecord(([, , honestNode]) =>
+      createRecordEntry(thirdIdentity, {neighborIds: [honestNode.id]}),
     );
 
     expect(nodes[1].mesh.getRoute(thirdIdentity.id)).toBeNull();

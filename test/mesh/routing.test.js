@@ -3,7 +3,7 @@ import {
   createMeshChain,
   createMeshDiamond,
   createSettledMesh,
-  FAR_AWAY_M,
+  OUT_OF_RANGE_M,
 } from './support/createMeshNetwork';
 
 const STORAGE = {
@@ -100,7 +100,7 @@ test('reports a direct packet without a route as not written', async () => {
 
 test('gets a flooded direct packet past a silently dead link', async () => {
   const {nodes, advanceTime} = await createMeshDiamond();
-  getRelay(nodes, nodes[0], nodes[3]).moveTo(FAR_AWAY_M, 0);
+  getRelay(nodes, nodes[0], nodes[3]).moveTo(OUT_OF_RANGE_M, 0);
 
   nodes[0].sendText('routed', nodes[3]);
   nodes[0].sendText('flooded', nodes[3], {isFlooded: true});

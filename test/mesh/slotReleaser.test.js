@@ -8,7 +8,7 @@ const JOINED = {endpoint: ENDPOINT, peerId: 'e', gainedPairCount: 1};
 const UNJOINED = {endpoint: ENDPOINT, peerId: null, gainedPairCount: Infinity};
 
 const ALL_BRIDGES = {a: [], b: [], c: [], d: ['e'], e: ['d']};
-const WITH_DETOUR = {...ALL_BRIDGES, a: ['b'], b: ['a']};
+const WITH_ALTERNATE_PATH = {...ALL_BRIDGES, a: ['b'], b: ['a']};
 
 const createTopology = neighborIdsById =>
   computeTopology(
@@ -50,8 +50,8 @@ const createFullPhone = () => {
 test('makes room once for a token', () => {
   const {offerCandidate, closeLink} = createFullPhone();
 
-  offerCandidate(UNJOINED, WITH_DETOUR);
-  offerCandidate(UNJOINED, WITH_DETOUR);
+  offerCandidate(UNJOINED, WITH_ALTERNATE_PATH);
+  offerCandidate(UNJOINED, WITH_ALTERNATE_PATH);
 
   expect(closeLink).toHaveBeenCalledTimes(1);
 });
@@ -60,7 +60,7 @@ test('makes room for a phone that lost its path after a swap for it was declined
   const {offerCandidate, closeLink} = createFullPhone();
   offerCandidate(JOINED, ALL_BRIDGES);
 
-  offerCandidate(UNJOINED, WITH_DETOUR);
+  offerCandidate(UNJOINED, WITH_ALTERNATE_PATH);
 
   expect(closeLink).toHaveBeenCalledTimes(1);
 });

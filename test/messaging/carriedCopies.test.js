@@ -22,7 +22,7 @@ const createCarriedMessage = async () => {
   return {network, ana, ben, cy, message};
 };
 
-const meetPhone = async (network, phone, other) => {
+const moveIntoRange = async (network, phone, other) => {
   const {x, y} = other.fakes.nearby.device;
   phone.moveTo(x, y);
   await network.waitUntil(() => canReach(phone, other));
@@ -54,8 +54,8 @@ test.each([
   const {network, ana, ben, cy, message} = await createCarriedMessage();
 
   await runCancellation(ana, message);
-  await meetPhone(network, ana, ben);
-  await meetPhone(network, cy, ben);
+  await moveIntoRange(network, ana, ben);
+  await moveIntoRange(network, cy, ben);
 
   expect(await readBodies(cy, ana)).toEqual([]);
   expect(getCarriedCount(ben)).toBe(0);
@@ -65,12 +65,12 @@ test('a carrier stops carrying a message that was delivered without it', async (
   const {network, ana, ben, cy, message} = await createCarriedMessage();
   await ben.dispatch(goOffline());
   await ana.restart();
-  await meetPhone(network, cy, ana);
+  await moveIntoRange(network, cy, ana);
   await waitForStatus(network, ana, message, 'delivered');
   await cy.dispatch(goOffline());
 
   await ben.dispatch(goOnline());
-  await meetPhone(network, ben, ana);
+  await moveIntoRange(network, ben, ana);
 
   expect(getCarriedCount(ben)).toBe(0);
 });

@@ -56,7 +56,7 @@ describe('deleting', () => {
     expect(getStoredText(ana)).not.toContain('secret');
   });
 
-  test('a deleted group message is no longer handed to newcomers', async () => {
+  test('a deleted group message is no longer handed to joining phones', async () => {
     const {network, ana, ben} = await createPair();
     await deliverText(network, ana, null, 'secret');
     ana.kill();
@@ -72,7 +72,7 @@ describe('deleting', () => {
   test("deleting a location forgets its sender's last location", async () => {
     const {network, ana, ben} = await createPair();
     const conversationId = getConversationId(ana, ben);
-    await getMessaging(ana).sendMessage({
+    await getMessaging(ana).submitMessage({
       conversationId,
       kind: 'location',
       lat: 1,

@@ -38,7 +38,7 @@ const STEP = fc.oneof(
   createStep('dropLinks'),
 );
 
-const createWorld = async (seed, clockOffsets) => {
+const createFixture = async (seed, clockOffsets) => {
   const {network, phones} = await createChain(
     clockOffsets.map((clockOffsetMs, index) => ({
       name: `P${index}`,
@@ -75,7 +75,7 @@ const ACTIONS = {
     const message = await sendTextTo(phone, recipient, `text ${sent.length}`);
     sent.push({phone, recipient, message, seenIds});
   },
-  movePhone: (world, phone, {slot}) => phone.moveTo(slot * SPACING_M, 0),
+  movePhone: (fixture, phone, {slot}) => phone.moveTo(slot * SPACING_M, 0),
   restartPhone: async ({watchPhone}, phone) => {
     await phone.restart();
     watchPhone(phone);
@@ -112,18 +112,18 @@ test('each message is shown once, after its causes, and is never marked delivere
       fc.array(CLOCK_OFFSET, {minLength: PHONE_COUNT, maxLength: PHONE_COUNT}),
       fc.array(STEP, {minLength: 20, maxLength: 30}),
       async (seed, clockOffsets, steps) => {
-        const world = await createWorld(seed, clockOffsets);
-        const {network, phones, receivedKeys} = world;
+        const fixture = await createFixture(seed, clockOffsets);
+        const {network, phones, receivedKeys} = fixture;
         for (const step of steps) {
-          await ACTIONS[step.action](world, phones[step.phoneIndex], step);
+          await ACTIONS[step.action](fixture, phones[step.phoneIndex], step);
           await network.advanceTime(step.delayMs);
         }
         phones.forEach((phone, index) => phone.moveTo(index * SPACING_M, 0));
         await network.advanceTime(3 * MINUTE_MS);
 
-        expect(world.earlyReceipts).toEqual([]);
+        expect(fixture.earlyReceipts).toEqual([]);
         expect(new Set(receivedKeys).size).toBe(receivedKeys.length);
-        for (const sending of world.sent) {
+        for (const sending of fixture.sent) {
           await checkMessage(phones, sending);
         }
       },

@@ -6,7 +6,7 @@ import {getDirectConversationId} from '../../src/messaging/conversationIds';
 import {
   createPair,
   createTextPayload,
-  createTrio,
+  createThreePhoneChain,
   deliverText,
   getMessaging,
   readAllMessages,
@@ -80,7 +80,7 @@ describe('faulty payloads', () => {
 
 describe('storage limits', () => {
   test('one sender runs out of quota, and others still get through', async () => {
-    const {network, ana, eve, cy} = await createTrio();
+    const {network, ana, eve, cy} = await createThreePhoneChain();
     const body = '語'.repeat(4000);
     for (let index = 0; index < 350; index += 1) {
       sendRawPacket(eve, {

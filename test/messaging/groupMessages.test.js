@@ -20,7 +20,7 @@ const createGroup = (names, passphrase = null) =>
   createChain(names.map(name => ({name, passphrase})));
 
 const sendLocation = phone =>
-  getMessaging(phone).sendMessage({
+  getMessaging(phone).submitMessage({
     conversationId: getConversationId(phone),
     kind: 'location',
     lat: 46.5,
@@ -72,7 +72,7 @@ test('someone who returns gets what they missed, and the count grows', async () 
   expect((await reloadMessage(ana, message)).receivedCount).toBe(2);
 });
 
-test('a newcomer learns the name of a sender who has left', async () => {
+test('a joining phone learns the name of a sender who has left', async () => {
   const {network, phones} = await createGroup(['Ana', 'Ben']);
   await deliverText(network, phones[0], null, 'hello');
   await moveOutOfRange(network, phones[0]);

@@ -125,7 +125,7 @@ export const createSinglePhone = async () => {
 };
 
 /** Returns a chain in which Eve relays between Ana and Cy. */
-export const createTrio = async () => {
+export const createThreePhoneChain = async () => {
   const {network, phones} = await createChain(['Ana', 'Eve', 'Cy']);
   return {network, ana: phones[0], eve: phones[1], cy: phones[2]};
 };

@@ -118,7 +118,7 @@ describe('the safety number', () => {
     expect(ben.dispatch(getSafetyNumber(ana.id)).digits).toBe(digits);
   });
 
-  test('a matching code verifies the peer for good', async () => {
+  test('a matching code verifies the peer permanently', async () => {
     const {ana, ben} = await createPair();
     const {qrText} = ben.dispatch(getSafetyNumber(ana.id));
 

@@ -62,17 +62,17 @@ const corruptRecord = async (phone, keyPrefix, index = 0) => {
 };
 
 describe('process death at each storage write', () => {
-  const runWithDeath = async (scope, victimName, stepNumber) => {
+  const runWithDeath = async (scope, killedName, stepNumber) => {
     const pair = await createPair();
     const {network, ana, ben} = pair;
     const [recipient, sender] = scope === 'direct' ? [ben, ana] : [];
-    const stopWatching = killAtWriteStep(pair[victimName], stepNumber);
+    const stopWatching = killAtWriteStep(pair[killedName], stepNumber);
     let isAccepted = false;
     showConversation(ben, sender);
     sendTextTo(ana, recipient, 'hello').then(() => (isAccepted = true));
     await network.advanceTime(2000);
     const wasKilled = stopWatching();
-    await pair[victimName].restart();
+    await pair[killedName].restart();
     showConversation(ben, sender);
     await network.advanceTime(1.5 * MINUTE_MS);
     const sent = await readAllMessages(ana, recipient);
@@ -84,12 +84,12 @@ describe('process death at each storage write', () => {
     ['direct', 'ben', 'read'],
     ['group', 'ana', 'delivered'],
     ['group', 'ben', 'delivered'],
-  ])('loses no %s message when %s dies', async (scope, victimName, status) => {
+  ])('loses no %s message when %s dies', async (scope, killedName, status) => {
     let stepNumber = 0;
     let run;
     do {
       stepNumber += 1;
-      run = await runWithDeath(scope, victimName, stepNumber);
+      run = await runWithDeath(scope, killedName, stepNumber);
       const expectedCount = run.isAccepted ? 1 : run.sent.length;
 
       expect({

@@ -7,19 +7,19 @@ import {createScheduler} from '../support/createScheduler';
 
 const createQueue = ({itemCount, isReachable = true, writeMs = 0}) => {
   const scheduler = createScheduler();
-  const world = {isReachable, sends: [], advanceTime: scheduler.advanceTime};
-  world.queue = createRetryQueue({
+  const fixture = {isReachable, sends: [], advanceTime: scheduler.advanceTime};
+  fixture.queue = createRetryQueue({
     clock: createFakeClock({scheduler}),
-    canSend: () => world.isReachable,
+    canSend: () => fixture.isReachable,
     sendItem: (itemId, {isFlooded}) => {
-      world.sends.push({atMs: scheduler.getNowMs(), itemId, isFlooded});
+      fixture.sends.push({atMs: scheduler.getNowMs(), itemId, isFlooded});
       return new Promise(resolve => scheduler.startTimer(writeMs, resolve));
     },
   });
   for (let itemId = 0; itemId < itemCount; itemId += 1) {
-    world.queue.addItem('peer', itemId);
+    fixture.queue.addItem('peer', itemId);
   }
-  return world;
+  return fixture;
 };
 
 test('a removal frees one slot of the window', () => {
@@ -63,13 +63,13 @@ test('a new link cuts the back-off short', async () => {
 });
 
 test('an unreachable destination gets nothing until it is sighted', async () => {
-  const world = createQueue({itemCount: 1, isReachable: false});
-  await world.advanceTime(50000);
+  const fixture = createQueue({itemCount: 1, isReachable: false});
+  await fixture.advanceTime(50000);
 
-  world.isReachable = true;
-  world.queue.refreshDestinations();
+  fixture.isReachable = true;
+  fixture.queue.refreshDestinations();
 
-  expect(world.sends).toEqual([{atMs: 50000, itemId: 0, isFlooded: false}]);
+  expect(fixture.sends).toEqual([{atMs: 50000, itemId: 0, isFlooded: false}]);
 });
 
 test('a removed item is not repeated', async () => {

@@ -6,7 +6,7 @@ import {MINUTE_MS} from '../../src/utils/time';
 import {
   createPair,
   createTextPayload,
-  createTrio,
+  createThreePhoneChain,
   deliverText,
   getStatus,
   moveOutOfRange,
@@ -41,7 +41,7 @@ describe('receipts', () => {
   ])(
     'a %s receipt from a third phone leaves the message queued',
     async (status, type) => {
-      const {network, ana, eve, cy} = await createTrio();
+      const {network, ana, eve, cy} = await createThreePhoneChain();
       await moveOutOfRange(network, cy);
       const message = await sendTextTo(ana, cy, 'hello');
 
@@ -102,7 +102,7 @@ describe('duplicates', () => {
   });
 
   test('a replay after the seen cache expired adds nothing', async () => {
-    const {network, ana, eve, cy} = await createTrio();
+    const {network, ana, eve, cy} = await createThreePhoneChain();
     const packet = sendRawPacket(ana, {
       dstId: cy.id,
       value: createTextPayload(ana, 'hello'),
@@ -134,7 +134,7 @@ describe('duplicates', () => {
   });
 
   test("reusing another sender's message id suppresses nothing", async () => {
-    const {network, ana, eve, cy} = await createTrio();
+    const {network, ana, eve, cy} = await createThreePhoneChain();
     const value = createTextPayload(ana, 'real');
     sendRawPacket(eve, {value: createTextPayload(eve, 'fake', {id: value.id})});
     await network.advanceTime(1000);
@@ -148,7 +148,7 @@ describe('duplicates', () => {
 
 describe('impersonation', () => {
   test('a group message belongs to its signer, whatever name it claims', async () => {
-    const {network, ana, eve, cy} = await createTrio();
+    const {network, ana, eve, cy} = await createThreePhoneChain();
 
     sendRawPacket(eve, {
       value: {...createTextPayload(ana, 'hi'), senderId: ana.id},
@@ -159,7 +159,7 @@ describe('impersonation', () => {
   });
 
   test('a reply cannot misquote a message that the receiver holds', async () => {
-    const {network, ana, eve, cy} = await createTrio();
+    const {network, ana, eve, cy} = await createThreePhoneChain();
     const {id} = await deliverText(network, ana, null, 'go left');
     const replyTo = {id, senderId: ana.id, kind: 'text', body: 'go right'};
 
@@ -170,7 +170,7 @@ describe('impersonation', () => {
   });
 
   test('a direct message is never sent under the group key', async () => {
-    const {network, ana, eve, cy} = await createTrio();
+    const {network, ana, eve, cy} = await createThreePhoneChain();
     const readablePackets = capturePackets(eve, PacketType.MSG);
     cy.fakes.keyValueStore.isFull = true;
 
@@ -184,7 +184,7 @@ describe('impersonation', () => {
 });
 
 test("a carried message with a chosen id cannot displace the receiver's stored packets", async () => {
-  const {network, ana, eve, cy} = await createTrio();
+  const {network, ana, eve, cy} = await createThreePhoneChain();
   await moveOutOfRange(network, cy);
   const {id} = await deliverText(network, ana, null, 'we went left');
   const {mesh, packetStore} = eve.runtime.context;

@@ -57,7 +57,7 @@ test('a delayed message from a wrong clock shows when it was really written', as
   expect(Math.abs(createdAt - expectedCreatedAt)).toBeLessThan(1000);
 });
 
-test("a newcomer's first message from 1970 is not buried under the history", async () => {
+test("a joining phone's first message from 1970 is not buried under the history", async () => {
   const {network, ana, ben} = await createPair();
   await deliverText(network, ana, null, 'earlier');
   await network.advanceTime(16 * MINUTE_MS);

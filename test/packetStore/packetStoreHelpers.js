@@ -47,23 +47,23 @@ export const recordDeliveries = (phone, onDelivery) => {
   return deliveries;
 };
 
-export const addNewcomer = async (network, neighbor, options) => {
+export const addJoiningPhone = async (network, neighbor, options) => {
   const {x, y} = neighbor.fakes.nearby.device;
-  const newcomer = await network.addPhone({
+  const joiningPhone = await network.addPhone({
     name: 'N',
     x,
     y,
     isOnline: false,
     ...options,
   });
-  const deliveries = recordDeliveries(newcomer);
-  await newcomer.dispatch(goOnline());
-  await network.waitUntil(() => canReach(newcomer, neighbor));
+  const deliveries = recordDeliveries(joiningPhone);
+  await joiningPhone.dispatch(goOnline());
+  await network.waitUntil(() => canReach(joiningPhone, neighbor));
   await network.advanceTime(SYNC_MS);
   return deliveries;
 };
 
-export const createLonePhone = async () => {
+export const createSinglePhone = async () => {
   const network = createTestNetwork();
   return {network, phone: await network.addPhone({name: 'A'})};
 };

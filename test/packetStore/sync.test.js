@@ -10,8 +10,8 @@ import {
   OUT_OF_RANGE_M,
 } from '../support/createTestNetwork';
 import {
-  addNewcomer,
-  createLonePhone,
+  addJoiningPhone,
+  createSinglePhone,
   createStorablePacket,
   recordDeliveries,
   storePacket,
@@ -32,20 +32,20 @@ const createCarryingChain = async () => {
 
 const getCarriedCount = phone => phone.getState().connection.carriedCount;
 
-test('hands a stored packet to a newcomer once', async () => {
+test('hands a stored packet to a joining phone once', async () => {
   const {network, phones} = await createChain(['A', 'B']);
   await storePacket(phones[0]);
   await network.advanceTime(SYNC_MS);
 
-  expect(await addNewcomer(network, phones[0])).toHaveLength(1);
+  expect(await addJoiningPhone(network, phones[0])).toHaveLength(1);
 });
 
 test('reports the age of a packet without comparing clocks', async () => {
-  const {network, phone} = await createLonePhone();
+  const {network, phone} = await createSinglePhone();
   await storePacket(phone);
   await network.advanceTime(10 * MINUTE_MS);
 
-  const [{ageMs}] = await addNewcomer(network, phone, {
+  const [{ageMs}] = await addJoiningPhone(network, phone, {
     clockOffsetMs: -5 * HOUR_MS,
   });
 
@@ -53,43 +53,45 @@ test('reports the age of a packet without comparing clocks', async () => {
 });
 
 test('keeps packets across a restart', async () => {
-  const {network, phone} = await createLonePhone();
+  const {network, phone} = await createSinglePhone();
   await storePacket(phone);
   await phone.restart();
 
-  expect(await addNewcomer(network, phone)).toHaveLength(1);
+  expect(await addJoiningPhone(network, phone)).toHaveLength(1);
 });
 
 test('spreads a packet although the disk is full', async () => {
-  const {network, phone} = await createLonePhone();
+  const {network, phone} = await createSinglePhone();
   phone.fakes.keyValueStore.isFull = true;
   await storePacket(phone);
 
-  expect(await addNewcomer(network, phone)).toHaveLength(1);
+  expect(await addJoiningPhone(network, phone)).toHaveLength(1);
 });
 
 test('drops a public group packet after 15 minutes', async () => {
-  const {network, phone} = await createLonePhone();
+  const {network, phone} = await createSinglePhone();
   await storePacket(phone, {storageClass: StorageClass.PUBLIC_GROUP});
   await network.advanceTime(15 * MINUTE_MS);
 
-  expect(await addNewcomer(network, phone)).toEqual([]);
+  expect(await addJoiningPhone(network, phone)).toEqual([]);
 });
 
 test('keeps packets off other channels', async () => {
-  const {network, phone} = await createLonePhone();
+  const {network, phone} = await createSinglePhone();
   await storePacket(phone);
   await phone.dispatch(changeChannel({number: 5, passphrase: 'owl'}));
 
-  expect(await addNewcomer(network, phone, {passphrase: 'owl'})).toEqual([]);
+  expect(await addJoiningPhone(network, phone, {passphrase: 'owl'})).toEqual(
+    [],
+  );
 });
 
 test('keeps only the highest version of a slot', async () => {
-  const {network, phone} = await createLonePhone();
+  const {network, phone} = await createSinglePhone();
   const {storage} = await storePacket(phone, {version: 2});
   await storePacket(phone, {...storage, version: 1});
 
-  const deliveries = await addNewcomer(network, phone);
+  const deliveries = await addJoiningPhone(network, phone);
 
   expect(deliveries.map(({packet}) => packet.storage.version)).toEqual([2]);
 });
@@ -225,7 +227,7 @@ test('stops carrying the packets of a peer when it is blocked', async () => {
 });
 
 test('stores a packet again once its earlier copy has expired', async () => {
-  const {network, phone} = await createLonePhone();
+  const {network, phone} = await createSinglePhone();
   const {storage} = await storePacket(phone, {
     storageClass: StorageClass.PUBLIC_GROUP,
   });
@@ -233,7 +235,7 @@ test('stores a packet again once its earlier copy has expired', async () => {
 
   await storePacket(phone, storage);
 
-  expect(await addNewcomer(network, phone)).toHaveLength(1);
+  expect(await addJoiningPhone(network, phone)).toHaveLength(1);
 });
 
 test('keeps a packet off the channel that was chosen while it was handled', async () => {

@@ -5,7 +5,7 @@ import PASSPHRASE_WORDS from '../../src/mesh/passphraseWords.json';
 import {
   changeChannel,
   createPrivateGroup,
-  forgetChannel,
+  removeRecentChannel,
 } from '../../src/redux/connectionThunks';
 import {createTestNetwork} from '../support/createTestNetwork';
 
@@ -97,7 +97,7 @@ test('forgets a recent channel', async () => {
   const phone = await createPhone();
 
   await phone.dispatch(
-    forgetChannel(phone.getState().connection.recentChannels[0].id),
+    removeRecentChannel(phone.getState().connection.recentChannels[0].id),
   );
 
   expect(getRecentNumbers(phone)).toEqual([]);

@@ -5,13 +5,15 @@ import {
 import {ensurePermission, fixCheck} from '../../src/redux/checksThunks';
 import {createTestNetwork} from '../support/createTestNetwork';
 
-const createLonePhone = async options => {
+const createSinglePhone = async options => {
   const network = createTestNetwork();
   return {network, phone: await network.addPhone({name: 'A', ...options})};
 };
 
 test('notices on resume that permissions were granted in Settings', async () => {
-  const {network, phone} = await createLonePhone({permissionStatus: 'blocked'});
+  const {network, phone} = await createSinglePhone({
+    permissionStatus: 'blocked',
+  });
   const countBefore = selectFailedCheckCount(phone.getState());
   Object.assign(phone.fakes.permissions.statuses, {
     nearby: 'granted',
@@ -30,7 +32,7 @@ test('notices on resume that permissions were granted in Settings', async () => 
 test.each(['bluetooth', 'wifi', 'location', 'battery'])(
   'opens the %s setting to fix it',
   async id => {
-    const {phone} = await createLonePhone();
+    const {phone} = await createSinglePhone();
 
     await phone.dispatch(fixCheck(id));
 
@@ -39,7 +41,7 @@ test.each(['bluetooth', 'wifi', 'location', 'battery'])(
 );
 
 test("opens the app's settings to fix a blocked permission", async () => {
-  const {phone} = await createLonePhone({permissionStatus: 'blocked'});
+  const {phone} = await createSinglePhone({permissionStatus: 'blocked'});
 
   await phone.dispatch(fixCheck('nearby'));
 
@@ -47,7 +49,7 @@ test("opens the app's settings to fix a blocked permission", async () => {
 });
 
 test('routes to the rationale when a needed permission is refused', async () => {
-  const {phone} = await createLonePhone({permissionStatus: 'blocked'});
+  const {phone} = await createSinglePhone({permissionStatus: 'blocked'});
 
   await phone.dispatch(ensurePermission('camera'));
 
@@ -63,7 +65,7 @@ test.each([
 ])(
   'at battery level %d, offering power saving is %s',
   async (batteryLevel, expected) => {
-    const {network, phone} = await createLonePhone();
+    const {network, phone} = await createSinglePhone();
 
     phone.fakes.system.updateDeviceState({batteryLevel});
     await network.advanceTime(0);

@@ -9,7 +9,7 @@ import {delayWrites} from '../support/delayWrites';
 
 const RADIOS_OFF = {isBluetoothOn: false, isWifiOn: false};
 
-const createLonePhone = async options => {
+const createSinglePhone = async options => {
   const network = createTestNetwork();
   const phone = await network.addPhone({name: 'A', ...options});
   await network.advanceTime(1000);
@@ -17,7 +17,7 @@ const createLonePhone = async options => {
 };
 
 const createInterruptedPhone = async () => {
-  const {network, phone} = await createLonePhone();
+  const {network, phone} = await createSinglePhone();
   phone.fakes.nearby.setRadioState(RADIOS_OFF);
   await network.advanceTime(1000);
   return {network, phone};
@@ -36,7 +36,7 @@ test('shows the channel and peer count in the ongoing notification', async () =>
 });
 
 test('stops the foreground service on going offline', async () => {
-  const {network, phone} = await createLonePhone();
+  const {network, phone} = await createSinglePhone();
 
   await phone.dispatch(goOffline());
   await network.advanceTime(0);
@@ -45,7 +45,7 @@ test('stops the foreground service on going offline', async () => {
 });
 
 test('stays offline with the hint when both radios are off', async () => {
-  const {phone} = await createLonePhone({isOnline: false});
+  const {phone} = await createSinglePhone({isOnline: false});
   phone.fakes.nearby.setRadioState(RADIOS_OFF);
 
   expect(await phone.dispatch(goOnline())).toBe(false);
@@ -56,7 +56,7 @@ test('stays offline with the hint when both radios are off', async () => {
 });
 
 test('stays offline when the nearby permission is refused', async () => {
-  const {phone} = await createLonePhone({
+  const {phone} = await createSinglePhone({
     isOnline: false,
     permissionStatus: 'blocked',
   });
@@ -70,7 +70,7 @@ test('stays offline when the nearby permission is refused', async () => {
 });
 
 test('goes online although the disk is full', async () => {
-  const {phone} = await createLonePhone({isOnline: false});
+  const {phone} = await createSinglePhone({isOnline: false});
   phone.fakes.keyValueStore.isFull = true;
 
   expect(await phone.dispatch(goOnline())).toBe(true);
@@ -104,7 +104,7 @@ test('stays offline when a radio returns after the user went offline', async () 
 });
 
 test('retries when Nearby fails to start after a relaunch', async () => {
-  const {network, phone} = await createLonePhone();
+  const {network, phone} = await createSinglePhone();
   phone.fakes.nearby.startErrorCode = 'STATUS_ERROR';
   await phone.restart();
   await network.advanceTime(1000);
@@ -125,7 +125,7 @@ test('reconnects with low power when power saving is switched on', async () => {
 });
 
 test('goes online from the tile', async () => {
-  const {network, phone} = await createLonePhone({isOnline: false});
+  const {network, phone} = await createSinglePhone({isOnline: false});
 
   phone.fakes.system.emit('launchAction', 'goOnline');
   await network.advanceTime(1000);
@@ -134,7 +134,7 @@ test('goes online from the tile', async () => {
 });
 
 test('counts as interrupted if the radios went off while the choice was being saved', async () => {
-  const {network, phone} = await createLonePhone({isOnline: false});
+  const {network, phone} = await createSinglePhone({isOnline: false});
   delayWrites(phone, 100);
   phone.dispatch(goOnline());
   await network.waitUntil(() => getConnection(phone).status === 'online');

@@ -3,7 +3,7 @@ import {selectIsPremium, selectSettings} from '../../src/redux/settingsSlice';
 import {updateSettings} from '../../src/redux/settingsThunks';
 import {createTestNetwork} from '../support/createTestNetwork';
 
-const createLonePhone = async options => {
+const createSinglePhone = async options => {
   const network = createTestNetwork();
   const phone = await network.addPhone({name: 'A', ...options});
   const resumeApp = async () => {
@@ -21,7 +21,7 @@ test.each([
   ['pending', false],
   ['cancelled', false],
 ])('after a purchase that ends %s, Premium is %s', async (result, expected) => {
-  const {phone} = await createLonePhone();
+  const {phone} = await createSinglePhone();
   phone.fakes.billing.purchaseResult = result;
 
   await phone.dispatch(purchasePremium());
@@ -30,7 +30,7 @@ test.each([
 });
 
 test('restores a purchase made on another phone', async () => {
-  const {phone} = await createLonePhone();
+  const {phone} = await createSinglePhone();
   phone.fakes.billing.ownership = 'owned';
 
   await phone.dispatch(restorePremium());
@@ -39,7 +39,7 @@ test('restores a purchase made on another phone', async () => {
 });
 
 test('grants a pending purchase on resume once it is paid', async () => {
-  const {phone, resumeApp} = await createLonePhone();
+  const {phone, resumeApp} = await createSinglePhone();
   phone.fakes.billing.ownership = 'owned';
 
   await resumeApp();
@@ -48,7 +48,7 @@ test('grants a pending purchase on resume once it is paid', async () => {
 });
 
 test('keeps Premium across a launch without internet', async () => {
-  const {phone, resumeApp} = await createLonePhone({premium: true});
+  const {phone, resumeApp} = await createSinglePhone({premium: true});
   phone.fakes.system.updateDeviceState({hasInternet: false});
 
   await phone.restart();
@@ -58,7 +58,7 @@ test('keeps Premium across a launch without internet', async () => {
 });
 
 test('returns to the free theme after a refund', async () => {
-  const {phone, resumeApp} = await createLonePhone({premium: true});
+  const {phone, resumeApp} = await createSinglePhone({premium: true});
   await phone.dispatch(updateSettings({theme: 3}));
   phone.fakes.billing.ownership = 'notOwned';
 

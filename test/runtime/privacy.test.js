@@ -1,5 +1,5 @@
 import {
-  eraseEverything,
+  eraseAllData,
   readCrashLog,
   shareCrashLog,
   unlockApp,
@@ -8,13 +8,13 @@ import {setAppLock, updateSettings} from '../../src/redux/settingsThunks';
 import {decodeUtf8} from '../../src/utils/bytes';
 import {createTestNetwork} from '../support/createTestNetwork';
 
-const createLonePhone = async options => {
+const createSinglePhone = async options => {
   const network = createTestNetwork();
   return {network, phone: await network.addPhone({name: 'Rin', ...options})};
 };
 
 const createPhoneWithLock = async () => {
-  const {network, phone} = await createLonePhone();
+  const {network, phone} = await createSinglePhone();
   await phone.dispatch(setAppLock(true));
   return {network, phone};
 };
@@ -55,7 +55,7 @@ describe('app lock', () => {
   });
 
   test('cannot be switched on without a screen lock', async () => {
-    const {phone} = await createLonePhone();
+    const {phone} = await createSinglePhone();
     phone.fakes.biometrics.hasScreenLock = false;
 
     await expect(phone.dispatch(setAppLock(true))).rejects.toMatchObject({
@@ -65,7 +65,7 @@ describe('app lock', () => {
 });
 
 test('hides the app in recents when asked', async () => {
-  const {phone} = await createLonePhone();
+  const {phone} = await createSinglePhone();
 
   await phone.dispatch(updateSettings({hideRecents: true}));
 
@@ -74,10 +74,10 @@ test('hides the app in recents when asked', async () => {
 
 describe('erase everything', () => {
   const createErasedPhone = async () => {
-    const {network, phone} = await createLonePhone({passphrase: 'owl'});
+    const {network, phone} = await createSinglePhone({passphrase: 'owl'});
     const previousId = phone.id;
     await phone.fakes.files.appendBytes('/documents/photo', Uint8Array.of(1));
-    await phone.dispatch(eraseEverything());
+    await phone.dispatch(eraseAllData());
     await network.advanceTime(1000);
     return {phone, previousId};
   };
@@ -90,11 +90,11 @@ describe('erase everything', () => {
   });
 
   test('works on a full disk', async () => {
-    const {network, phone} = await createLonePhone();
+    const {network, phone} = await createSinglePhone();
     const {keyValueStore} = phone.fakes;
     keyValueStore.isFull = true;
 
-    await phone.dispatch(eraseEverything());
+    await phone.dispatch(eraseAllData());
     keyValueStore.isFull = false;
     await network.advanceTime(1000);
 
@@ -114,7 +114,7 @@ describe('erase everything', () => {
 
 describe('keychain error', () => {
   const createBrokenPhone = async () => {
-    const {phone} = await createLonePhone();
+    const {phone} = await createSinglePhone();
     const previousId = phone.id;
     phone.fakes.keychain.isBroken = true;
     await phone.restart();
@@ -142,7 +142,7 @@ describe('keychain error', () => {
 
 describe('crash log', () => {
   const createCrashedPhone = async () => {
-    const {network, phone} = await createLonePhone();
+    const {network, phone} = await createSinglePhone();
     phone.fakes.system.emit(
       'uncaughtError',
       new TypeError('meet me\n at the hut'),

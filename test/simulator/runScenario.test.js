@@ -65,7 +65,7 @@ describe.each([
     expect(entry.receivers.P1.latencyMs).toBeGreaterThan(1000);
   });
 
-  test('plays every voice frame on a quiet chain', async () => {
+  test('plays every voice frame on an idle chain', async () => {
     const [entry] = await runOnChain(runPhones, [
       {action: 'transmitVoice', durationMs: 1000},
     ]);

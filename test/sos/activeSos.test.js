@@ -8,7 +8,7 @@ import {
   getAlert,
   getNotificationTitles,
   getOwnSos,
-  MEADOW,
+  SECOND_POSITION,
   pressSos,
 } from './sosHelpers';
 
@@ -77,7 +77,7 @@ describe('an active SOS', () => {
   test('keeps updating after a restart, without a second alarm', async () => {
     await sender.restart();
 
-    sender.fakes.location.position = MEADOW;
+    sender.fakes.location.position = SECOND_POSITION;
     await network.waitUntil(() => getAlert(receiver, sender).fix, 120000);
 
     expect(receiver.fakes.notifier.calls).toHaveLength(1);

@@ -17,7 +17,7 @@ import {
   getAlarmState,
   getAlert,
   getNotificationTitles,
-  HUT,
+  FIRST_POSITION,
   RINGING,
   SILENT,
 } from './sosHelpers';
@@ -81,10 +81,10 @@ describe('the alarm', () => {
     await deliverSos(network, sender);
     receiver.dispatch(silenceAlarm());
 
-    sender.fakes.location.position = HUT;
+    sender.fakes.location.position = FIRST_POSITION;
     await network.advanceTime(2 * MINUTE_MS);
 
-    expect(getAlert(receiver, sender).fix).toMatchObject(HUT);
+    expect(getAlert(receiver, sender).fix).toMatchObject(FIRST_POSITION);
     expect(getAlarmState(receiver)).toEqual(SILENT);
   });
 

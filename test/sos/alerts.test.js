@@ -16,7 +16,7 @@ import {
   getAlarmState,
   getAlert,
   getOwnSos,
-  HUT,
+  FIRST_POSITION,
   RINGING,
   SILENT,
 } from './sosHelpers';
@@ -94,12 +94,12 @@ describe('an alert', () => {
   });
 
   test('gives the compass its target', async () => {
-    sender.fakes.location.position = HUT;
+    sender.fakes.location.position = FIRST_POSITION;
     await network.advanceTime(3000);
 
     const peer = selectPeerById(receiver.getState(), sender.id);
 
-    expect(peer.lastLocation).toMatchObject(HUT);
+    expect(peer.lastLocation).toMatchObject(FIRST_POSITION);
   });
 
   test('that nobody has seen stays in front of a later one', async () => {

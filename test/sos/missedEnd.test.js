@@ -44,14 +44,18 @@ test('an alert ends when its sender is in reach again days later', async () => {
   expect(getAlert(receiver, sender).isActive).toBe(false);
 });
 
-test('a replay to a newcomer is ended by a sender in reach', async () => {
+test('a replay to a joining phone is ended by a sender in reach', async () => {
   receiver.kill();
   const replayer = await network.addPhone({name: 'Noor', x: 20, channel: 1});
-  const newcomer = await network.addPhone({name: 'Aiko', x: 30, channel: 1});
+  const joiningPhone = await network.addPhone({
+    name: 'Aiko',
+    x: 30,
+    channel: 1,
+  });
   await network.advanceTime(MINUTE_MS);
 
   await floodPacket(network, replayer, sosPackets[0]);
   await network.advanceTime(1000);
 
-  expect(getAlert(newcomer, sender).isActive).toBe(false);
+  expect(getAlert(joiningPhone, sender).isActive).toBe(false);
 });

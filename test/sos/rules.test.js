@@ -58,11 +58,11 @@ describe('addReceiver', () => {
   });
 
   test('makes room in a full list for someone on the way', () => {
-    const helper = {id: 'new', isOnWay: true, version: 7};
+    const responder = {id: 'new', isOnWay: true, version: 7};
 
-    const receivers = addReceiver(fullList, helper);
+    const receivers = addReceiver(fullList, responder);
 
-    expect(receivers[0]).toBe(helper);
+    expect(receivers[0]).toBe(responder);
     expect(receivers).toHaveLength(MAX_RECEIVER_COUNT);
   });
 });

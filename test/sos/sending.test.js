@@ -13,8 +13,8 @@ import {
   getAlarmCount,
   getAlert,
   getOwnSos,
-  HUT,
-  MEADOW,
+  FIRST_POSITION,
+  SECOND_POSITION,
   pressSos,
   recordSosPackets,
   waitForAlert,
@@ -88,37 +88,37 @@ describe('the location', () => {
 
   test('is the last fix with its age until GPS answers', async () => {
     const measuredAtMs = sender.fakes.clock.getWallClockMs() - HOUR_MS;
-    sender.fakes.location.lastFix = {...HUT, measuredAtMs};
+    sender.fakes.location.lastFix = {...FIRST_POSITION, measuredAtMs};
 
     await deliverSos(network, sender);
 
     const {fix} = getAlert(receiver, sender);
-    expect(fix).toMatchObject(HUT);
+    expect(fix).toMatchObject(FIRST_POSITION);
     expect(Math.abs(fix.measuredAtMs - measuredAtMs)).toBeLessThan(1000);
   });
 
   test('follows as soon as a fix arrives', async () => {
     await deliverSos(network, sender);
 
-    sender.fakes.location.position = HUT;
+    sender.fakes.location.position = FIRST_POSITION;
     await network.advanceTime(3000);
 
-    expect(getAlert(receiver, sender).fix).toMatchObject(HUT);
+    expect(getAlert(receiver, sender).fix).toMatchObject(FIRST_POSITION);
   });
 
   test('is updated within a minute with the screen off', async () => {
-    sender.fakes.location.position = HUT;
+    sender.fakes.location.position = FIRST_POSITION;
     await deliverSos(network, sender);
     sender.fakes.system.setForeground(false);
 
-    sender.fakes.location.position = MEADOW;
+    sender.fakes.location.position = SECOND_POSITION;
     await network.advanceTime(MINUTE_MS);
 
-    expect(getAlert(receiver, sender).fix).toMatchObject(MEADOW);
+    expect(getAlert(receiver, sender).fix).toMatchObject(SECOND_POSITION);
   });
 
   test('costs one packet a minute', async () => {
-    sender.fakes.location.position = HUT;
+    sender.fakes.location.position = FIRST_POSITION;
     await deliverSos(network, sender);
     const packets = recordSosPackets(receiver);
 
@@ -130,7 +130,7 @@ describe('the location', () => {
   test('follows once the permission is granted', async () => {
     const {permissions, location} = sender.fakes;
     permissions.statuses.location = 'denied';
-    location.position = HUT;
+    location.position = FIRST_POSITION;
     await sender.dispatch(refreshChecks());
     await deliverSos(network, sender);
 
@@ -138,12 +138,12 @@ describe('the location', () => {
     await sender.dispatch(refreshChecks());
     await network.advanceTime(3000);
 
-    expect(getAlert(receiver, sender).fix).toMatchObject(HUT);
+    expect(getAlert(receiver, sender).fix).toMatchObject(FIRST_POSITION);
   });
 
   test('is left out once the permission was withdrawn', async () => {
     const {permissions, location} = sender.fakes;
-    location.position = HUT;
+    location.position = FIRST_POSITION;
     await deliverSos(network, sender);
     await sender.dispatch(endSos());
     permissions.statuses.location = 'denied';
@@ -167,7 +167,7 @@ describe('the location', () => {
   });
 
   test('pauses GPS after an accurate fix', async () => {
-    sender.fakes.location.position = HUT;
+    sender.fakes.location.position = FIRST_POSITION;
 
     await deliverSos(network, sender);
 

@@ -5,9 +5,9 @@ import {createSosPacket} from '../../src/sos/createSosPacket';
 import {createUuid} from '../../src/utils/createUuid';
 
 export const COUNTDOWN_MS = 3000;
-export const HUT = {lat: 46.57712, lon: 8.00531, accuracyM: 9};
-/** 860 m south-east of `HUT`. */
-export const MEADOW = {lat: 46.57165, lon: 8.01326, accuracyM: 6};
+export const FIRST_POSITION = {lat: 46.57712, lon: 8.00531, accuracyM: 9};
+/** 860 m south-east of `FIRST_POSITION`. */
+export const SECOND_POSITION = {lat: 46.57165, lon: 8.01326, accuracyM: 6};
 
 export const getOwnSos = phone => phone.getState().sos.own;
 

@@ -8,7 +8,7 @@ import {
   getAlarmCount,
   getAlert,
   getOwnSos,
-  HUT,
+  FIRST_POSITION,
   pressSos,
   recordSosPackets,
   waitForAlert,
@@ -57,10 +57,10 @@ test('reaches someone who comes into range, before the next update', async () =>
   const {network, phones} = await createChain(['Jonas']);
   await pressSos(network, phones[0]);
 
-  const newcomer = await network.addPhone({name: 'Rin', x: 40});
+  const joiningPhone = await network.addPhone({name: 'Rin', x: 40});
   await network.advanceTime(20000);
 
-  expect(getAlarmCount(newcomer)).toBe(1);
+  expect(getAlarmCount(joiningPhone)).toBe(1);
 });
 
 test('arrives after an outage too short to close the link', async () => {
@@ -75,9 +75,9 @@ test('arrives after an outage too short to close the link', async () => {
 });
 
 describe('carried by another phone', () => {
-  let network, sender, carrier, rescuer;
+  let network, sender, carrier, remotePhone;
 
-  const walkToRescuer = () => carrier.moveTo(OUT_OF_RANGE_M - 40, 0);
+  const moveCarrierToRemotePhone = () => carrier.moveTo(OUT_OF_RANGE_M - 40, 0);
 
   beforeEach(async () => {
     ({
@@ -87,30 +87,33 @@ describe('carried by another phone', () => {
       {name: 'Jonas', clockOffsetMs: -9 * HOUR_MS},
       'Rin',
     ]));
-    rescuer = await network.addPhone({name: 'Aiko', x: OUT_OF_RANGE_M});
-    sender.fakes.location.position = HUT;
+    remotePhone = await network.addPhone({name: 'Aiko', x: OUT_OF_RANGE_M});
+    sender.fakes.location.position = FIRST_POSITION;
     await deliverSos(network, sender);
   });
 
-  test("alarms a stranger after the sender's battery died", async () => {
+  test("alarms a remote phone after the sender's battery died", async () => {
     sender.kill();
 
-    walkToRescuer();
-    await waitForAlert(network, rescuer, sender);
+    moveCarrierToRemotePhone();
+    await waitForAlert(network, remotePhone, sender);
 
-    expect(getAlert(rescuer, sender)).toMatchObject({name: 'Jonas', fix: HUT});
-    expect(getAlarmCount(rescuer)).toBe(1);
+    expect(getAlert(remotePhone, sender)).toMatchObject({
+      name: 'Jonas',
+      fix: FIRST_POSITION,
+    });
+    expect(getAlarmCount(remotePhone)).toBe(1);
   });
 
   test("shows its true age, whatever the sender's clock says", async () => {
     sender.kill();
     await network.advanceTime(20 * MINUTE_MS);
 
-    walkToRescuer();
-    await waitForAlert(network, rescuer, sender);
+    moveCarrierToRemotePhone();
+    await waitForAlert(network, remotePhone, sender);
 
-    const {measuredAtMs} = getAlert(rescuer, sender).fix;
-    const ageMs = rescuer.fakes.clock.getWallClockMs() - measuredAtMs;
+    const {measuredAtMs} = getAlert(remotePhone, sender).fix;
+    const ageMs = remotePhone.fakes.clock.getWallClockMs() - measuredAtMs;
     expect(ageMs).toBeGreaterThan(20 * MINUTE_MS);
     expect(ageMs).toBeLessThan(22 * MINUTE_MS);
   });
@@ -119,16 +122,16 @@ describe('carried by another phone', () => {
     sender.kill();
     await carrier.restart();
 
-    walkToRescuer();
-    await waitForAlert(network, rescuer, sender);
+    moveCarrierToRemotePhone();
+    await waitForAlert(network, remotePhone, sender);
 
-    expect(getAlarmCount(rescuer)).toBe(1);
+    expect(getAlarmCount(remotePhone)).toBe(1);
   });
 
-  test("brings the stranger's answer back", async () => {
-    walkToRescuer();
-    await waitForAlert(network, rescuer, sender);
-    await rescuer.dispatch(answerSos(sender.id, true));
+  test("brings the remote phone's answer back", async () => {
+    moveCarrierToRemotePhone();
+    await waitForAlert(network, remotePhone, sender);
+    await remotePhone.dispatch(answerSos(sender.id, true));
     await network.advanceTime(2000);
 
     carrier.moveTo(40, 0);
@@ -144,23 +147,23 @@ describe('carried by another phone', () => {
     await sender.dispatch(endSos());
     await network.advanceTime(1000);
 
-    walkToRescuer();
-    await waitForAlert(network, rescuer, sender);
+    moveCarrierToRemotePhone();
+    await waitForAlert(network, remotePhone, sender);
 
-    expect(rescuer.fakes.notifier.calls).toEqual([]);
+    expect(remotePhone.fakes.notifier.calls).toEqual([]);
   });
 
   test('does not alarm someone who already knows that it ended', async () => {
     await moveOutOfRange(network, carrier, -OUT_OF_RANGE_M);
     await sender.dispatch(endSos());
-    rescuer.moveTo(40, 0);
-    await waitForAlert(network, rescuer, sender);
+    remotePhone.moveTo(40, 0);
+    await waitForAlert(network, remotePhone, sender);
     sender.kill();
 
     carrier.moveTo(80, 0);
     await network.waitUntil(() => !getAlert(carrier, sender).isActive, 120000);
 
-    expect(getAlarmCount(rescuer)).toBe(0);
+    expect(getAlarmCount(remotePhone)).toBe(0);
   });
 });
 
@@ -180,14 +183,18 @@ test('a new SOS alarms someone who missed the end of the one before', async () =
 });
 
 describe('after a channel change', () => {
-  let network, sender, receiver, stranger;
+  let network, sender, receiver, otherChannelPhone;
 
   beforeEach(async () => {
     ({
       network,
       phones: [sender, receiver],
     } = await createChain(['Jonas', 'Rin']));
-    stranger = await network.addPhone({name: 'Aiko', x: 20, channel: 9});
+    otherChannelPhone = await network.addPhone({
+      name: 'Aiko',
+      x: 20,
+      channel: 9,
+    });
     await deliverSos(network, sender);
   });
 
@@ -195,7 +202,7 @@ describe('after a channel change', () => {
     await switchChannel(sender, 9);
     await network.advanceTime(20000);
 
-    expect(getAlarmCount(stranger)).toBe(1);
+    expect(getAlarmCount(otherChannelPhone)).toBe(1);
   });
 
   test('a receiver keeps the alert, and does not pass it on there', async () => {
@@ -203,7 +210,7 @@ describe('after a channel change', () => {
     await network.advanceTime(MINUTE_MS);
 
     expect(getAlert(receiver, sender).isActive).toBe(true);
-    expect(getAlarmCount(stranger)).toBe(0);
+    expect(getAlarmCount(otherChannelPhone)).toBe(0);
   });
 
   test('a receiver that follows is not alarmed twice', async () => {

@@ -1,7 +1,13 @@
 import {endSos} from '../../src/redux/sosThunks';
 import {DAY_MS, MINUTE_MS} from '../../src/utils/time';
 import {createChain} from '../support/createTestNetwork';
-import {deliverSos, getAlarmCount, getAlert, HUT, pressSos} from './sosHelpers';
+import {
+  deliverSos,
+  getAlarmCount,
+  getAlert,
+  FIRST_POSITION,
+  pressSos,
+} from './sosHelpers';
 
 const YEAR_MS = 365 * DAY_MS;
 
@@ -24,7 +30,7 @@ describe('with an SOS and its only fix 5 minutes old', () => {
   };
 
   beforeEach(async () => {
-    sender.fakes.location.position = HUT;
+    sender.fakes.location.position = FIRST_POSITION;
     await deliverSos(network, sender);
     Object.assign(sender.fakes.location, {position: null, lastFix: null});
     await network.advanceTime(5 * MINUTE_MS);

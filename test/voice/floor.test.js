@@ -133,7 +133,7 @@ describe('the group floor', () => {
     await network.advanceTime(500);
 
     const loser = phones.find(phone => !isTalking(phone));
-    expect(getVoice(loser).wasOverruled).toBe(true);
+    expect(getVoice(loser).wasPreempted).toBe(true);
     expect(loser.fakes.sounds.playedNames).toEqual(['talk_denied']);
   });
 

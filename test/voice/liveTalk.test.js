@@ -159,13 +159,13 @@ test('joins a transmission midway', async () => {
   await pressTalk(speaker);
   await network.advanceTime(1000);
 
-  const newcomer = await network.addPhone({name: 'C', x: 80});
+  const joiningPhone = await network.addPhone({name: 'C', x: 80});
   await network.waitUntil(
-    () => getHeardFrames(newcomer, speaker).length > 0,
+    () => getHeardFrames(joiningPhone, speaker).length > 0,
     30000,
   );
 
-  expect(getSpeakerId(newcomer)).toBe(speaker.id);
+  expect(getSpeakerId(joiningPhone)).toBe(speaker.id);
 });
 
 test('plays incoming voice with the screen off', async () => {

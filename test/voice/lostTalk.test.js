@@ -22,7 +22,7 @@ describe('the speaker is told about lost words', () => {
     const {network, phones} = await createNamedChain(2);
     await Promise.all(phones.map(phone => pressTalk(phone)));
     await network.advanceTime(800);
-    const loser = phones.find(phone => getVoice(phone).wasOverruled);
+    const loser = phones.find(phone => getVoice(phone).wasPreempted);
 
     releaseTalk(loser);
 

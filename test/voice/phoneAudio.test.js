@@ -1,4 +1,4 @@
-import {setLocked} from '../../src/redux/appSlice';
+import {setLockState} from '../../src/redux/appSlice';
 import {refreshChecks} from '../../src/redux/checksThunks';
 import {selectWalkieStatus} from '../../src/redux/voiceSlice';
 import {setWalkieOpen} from '../../src/redux/voiceThunks';
@@ -31,7 +31,7 @@ test.each([
     'the app leaves the screen',
     phone => phone.fakes.system.setForeground(false),
   ],
-  ['the app locks', phone => phone.dispatch(setLocked(true))],
+  ['the app locks', phone => phone.dispatch(setLockState(true))],
   ['the Walkie tab closes', phone => phone.dispatch(setWalkieOpen(false))],
   ['a call comes in', phone => setInCall(phone, true)],
   ['an SOS alarm starts', phone => setAlarmOn(phone, true)],

@@ -19,7 +19,7 @@ import {
 
 const getMesh = phone => phone.runtime.context.mesh;
 
-const talkWhileRelayVanishes = async isDirect => {
+const talkDuringRelayLoss = async isDirect => {
   const {network, phones} = await createRing();
   const [speaker, relay, listener] = phones;
   const sentFrames = collectSentFrames(speaker);
@@ -50,11 +50,11 @@ test('prunes a group stream until each phone gets one copy', async () => {
 
 test('keeps a direct stream on its route', async () => {
   const {network, phones} = await createRing();
-  const bystanderArrivals = collectArrivals(phones[5]);
+  const offPathArrivals = collectArrivals(phones[5]);
 
   await talkFor(network, phones[0], 3000, phones[2]);
 
-  expect(bystanderArrivals).toEqual([]);
+  expect(offPathArrivals).toEqual([]);
 });
 
 test.each([
@@ -63,7 +63,7 @@ test.each([
 ])(
   'repairs a %s stream around a vanished relay without losing audio',
   async (title, isDirect, maxGapMs) => {
-    const playout = await talkWhileRelayVanishes(isDirect);
+    const playout = await talkDuringRelayLoss(isDirect);
 
     expect(playout.playedFrameCount).toBe(playout.sentFrames.length);
     expect(playout.longestGapMs).toBeLessThanOrEqual(maxGapMs);

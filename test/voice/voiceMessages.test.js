@@ -26,14 +26,21 @@ const recordMessage = async (durationMs, {isPremium = false} = {}) => {
   const conversationId = getConversationId(sender, recipient);
   await sender.dispatch(startRecorder(conversationId));
   await network.advanceTime(durationMs + 1);
-  const sendMessage = () => sender.dispatch(sendVoiceMessage(conversationId));
-  return {network, sender, recipient, conversationId, startedAtMs, sendMessage};
+  const submitMessage = () => sender.dispatch(sendVoiceMessage(conversationId));
+  return {
+    network,
+    sender,
+    recipient,
+    conversationId,
+    startedAtMs,
+    submitMessage,
+  };
 };
 
 const deliverMessage = async (durationMs, options) => {
   const recording = await recordMessage(durationMs, options);
   const {network, sender, recipient} = recording;
-  await recording.sendMessage();
+  await recording.submitMessage();
   const readMessage = async () => (await readAllMessages(recipient, sender))[0];
   await network.waitUntil(async () => (await readMessage())?.mediaPath);
   return {...recording, message: await readMessage()};
@@ -57,12 +64,12 @@ test.each([
 ])(
   'with isPremium=%s, recording stops at %i ms',
   async (isPremium, limitMs) => {
-    const {sender, sendMessage} = await recordMessage(limitMs + 1000, {
+    const {sender, submitMessage} = await recordMessage(limitMs + 1000, {
       isPremium,
     });
 
     expect(sender.fakes.microphone.isOpen).toBe(false);
-    expect((await sendMessage()).media.durationMs).toBe(limitMs);
+    expect((await submitMessage()).media.durationMs).toBe(limitMs);
   },
 );
 
@@ -125,22 +132,22 @@ test('cancelling closes the microphone', async () => {
 });
 
 test('leaving the app stops the recording and keeps it', async () => {
-  const {network, sender, sendMessage} = await recordMessage(1000);
+  const {network, sender, submitMessage} = await recordMessage(1000);
 
   sender.fakes.system.setForeground(false);
   await network.advanceTime(1000);
 
   expect(sender.fakes.microphone.isOpen).toBe(false);
-  expect((await sendMessage()).media.durationMs).toBe(1000);
+  expect((await submitMessage()).media.durationMs).toBe(1000);
 });
 
 test('keeps a draft while another one is recorded', async () => {
-  const {network, sender, sendMessage} = await recordMessage(1000);
+  const {network, sender, submitMessage} = await recordMessage(1000);
 
   await sender.dispatch(startRecorder('another conversation'));
   await network.advanceTime(500);
 
-  expect((await sendMessage()).media.durationMs).toBe(1000);
+  expect((await submitMessage()).media.durationMs).toBe(1000);
 });
 
 test('quotes the message that it replies to', async () => {
@@ -155,19 +162,21 @@ test('quotes the message that it replies to', async () => {
 });
 
 test('refuses a recording that is too short', async () => {
-  const {sendMessage} = await recordMessage(100);
+  const {submitMessage} = await recordMessage(100);
 
-  await expect(sendMessage()).rejects.toMatchObject({code: 'VOICE_TOO_SHORT'});
+  await expect(submitMessage()).rejects.toMatchObject({
+    code: 'VOICE_TOO_SHORT',
+  });
 });
 
 test('can be sent again after a full disk', async () => {
-  const {sender, sendMessage} = await recordMessage(1000);
+  const {sender, submitMessage} = await recordMessage(1000);
   sender.fakes.files.freeBytes = 0;
-  await expect(sendMessage()).rejects.toMatchObject({code: 'STORAGE_FULL'});
+  await expect(submitMessage()).rejects.toMatchObject({code: 'STORAGE_FULL'});
 
   sender.fakes.files.freeBytes = 1e9;
 
-  expect((await sendMessage()).media.durationMs).toBe(1000);
+  expect((await submitMessage()).media.durationMs).toBe(1000);
 });
 
 test('reports a file that is not audio', async () => {

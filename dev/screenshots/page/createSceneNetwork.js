@@ -7,7 +7,7 @@ import {START_WALL_CLOCK_MS} from '../../../test/fakes/createFakeClock';
 import {createFakeNetwork} from '../../../test/support/createFakeNetwork';
 import {createScheduler} from '../../../test/support/createScheduler';
 import {nobleCrypto} from '../../preview/services/nobleCrypto';
-import {SAMPLE_CAST} from '../sampleCast';
+import {SAMPLE_PHONES} from '../samplePhones';
 
 const OUT_OF_RANGE_M = 10000;
 const DELIVERY_MS = 2000;
@@ -56,7 +56,7 @@ export const createSceneNetwork = variant => {
       options?.onLaunch?.(launchingPhone);
     };
     const phone = await addToNetwork({
-      ...SAMPLE_CAST.rin,
+      ...SAMPLE_PHONES.rin,
       ...options,
       onLaunch,
     });
@@ -78,20 +78,27 @@ export const createSceneNetwork = variant => {
       ),
     );
 
-  /** Adds Rin and the named cast members; resolves once Rin reaches them. */
-  const addCast = async (keys, {passphrase, ...shownPhoneOptions} = {}) => {
-    const cast = {rin: await addPhone({passphrase, ...shownPhoneOptions})};
+  /** Adds the shown phone and those of `keys`; resolves once they are linked. */
+  const addSamplePhones = async (
+    keys,
+    {passphrase, ...shownPhoneOptions} = {},
+  ) => {
+    const phonesByKey = {
+      rin: await addPhone({passphrase, ...shownPhoneOptions}),
+    };
     for (const key of keys) {
-      cast[key] = await addPhone({...SAMPLE_CAST[key], passphrase});
+      phonesByKey[key] = await addPhone({...SAMPLE_PHONES[key], passphrase});
     }
     await waitUntil(() =>
       keys.every(
-        key => canReach(cast.rin, cast[key]) && canReach(cast[key], cast.rin),
+        key =>
+          canReach(phonesByKey.rin, phonesByKey[key]) &&
+          canReach(phonesByKey[key], phonesByKey.rin),
       ),
     );
     await network.advanceTime(1000);
     setClocks(0);
-    return cast;
+    return phonesByKey;
   };
 
   const moveOutOfRange = async phone => {
@@ -136,7 +143,7 @@ export const createSceneNetwork = variant => {
     sendText,
     addNewPhone: applyVariant(network.addNewPhone),
     addPhone,
-    addCast,
+    addSamplePhones,
     setClocks,
     moveOutOfRange,
     awaitResult,

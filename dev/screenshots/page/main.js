@@ -1,5 +1,5 @@
 import '../../preview/phone/phonePage.css';
-import {createStage} from './createStage';
+import {createSceneDriver} from './createSceneDriver';
 import {findTextProblems} from './findTextProblems';
 
 const SCENE_TIMEOUT_MS = 120000;
@@ -22,21 +22,21 @@ const rejectOnTimeout = () =>
       reject,
       SCENE_TIMEOUT_MS,
       new Error(
-        `Scene exceeded timeoutMs=${SCENE_TIMEOUT_MS}. A promise that needs virtual time must go through stage.awaitResult`,
+        `Scene exceeded timeoutMs=${SCENE_TIMEOUT_MS}. A promise that needs virtual time must go through driver.awaitResult`,
       ),
     ),
   );
 
-let stage = null;
+let driver = null;
 
 window.listSceneIds = () => [...scenesById.keys()];
 
 window.playScene = async (sceneId, variant) => {
   await Promise.all([...document.fonts].map(font => font.load()));
-  stage = createStage(variant);
-  await Promise.race([scenesById.get(sceneId)(stage), rejectOnTimeout()]);
-  await stage.showApp();
+  driver = createSceneDriver(variant);
+  await Promise.race([scenesById.get(sceneId)(driver), rejectOnTimeout()]);
+  await driver.showApp();
   return findTextProblems();
 };
 
-window.closeScene = () => stage.close();
+window.closeScene = () => driver.close();

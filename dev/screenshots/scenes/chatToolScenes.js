@@ -11,27 +11,29 @@ const SAMPLE_PHRASES = [
   'All good here',
 ];
 
-const addChats = async (stage, options) => {
-  const {rin, aiko, mateo, noor, jonas, ilse} = await stage.addCast(
+const addChats = async (driver, options) => {
+  const {rin, aiko, mateo, noor, jonas, ilse} = await driver.addSamplePhones(
     ['aiko', 'mateo', 'noor', 'jonas', 'ilse'],
     options,
   );
   await rin.dispatch(updatePeer(aiko.id, {verified: true}));
   await rin.dispatch(updatePeer(noor.id, {muted: true}));
-  await stage.moveOutOfRange(ilse);
-  await stage.sendText(rin, jonas, 'See you at the hut', {ageMs: DAY_MS});
-  await stage.sendText(rin, noor, 'Do you have the water filter?', {
+  await driver.moveOutOfRange(ilse);
+  await driver.sendText(rin, jonas, 'See you at the hut', {ageMs: DAY_MS});
+  await driver.sendText(rin, noor, 'Do you have the water filter?', {
     ageMs: 54 * MINUTE_MS,
   });
   await rin.dispatch(
     saveDraft(getDirectConversationId(noor.id), 'Never mind, found it'),
   );
-  await stage.sendText(rin, ilse, 'We took the left fork, toward the water', {
+  await driver.sendText(rin, ilse, 'We took the left fork, toward the water', {
     ageMs: 39 * MINUTE_MS,
   });
-  await stage.sendText(rin, mateo, 'How is the view?', {ageMs: 10 * MINUTE_MS});
-  await stage.sendText(aiko, rin, 'Keep left', {ageMs: 3 * MINUTE_MS});
-  await stage.sendText(
+  await driver.sendText(rin, mateo, 'How is the view?', {
+    ageMs: 10 * MINUTE_MS,
+  });
+  await driver.sendText(aiko, rin, 'Keep left', {ageMs: 3 * MINUTE_MS});
+  await driver.sendText(
     aiko,
     rin,
     'Found water by the second bridge, just below the path',
@@ -46,14 +48,14 @@ const addPhrases = async phone => {
   }
 };
 
-const openSearch = async (stage, query) => {
-  await stage.addPhone({premium: true});
-  await stage.openRoute('Search');
-  await stage.typeText(stage.t('search.title'), query);
+const openSearch = async (driver, query) => {
+  await driver.addPhone({premium: true});
+  await driver.openRoute('Search');
+  await driver.typeText(driver.t('search.title'), query);
 };
 
-const addLongHistory = async stage => {
-  const {rin, aiko} = await stage.addCast(['aiko'], {premium: true});
+const addLongHistory = async driver => {
+  const {rin, aiko} = await driver.addSamplePhones(['aiko'], {premium: true});
   for (let number = 1; number <= LONG_HISTORY_COUNT; number++) {
     await rin.runtime.context.messaging.addLocalMessage({
       conversationId: getDirectConversationId(aiko.id),
@@ -64,71 +66,71 @@ const addLongHistory = async stage => {
       )}`,
     });
   }
-  await stage.openRoute('DirectChat', {peerId: aiko.id});
+  await driver.openRoute('DirectChat', {peerId: aiko.id});
 };
 
-const openOldMessage = async stage => {
-  await addLongHistory(stage);
-  await stage.openRoute('Search');
-  await stage.typeText(stage.t('search.title'), 'marker 120.');
-  await stage.press('Marker 120.');
+const openOldMessage = async driver => {
+  await addLongHistory(driver);
+  await driver.openRoute('Search');
+  await driver.typeText(driver.t('search.title'), 'marker 120.');
+  await driver.press('Marker 120.');
 };
 
 export default {
-  chats: async stage => {
-    const {rin, mateo} = await addChats(stage);
+  chats: async driver => {
+    const {rin, mateo} = await addChats(driver);
     mateo.dispatch(reportTyping(getDirectConversationId(rin.id)));
-    await stage.openRoute('Home', {screen: 'Chats'});
+    await driver.openRoute('Home', {screen: 'Chats'});
   },
-  'chats-empty': async stage => {
-    await stage.addPhone();
-    await stage.openRoute('Home', {screen: 'Chats'});
+  'chats-empty': async driver => {
+    await driver.addPhone();
+    await driver.openRoute('Home', {screen: 'Chats'});
   },
-  outbox: async stage => {
-    await addChats(stage);
-    await stage.openRoute('Outbox');
+  outbox: async driver => {
+    await addChats(driver);
+    await driver.openRoute('Outbox');
   },
-  'outbox-empty': async stage => {
-    await stage.addPhone();
-    await stage.openRoute('Outbox');
+  'outbox-empty': async driver => {
+    await driver.addPhone();
+    await driver.openRoute('Outbox');
   },
-  search: async stage => {
-    await addChats(stage, {premium: true});
-    await stage.openRoute('Search');
-    await stage.typeText(stage.t('search.title'), 'water');
+  search: async driver => {
+    await addChats(driver, {premium: true});
+    await driver.openRoute('Search');
+    await driver.typeText(driver.t('search.title'), 'water');
   },
-  'search-result': async stage => {
-    await addChats(stage, {premium: true});
-    await stage.openRoute('Search');
-    await stage.typeText(stage.t('search.title'), 'second');
-    await stage.press('second');
+  'search-result': async driver => {
+    await addChats(driver, {premium: true});
+    await driver.openRoute('Search');
+    await driver.typeText(driver.t('search.title'), 'second');
+    await driver.press('second');
   },
-  'search-empty': stage => openSearch(stage, ''),
-  'search-no-results': stage => openSearch(stage, 'glacier'),
-  phrases: async stage => {
-    await addPhrases(await stage.addPhone({premium: true}));
-    await stage.openRoute('Phrases');
+  'search-empty': driver => openSearch(driver, ''),
+  'search-no-results': driver => openSearch(driver, 'glacier'),
+  phrases: async driver => {
+    await addPhrases(await driver.addPhone({premium: true}));
+    await driver.openRoute('Phrases');
   },
-  'phrases-editor-error': async stage => {
-    await stage.addPhone({premium: true});
-    await stage.openRoute('Phrases');
-    await stage.press(stage.t('phrases.add'));
-    await stage.press(stage.t('common.save'));
+  'phrases-editor-error': async driver => {
+    await driver.addPhone({premium: true});
+    await driver.openRoute('Phrases');
+    await driver.press(driver.t('phrases.add'));
+    await driver.press(driver.t('common.save'));
   },
-  'phrases-empty': async stage => {
-    await stage.addPhone();
-    await stage.openRoute('Phrases');
+  'phrases-empty': async driver => {
+    await driver.addPhone();
+    await driver.openRoute('Phrases');
   },
-  'phrases-picker': async stage => {
-    const {rin} = await stage.addCast(['aiko'], {premium: true});
+  'phrases-picker': async driver => {
+    const {rin} = await driver.addSamplePhones(['aiko'], {premium: true});
     await addPhrases(rin);
-    await stage.press(stage.t('composer.attach'));
-    await stage.press(stage.t('phrases.title'));
+    await driver.press(driver.t('composer.attach'));
+    await driver.press(driver.t('phrases.title'));
   },
   'history-unread': addLongHistory,
   'history-search-result': openOldMessage,
-  'history-latest': async stage => {
-    await openOldMessage(stage);
-    await stage.press(stage.t('chat.jumpToLatest'));
+  'history-latest': async driver => {
+    await openOldMessage(driver);
+    await driver.press(driver.t('chat.jumpToLatest'));
   },
 };

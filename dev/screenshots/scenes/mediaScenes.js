@@ -27,11 +27,11 @@ export const createSamplePhoto = async (
   return {bytes, name: 'ridge.jpg', mimeType: blob.type};
 };
 
-const openChat = async stage => {
-  const {rin, aiko} = await stage.addCast(['aiko'], {premium: true});
+const openChat = async driver => {
+  const {rin, aiko} = await driver.addSamplePhones(['aiko'], {premium: true});
   aiko.fakes.billing.ownership = 'owned';
   await aiko.dispatch(restorePremium());
-  await stage.openRoute('DirectChat', {peerId: aiko.id});
+  await driver.openRoute('DirectChat', {peerId: aiko.id});
   return {rin, aiko};
 };
 
@@ -44,68 +44,68 @@ const updateCopy = async (phone, message, changes) => {
   );
 };
 
-const openViewer = async stage => {
-  const {rin, aiko} = await openChat(stage);
+const openViewer = async driver => {
+  const {rin, aiko} = await openChat(driver);
   await sendPhoto(aiko, rin, await createSamplePhoto());
-  await stage.advanceTime(DELIVERY_MS);
-  await stage.press(stage.t('messages.kinds.photo'));
+  await driver.advanceTime(DELIVERY_MS);
+  await driver.press(driver.t('messages.kinds.photo'));
 };
 
-const receiveDamagedPhoto = async stage => {
-  const {rin, aiko} = await openChat(stage);
+const receiveDamagedPhoto = async driver => {
+  const {rin, aiko} = await openChat(driver);
   const message = await sendPhoto(aiko, rin, await createSamplePhoto());
-  await stage.advanceTime(DELIVERY_MS);
+  await driver.advanceTime(DELIVERY_MS);
   const mediaPath = '/documents/media/damaged';
   await rin.fakes.files.writeBytes(mediaPath, createOversizedJpeg(0), 0);
   await updateCopy(rin, message, {mediaPath});
-  await stage.showApp();
+  await driver.showApp();
   return {rin, aiko};
 };
 
 export default {
-  photos: async stage => {
-    const {rin, aiko} = await openChat(stage);
+  photos: async driver => {
+    const {rin, aiko} = await openChat(driver);
     await sendPhoto(aiko, rin, await createSamplePhoto());
-    await stage.advanceTime(DELIVERY_MS);
+    await driver.advanceTime(DELIVERY_MS);
     await sendPhoto(rin, aiko, await createSamplePhoto(600, 800));
-    await stage.advanceTime(DELIVERY_MS);
+    await driver.advanceTime(DELIVERY_MS);
   },
-  'photos-on-the-way': async stage => {
-    const {rin, aiko} = await openChat(stage);
+  'photos-on-the-way': async driver => {
+    const {rin, aiko} = await openChat(driver);
     aiko.fakes.nearby.setBytesPerSecond(SLOW_BYTES_PER_SECOND);
     await sendPhoto(aiko, rin, await createSamplePhoto());
-    await stage.advanceTime(DELIVERY_MS);
-    await stage.moveOutOfRange(aiko);
+    await driver.advanceTime(DELIVERY_MS);
+    await driver.moveOutOfRange(aiko);
     await sendPhoto(rin, aiko, await createSamplePhoto());
   },
-  'photo-blurred': async stage => {
-    const {aiko} = await stage.addCast(['aiko']);
+  'photo-blurred': async driver => {
+    const {aiko} = await driver.addSamplePhones(['aiko']);
     await sendPhoto(aiko, null, await createSamplePhoto());
-    await stage.advanceTime(DELIVERY_MS);
+    await driver.advanceTime(DELIVERY_MS);
   },
-  'photo-errors': async stage => {
-    const {rin, aiko} = await receiveDamagedPhoto(stage);
+  'photo-errors': async driver => {
+    const {rin, aiko} = await receiveDamagedPhoto(driver);
     rin.fakes.files.freeBytes = 1e6;
     await sendPhoto(aiko, rin, await createSamplePhoto(800, 300));
-    await stage.advanceTime(DELIVERY_MS);
+    await driver.advanceTime(DELIVERY_MS);
     await rin.dispatch(
       cancelTransfer(
         await sendPhoto(rin, aiko, await createSamplePhoto(800, 300)),
       ),
     );
   },
-  files: async stage => {
-    const {rin, aiko} = await openChat(stage);
+  files: async driver => {
+    const {rin, aiko} = await openChat(driver);
     await sendFile(aiko, rin, createDataFile(48000, 'hut-booking.pdf'));
-    await stage.advanceTime(DELIVERY_MS);
+    await driver.advanceTime(DELIVERY_MS);
     await sendFile(rin, aiko, createDataFile(9000, 'ridge-loop.gpx'));
-    await stage.advanceTime(DELIVERY_MS);
+    await driver.advanceTime(DELIVERY_MS);
     await sendFile(rin, aiko, createDataFile(420000));
     await sendFile(aiko, rin, createDataFile(1300000, 'first-aid.pdf'));
-    await stage.advanceTime(5000);
+    await driver.advanceTime(5000);
   },
-  'file-errors': async stage => {
-    const {rin, aiko} = await openChat(stage);
+  'file-errors': async driver => {
+    const {rin, aiko} = await openChat(driver);
     await rin.dispatch(
       cancelTransfer(await sendFile(rin, aiko, createDataFile(420000))),
     );
@@ -114,31 +114,31 @@ export default {
       rin,
       createDataFile(420000, 'permit.pdf'),
     );
-    await stage.advanceTime(500);
+    await driver.advanceTime(500);
     await aiko.dispatch(cancelTransfer(message));
     for (const freeBytes of [100e6, 1e6]) {
       rin.fakes.files.freeBytes = freeBytes;
       await sendFile(aiko, rin, createDataFile(420000, 'weather.pdf'));
-      await stage.advanceTime(DELIVERY_MS);
+      await driver.advanceTime(DELIVERY_MS);
     }
   },
-  'file-too-large': async stage => {
-    const {rin} = await openChat(stage);
+  'file-too-large': async driver => {
+    const {rin} = await openChat(driver);
     rin.fakes.pickers.nextFile = {
       bytes: new Uint8Array(25e6),
       name: 'hike.zip',
     };
-    await stage.press(stage.t('composer.attach'));
-    await stage.press(stage.t('messages.kinds.file'));
-    await stage.advanceTime(500);
+    await driver.press(driver.t('composer.attach'));
+    await driver.press(driver.t('messages.kinds.file'));
+    await driver.advanceTime(500);
   },
   viewer: openViewer,
-  'viewer-zoomed': async stage => {
-    await openViewer(stage);
-    await stage.press(stage.t('media.zoomIn'));
+  'viewer-zoomed': async driver => {
+    await openViewer(driver);
+    await driver.press(driver.t('media.zoomIn'));
   },
-  'viewer-error': async stage => {
-    await receiveDamagedPhoto(stage);
-    await stage.press(stage.t('messages.kinds.photo'));
+  'viewer-error': async driver => {
+    await receiveDamagedPhoto(driver);
+    await driver.press(driver.t('messages.kinds.photo'));
   },
 };

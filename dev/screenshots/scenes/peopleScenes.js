@@ -4,7 +4,7 @@ import {peersChanged, selectPeerById} from '../../../src/redux/peersSlice';
 import {encodeHex} from '../../../src/utils/bytes';
 import {PROFILE_COLOR_COUNT} from '../../../src/utils/profile';
 import {MINUTE_MS} from '../../../src/utils/time';
-import {SAMPLE_CAST} from '../sampleCast';
+import {SAMPLE_PHONES} from '../samplePhones';
 
 const DIRECT_PEER_COUNT = 3;
 const PEER_NAMES = [
@@ -20,8 +20,8 @@ const PEER_NAMES = [
   'Kenji',
 ];
 
-const openNearby = async stage => {
-  const cast = await stage.addCast([
+const openNearby = async driver => {
+  const phonesByKey = await driver.addSamplePhones([
     'aiko',
     'mateo',
     'noor',
@@ -29,16 +29,18 @@ const openNearby = async stage => {
     'sam',
     'ilse',
   ]);
-  await cast.rin.dispatch(updatePeer(cast.aiko.id, {verified: true}));
-  stage.setClocks(-38 * MINUTE_MS);
-  await stage.moveOutOfRange(cast.ilse);
-  stage.setClocks(MINUTE_MS / 2);
-  await stage.openRoute('Nearby');
+  await phonesByKey.rin.dispatch(
+    updatePeer(phonesByKey.aiko.id, {verified: true}),
+  );
+  driver.setClocks(-38 * MINUTE_MS);
+  await driver.moveOutOfRange(phonesByKey.ilse);
+  driver.setClocks(MINUTE_MS / 2);
+  await driver.openRoute('Nearby');
 };
 
 /** Running this many phones would take minutes, so only peer records are made. */
-const openNearbyWithPeers = async (stage, peerCount) => {
-  const {rin, aiko} = await stage.addCast(['aiko']);
+const openNearbyWithPeers = async (driver, peerCount) => {
+  const {rin, aiko} = await driver.addSamplePhones(['aiko']);
   const template = selectPeerById(rin.getState(), aiko.id);
   const peers = [template];
   while (peers.length < peerCount) {
@@ -56,72 +58,72 @@ const openNearbyWithPeers = async (stage, peerCount) => {
     });
   }
   rin.dispatch(peersChanged(peers));
-  await stage.openRoute('Nearby');
+  await driver.openRoute('Nearby');
 };
 
-const openSafetyNumber = async stage => {
-  const cast = await stage.addCast(['mateo']);
-  await stage.openRoute('SafetyNumber', {peerId: cast.mateo.id});
-  return cast;
+const openSafetyNumber = async driver => {
+  const phonesByKey = await driver.addSamplePhones(['mateo']);
+  await driver.openRoute('SafetyNumber', {peerId: phonesByKey.mateo.id});
+  return phonesByKey;
 };
 
 export default {
   nearby: openNearby,
-  'nearby-menu': async stage => {
-    await openNearby(stage);
-    await stage.longPress('Mateo');
+  'nearby-menu': async driver => {
+    await openNearby(driver);
+    await driver.longPress('Mateo');
   },
-  'nearby-20': stage => openNearbyWithPeers(stage, 20),
-  'nearby-100': stage => openNearbyWithPeers(stage, 100),
-  'nearby-long-names': async stage => {
-    const {rin} = await stage.addCast([]);
-    await stage.addPhone({
-      ...SAMPLE_CAST.aiko,
+  'nearby-20': driver => openNearbyWithPeers(driver, 20),
+  'nearby-100': driver => openNearbyWithPeers(driver, 100),
+  'nearby-long-names': async driver => {
+    const {rin} = await driver.addSamplePhones([]);
+    await driver.addPhone({
+      ...SAMPLE_PHONES.aiko,
       name: 'Maximiliane Wolkenburger',
     });
-    await stage.addPhone({...SAMPLE_CAST.jonas, name: 'ليلى'});
-    await stage.addPhone({...SAMPLE_CAST.mateo, name: '🦊 Fox'});
-    await stage.waitUntil(() => rin.getState().peers.ids.length === 3);
-    await stage.openRoute('Nearby');
+    await driver.addPhone({...SAMPLE_PHONES.jonas, name: 'ليلى'});
+    await driver.addPhone({...SAMPLE_PHONES.mateo, name: '🦊 Fox'});
+    await driver.waitUntil(() => rin.getState().peers.ids.length === 3);
+    await driver.openRoute('Nearby');
   },
-  'nearby-searching': async stage => {
-    await stage.addPhone();
-    await stage.openRoute('Nearby');
+  'nearby-searching': async driver => {
+    await driver.addPhone();
+    await driver.openRoute('Nearby');
   },
-  'nearby-offline': async stage => {
-    const {rin} = await stage.addCast(['aiko', 'mateo']);
-    await stage.awaitResult(rin.dispatch(goOffline()));
-    await stage.openRoute('Nearby');
+  'nearby-offline': async driver => {
+    const {rin} = await driver.addSamplePhones(['aiko', 'mateo']);
+    await driver.awaitResult(rin.dispatch(goOffline()));
+    await driver.openRoute('Nearby');
   },
-  'block-confirmation': async stage => {
-    await stage.addCast(['mateo']);
-    await stage.openRoute('Nearby');
-    await stage.longPress('Mateo');
-    await stage.press(stage.t('people.block'));
+  'block-confirmation': async driver => {
+    await driver.addSamplePhones(['mateo']);
+    await driver.openRoute('Nearby');
+    await driver.longPress('Mateo');
+    await driver.press(driver.t('people.block'));
   },
-  blocked: async stage => {
-    const {rin, aiko, mateo} = await stage.addCast(['aiko', 'mateo']);
+  blocked: async driver => {
+    const {rin, aiko, mateo} = await driver.addSamplePhones(['aiko', 'mateo']);
     await rin.dispatch(updatePeer(aiko.id, {blocked: true}));
     await rin.dispatch(updatePeer(mateo.id, {blocked: true}));
-    await stage.openRoute('BlockedPeers');
+    await driver.openRoute('BlockedPeers');
   },
-  'blocked-empty': async stage => {
-    await stage.addPhone();
-    await stage.openRoute('BlockedPeers');
+  'blocked-empty': async driver => {
+    await driver.addPhone();
+    await driver.openRoute('BlockedPeers');
   },
   'safety-number': openSafetyNumber,
-  'safety-number-verified': async stage => {
-    await openSafetyNumber(stage);
-    await stage.press(stage.t('safety.markVerified'));
+  'safety-number-verified': async driver => {
+    await openSafetyNumber(driver);
+    await driver.press(driver.t('safety.markVerified'));
   },
-  'safety-number-mismatch': async stage => {
-    const {rin, aiko, mateo} = await stage.addCast(['aiko', 'mateo']);
-    await stage.openRoute('ScanSafetyNumber', {peerId: mateo.id});
+  'safety-number-mismatch': async driver => {
+    const {rin, aiko, mateo} = await driver.addSamplePhones(['aiko', 'mateo']);
+    await driver.openRoute('ScanSafetyNumber', {peerId: mateo.id});
     rin.fakes.views.scanCode(aiko.dispatch(getSafetyNumber(rin.id)).qrText);
   },
-  'safety-number-foreign-code': async stage => {
-    const {rin} = await openSafetyNumber(stage);
-    await stage.press(stage.t('safety.scan'));
+  'safety-number-foreign-code': async driver => {
+    const {rin} = await openSafetyNumber(driver);
+    await driver.press(driver.t('safety.scan'));
     rin.fakes.views.scanCode('A parcel label');
   },
 };

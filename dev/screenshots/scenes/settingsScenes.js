@@ -2,60 +2,60 @@ import {updateSettings} from '../../../src/redux/settingsThunks';
 import {AppError} from '../../../src/utils/AppError';
 import {SAMPLE_SISTER_APPS} from '../../sampleSisterApps';
 
-const openSettings = async (stage, phoneOptions) => {
-  const phone = await stage.addPhone(phoneOptions);
-  await stage.openRoute('Home', {screen: 'Settings'});
+const openSettings = async (driver, phoneOptions) => {
+  const phone = await driver.addPhone(phoneOptions);
+  await driver.openRoute('Home', {screen: 'Settings'});
   return phone;
 };
 
 /** Returns a scene of one screen. `preparePhone` runs before it opens. */
-const showScreen = (routeName, preparePhone) => async stage => {
-  const phone = await stage.addPhone();
+const showScreen = (routeName, preparePhone) => async driver => {
+  const phone = await driver.addPhone();
   await preparePhone?.(phone);
-  await stage.openRoute(routeName);
+  await driver.openRoute(routeName);
 };
 
-const pressSetting = labelKey => async stage => {
-  await openSettings(stage);
-  await stage.press(stage.t(labelKey));
+const pressSetting = labelKey => async driver => {
+  await openSettings(driver);
+  await driver.press(driver.t(labelKey));
 };
 
-const scrollToSetting = labelKey => async stage => {
-  await openSettings(stage);
-  await stage.scrollTo(stage.t(labelKey));
+const scrollToSetting = labelKey => async driver => {
+  await openSettings(driver);
+  await driver.scrollTo(driver.t(labelKey));
 };
 
 export default {
   'tab-top': openSettings,
   'tab-privacy': scrollToSetting('settings.hideRecents'),
   'tab-about': scrollToSetting('sisterApps.title'),
-  'tab-premium-theme': async stage => {
-    const phone = await openSettings(stage, {premium: true});
+  'tab-premium-theme': async driver => {
+    const phone = await openSettings(driver, {premium: true});
     await phone.dispatch(updateSettings({theme: 2}));
-    await stage.scrollTo(stage.t('settings.theme'));
+    await driver.scrollTo(driver.t('settings.theme'));
   },
   'text-size': pressSetting('settings.textSize'),
-  'auto-delete-confirm': async stage => {
-    await pressSetting('settings.autoDelete')(stage);
-    await stage.press(stage.t('settings.days', {count: 7}));
+  'auto-delete-confirm': async driver => {
+    await pressSetting('settings.autoDelete')(driver);
+    await driver.press(driver.t('settings.days', {count: 7}));
   },
   'erase-confirm': pressSetting('settings.erase'),
-  'erase-during-sos': async stage => {
-    await openSettings(stage);
-    await stage.press(stage.t('common.sos'));
-    await stage.advanceTime(4000);
-    await stage.press(stage.t('common.back'));
-    await stage.press(stage.t('settings.erase'));
+  'erase-during-sos': async driver => {
+    await openSettings(driver);
+    await driver.press(driver.t('common.sos'));
+    await driver.advanceTime(4000);
+    await driver.press(driver.t('common.back'));
+    await driver.press(driver.t('settings.erase'));
   },
-  snackbar: async stage => {
-    const {fakes} = await openSettings(stage);
+  snackbar: async driver => {
+    const {fakes} = await openSettings(driver);
     fakes.keyValueStore.isFull = true;
-    await stage.press(stage.t('settings.powerSaving'));
+    await driver.press(driver.t('settings.powerSaving'));
   },
-  'no-screen-lock': async stage => {
-    const {fakes} = await openSettings(stage);
+  'no-screen-lock': async driver => {
+    const {fakes} = await openSettings(driver);
     fakes.biometrics.hasScreenLock = false;
-    await stage.press(stage.t('settings.appLock'));
+    await driver.press(driver.t('settings.appLock'));
   },
   profile: showScreen('Profile'),
   language: showScreen('Language'),
@@ -71,31 +71,31 @@ export default {
     fakes.system.updateDeviceState({hasPlayServices: false}),
   ),
   'premium-offer': showScreen('Premium'),
-  'premium-offline': async stage => {
+  'premium-offline': async driver => {
     await showScreen('Premium', ({fakes}) =>
       fakes.system.updateDeviceState({hasInternet: false}),
-    )(stage);
-    await stage.press(stage.t('premium.buy'));
+    )(driver);
+    await driver.press(driver.t('premium.buy'));
   },
-  'premium-pending': async stage => {
+  'premium-pending': async driver => {
     await showScreen('Premium', ({fakes}) => {
       fakes.billing.ownership = 'pending';
-    })(stage);
-    await stage.press(stage.t('premium.restore'));
+    })(driver);
+    await driver.press(driver.t('premium.restore'));
   },
   'premium-owned': showScreen('Premium', phone =>
     phone.dispatch(updateSettings({premium: true})),
   ),
   'sister-apps-empty': showScreen('SisterApps'),
-  'sister-apps': stage => {
-    stage.setSisterApps(SAMPLE_SISTER_APPS);
-    return showScreen('SisterApps')(stage);
+  'sister-apps': driver => {
+    driver.setSisterApps(SAMPLE_SISTER_APPS);
+    return showScreen('SisterApps')(driver);
   },
   'privacy-policy': showScreen('PrivacyPolicy'),
   licenses: showScreen('Licenses'),
-  'license-text': async stage => {
-    await showScreen('Licenses')(stage);
-    await stage.press('@babel/runtime');
+  'license-text': async driver => {
+    await showScreen('Licenses')(driver);
+    await driver.press('@babel/runtime');
   },
   'crash-log-empty': showScreen('CrashLog'),
   'crash-log': showScreen('CrashLog', ({runtime: {context}}) => {

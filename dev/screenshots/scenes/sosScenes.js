@@ -10,22 +10,27 @@ import {
   startSosCountdown,
 } from '../../../src/redux/sosThunks';
 import {MINUTE_MS} from '../../../src/utils/time';
-import {deliverSos, HUT, MEADOW} from '../../../test/sos/sosHelpers';
-import {SAMPLE_PASSPHRASE} from '../sampleCast';
+import {
+  deliverSos,
+  FIRST_POSITION,
+  SECOND_POSITION,
+} from '../../../test/sos/sosHelpers';
+import {SAMPLE_PASSPHRASE} from '../samplePhones';
 
 const GPS_FIX_MS = 2500;
 
-const addHikers = async (stage, keys, options) => {
-  const cast = await stage.addCast(keys, options);
-  for (const phone of Object.values(cast)) {
-    phone.fakes.location.position = phone === cast.rin ? MEADOW : HUT;
+const addPhonesWithPositions = async (driver, keys, options) => {
+  const phonesByKey = await driver.addSamplePhones(keys, options);
+  for (const phone of Object.values(phonesByKey)) {
+    phone.fakes.location.position =
+      phone === phonesByKey.rin ? SECOND_POSITION : FIRST_POSITION;
   }
-  return cast;
+  return phonesByKey;
 };
 
-const showWithFix = async stage => {
-  await stage.showApp();
-  await stage.advanceTime(GPS_FIX_MS);
+const showWithFix = async driver => {
+  await driver.showApp();
+  await driver.advanceTime(GPS_FIX_MS);
 };
 
 const denyLocation = phone => {
@@ -33,22 +38,22 @@ const denyLocation = phone => {
   return phone.dispatch(refreshChecks());
 };
 
-const receiveSos = async (stage, prepareCast) => {
-  const cast = await addHikers(stage, ['aiko', 'jonas']);
-  await prepareCast?.(cast);
-  await deliverSos(stage, cast.jonas);
-  await showWithFix(stage);
-  return cast;
+const receiveSos = async (driver, preparePhones) => {
+  const phonesByKey = await addPhonesWithPositions(driver, ['aiko', 'jonas']);
+  await preparePhones?.(phonesByKey);
+  await deliverSos(driver, phonesByKey.jonas);
+  await showWithFix(driver);
+  return phonesByKey;
 };
 
-const sendSos = async (stage, keys, prepareCast) => {
-  const cast = await addHikers(stage, keys);
-  await prepareCast?.(cast);
-  await deliverSos(stage, cast.rin);
-  return cast;
+const sendSos = async (driver, keys, preparePhones) => {
+  const phonesByKey = await addPhonesWithPositions(driver, keys);
+  await preparePhones?.(phonesByKey);
+  await deliverSos(driver, phonesByKey.rin);
+  return phonesByKey;
 };
 
-const sendLocation = async (stage, sender, recipient, ageMs) => {
+const sendLocation = async (driver, sender, recipient, ageMs) => {
   const {location, clock} = sender.fakes;
   const fix = {
     ...location.position,
@@ -57,26 +62,26 @@ const sendLocation = async (stage, sender, recipient, ageMs) => {
   await sender.dispatch(
     shareLocation(getDirectConversationId(recipient.id), fix),
   );
-  await stage.advanceTime(500);
+  await driver.advanceTime(500);
 };
 
-const openLocationRoute = async (stage, routeName, prepareCast) => {
+const openLocationRoute = async (driver, routeName, preparePhones) => {
   const options = {premium: true, passphrase: SAMPLE_PASSPHRASE};
-  const {rin, aiko} = await addHikers(stage, ['aiko'], options);
+  const {rin, aiko} = await addPhonesWithPositions(driver, ['aiko'], options);
   await rin.dispatch(restorePremium());
-  await sendLocation(stage, aiko, rin, 3 * MINUTE_MS);
-  await sendLocation(stage, rin, aiko, 0);
-  await prepareCast?.({rin, aiko});
-  await stage.openRoute(routeName, {peerId: aiko.id});
-  await showWithFix(stage);
+  await sendLocation(driver, aiko, rin, 3 * MINUTE_MS);
+  await sendLocation(driver, rin, aiko, 0);
+  await preparePhones?.({rin, aiko});
+  await driver.openRoute(routeName, {peerId: aiko.id});
+  await showWithFix(driver);
 };
 
-const openShareDialog = async (stage, prepareCast) => {
-  const cast = await addHikers(stage, ['aiko']);
-  await prepareCast?.(cast);
-  await stage.press(stage.t('composer.attach'));
-  await stage.press(stage.t('messages.kinds.location'));
-  await showWithFix(stage);
+const openShareDialog = async (driver, preparePhones) => {
+  const phonesByKey = await addPhonesWithPositions(driver, ['aiko']);
+  await preparePhones?.(phonesByKey);
+  await driver.press(driver.t('composer.attach'));
+  await driver.press(driver.t('messages.kinds.location'));
+  await showWithFix(driver);
 };
 
 const loseGps = phone => {
@@ -84,72 +89,74 @@ const loseGps = phone => {
 };
 
 export default {
-  countdown: async stage => {
-    const {rin} = await addHikers(stage, ['aiko', 'mateo']);
+  countdown: async driver => {
+    const {rin} = await addPhonesWithPositions(driver, ['aiko', 'mateo']);
     await rin.dispatch(startSosCountdown());
-    await stage.advanceTime(1000);
+    await driver.advanceTime(1000);
   },
-  'countdown-alone': async stage => {
-    const rin = await stage.addPhone();
+  'countdown-alone': async driver => {
+    const rin = await driver.addPhone();
     await denyLocation(rin);
     await rin.dispatch(startSosCountdown());
   },
-  'own-alone': stage => sendSos(stage, []),
-  'own-answered': async stage => {
-    const {rin, jonas} = await sendSos(stage, ['aiko', 'mateo', 'jonas']);
+  'own-alone': driver => sendSos(driver, []),
+  'own-answered': async driver => {
+    const {rin, jonas} = await sendSos(driver, ['aiko', 'mateo', 'jonas']);
     await jonas.dispatch(answerSos(rin.id, true));
-    await stage.advanceTime(1000);
+    await driver.advanceTime(1000);
   },
-  'own-radios-off': stage =>
-    sendSos(stage, [], ({rin}) => {
+  'own-radios-off': driver =>
+    sendSos(driver, [], ({rin}) => {
       loseGps(rin);
       rin.fakes.nearby.setRadioState({isBluetoothOn: false, isWifiOn: false});
     }),
-  'own-denied-and-full': stage =>
-    sendSos(stage, ['aiko'], ({rin}) => {
+  'own-denied-and-full': driver =>
+    sendSos(driver, ['aiko'], ({rin}) => {
       rin.fakes.keyValueStore.isFull = true;
       return denyLocation(rin);
     }),
-  'own-ending': async stage => {
-    await sendSos(stage, ['aiko']);
-    await stage.press(stage.t('sos.own.end'));
+  'own-ending': async driver => {
+    await sendSos(driver, ['aiko']);
+    await driver.press(driver.t('sos.own.end'));
   },
-  alert: stage => receiveSos(stage),
-  'alert-several': async stage => {
-    const {aiko} = await receiveSos(stage);
-    await deliverSos(stage, aiko);
-    await stage.press(stage.t('sos.alert.offerHelp'));
+  alert: driver => receiveSos(driver),
+  'alert-several': async driver => {
+    const {aiko} = await receiveSos(driver);
+    await deliverSos(driver, aiko);
+    await driver.press(driver.t('sos.alert.offerHelp'));
   },
-  'alert-no-location': stage => receiveSos(stage, ({jonas}) => loseGps(jonas)),
-  'alert-denied': stage => receiveSos(stage, ({rin}) => denyLocation(rin)),
-  'alert-no-compass': stage =>
-    receiveSos(stage, ({rin}) => {
+  'alert-no-location': driver =>
+    receiveSos(driver, ({jonas}) => loseGps(jonas)),
+  'alert-denied': driver => receiveSos(driver, ({rin}) => denyLocation(rin)),
+  'alert-no-compass': driver =>
+    receiveSos(driver, ({rin}) => {
       rin.fakes.compass.isPresent = false;
     }),
-  'alert-safe': async stage => {
-    const {jonas} = await receiveSos(stage);
+  'alert-safe': async driver => {
+    const {jonas} = await receiveSos(driver);
     await jonas.dispatch(endSos());
-    await stage.advanceTime(1000);
+    await driver.advanceTime(1000);
   },
-  'home-banners': async stage => {
-    const {rin} = await receiveSos(stage);
+  'home-banners': async driver => {
+    const {rin} = await receiveSos(driver);
     await rin.dispatch(closeAlert());
-    await deliverSos(stage, rin);
+    await deliverSos(driver, rin);
     rin.dispatch(setSosStatusOpen(false));
   },
-  'location-bubbles': stage => openLocationRoute(stage, 'DirectChat'),
-  'location-no-fix': stage =>
-    openLocationRoute(stage, 'DirectChat', ({rin}) => loseGps(rin)),
-  'share-public': stage => openShareDialog(stage),
-  'share-denied': stage => openShareDialog(stage, ({rin}) => denyLocation(rin)),
-  compass: stage =>
-    openLocationRoute(stage, 'Compass', ({rin}) =>
+  'location-bubbles': driver => openLocationRoute(driver, 'DirectChat'),
+  'location-no-fix': driver =>
+    openLocationRoute(driver, 'DirectChat', ({rin}) => loseGps(rin)),
+  'share-public': driver => openShareDialog(driver),
+  'share-denied': driver =>
+    openShareDialog(driver, ({rin}) => denyLocation(rin)),
+  compass: driver =>
+    openLocationRoute(driver, 'Compass', ({rin}) =>
       rin.fakes.compass.setHeading(280),
     ),
-  'compass-searching': stage =>
-    openLocationRoute(stage, 'Compass', ({rin}) => loseGps(rin)),
-  'compass-empty': async stage => {
-    const {aiko} = await stage.addCast(['aiko']);
-    await stage.openRoute('Compass', {peerId: aiko.id});
+  'compass-searching': driver =>
+    openLocationRoute(driver, 'Compass', ({rin}) => loseGps(rin)),
+  'compass-empty': async driver => {
+    const {aiko} = await driver.addSamplePhones(['aiko']);
+    await driver.openRoute('Compass', {peerId: aiko.id});
   },
 };

@@ -10,175 +10,175 @@ import {
   startTalking,
   stopTalking,
 } from '../../../src/redux/voiceThunks';
-import {SAMPLE_PASSPHRASE} from '../sampleCast';
+import {SAMPLE_PASSPHRASE} from '../samplePhones';
 
-const FAR_AWAY_M = 10000;
+const OUT_OF_RANGE_M = 10000;
 
-const openWalkie = (stage, params) =>
-  stage.openRoute('Home', {screen: 'Walkie', params});
+const openWalkie = (driver, params) =>
+  driver.openRoute('Home', {screen: 'Walkie', params});
 
-const addCast = (stage, options) =>
-  stage.addCast(['aiko', 'mateo', 'noor'], {
+const addSamplePhones = (driver, options) =>
+  driver.addSamplePhones(['aiko', 'mateo', 'noor'], {
     passphrase: SAMPLE_PASSPHRASE,
     ...options,
   });
 
-const startTalk = async (stage, phone, recipient, durationMs = 3000) => {
+const startTalk = async (driver, phone, recipient, durationMs = 3000) => {
   phone.dispatch(selectTalkTarget(recipient?.id ?? null));
   await phone.dispatch(startTalking());
-  await stage.advanceTime(durationMs);
+  await driver.advanceTime(durationMs);
 };
 
-const completeTalk = async (stage, phone, recipient, durationMs) => {
-  await startTalk(stage, phone, recipient, durationMs);
+const completeTalk = async (driver, phone, recipient, durationMs) => {
+  await startTalk(driver, phone, recipient, durationMs);
   phone.dispatch(stopTalking());
-  await stage.advanceTime(1000);
+  await driver.advanceTime(1000);
 };
 
-const addConversation = async (stage, {premium}) => {
-  const {rin, aiko, mateo, noor} = await addCast(stage, {premium});
+const addConversation = async (driver, {premium}) => {
+  const {rin, aiko, mateo, noor} = await addSamplePhones(driver, {premium});
   await rin.dispatch(updateSettings({isRecordingOn: premium}));
-  await completeTalk(stage, mateo, null, 2000);
-  await completeTalk(stage, rin, null, 3000);
+  await completeTalk(driver, mateo, null, 2000);
+  await completeTalk(driver, rin, null, 3000);
   await rin.dispatch(updateSettings({isVoiceSilenced: true}));
-  await completeTalk(stage, aiko, rin, 2000);
+  await completeTalk(driver, aiko, rin, 2000);
   await rin.dispatch(updateSettings({isVoiceSilenced: false}));
-  await completeTalk(stage, noor, null, 4000);
+  await completeTalk(driver, noor, null, 4000);
 };
 
-const createWalkieScene = (playScene, options) => async stage => {
-  const cast = await addCast(stage, options);
-  await openWalkie(stage);
-  await playScene(stage, cast);
+const createWalkieScene = (playScene, options) => async driver => {
+  const phonesByKey = await addSamplePhones(driver, options);
+  await openWalkie(driver);
+  await playScene(driver, phonesByKey);
 };
 
-const sendVoice = async (stage, phone, recipient, durationMs) => {
+const sendVoice = async (driver, phone, recipient, durationMs) => {
   const conversationId = getDirectConversationId(recipient.id);
   await phone.dispatch(startRecorder(conversationId));
-  await stage.advanceTime(durationMs);
-  await stage.awaitResult(phone.dispatch(sendVoiceMessage(conversationId)));
-  await stage.advanceTime(2000);
+  await driver.advanceTime(durationMs);
+  await driver.awaitResult(phone.dispatch(sendVoiceMessage(conversationId)));
+  await driver.advanceTime(2000);
 };
 
-const openVoiceChat = async stage => {
-  const {rin, aiko} = await stage.addCast(['aiko']);
-  await sendVoice(stage, aiko, rin, 12000);
-  await sendVoice(stage, rin, aiko, 5000);
-  await stage.openRoute('DirectChat', {peerId: aiko.id});
+const openVoiceChat = async driver => {
+  const {rin, aiko} = await driver.addSamplePhones(['aiko']);
+  await sendVoice(driver, aiko, rin, 12000);
+  await sendVoice(driver, rin, aiko, 5000);
+  await driver.openRoute('DirectChat', {peerId: aiko.id});
 };
 
-const startRecording = async stage => {
-  await openVoiceChat(stage);
-  await stage.press(stage.t('composer.record'));
-  await stage.advanceTime(7000);
+const startRecording = async driver => {
+  await openVoiceChat(driver);
+  await driver.press(driver.t('composer.record'));
+  await driver.advanceTime(7000);
 };
 
 export default {
-  offline: async stage => {
-    await stage.addPhone({isOnline: false});
-    await openWalkie(stage);
+  offline: async driver => {
+    await driver.addPhone({isOnline: false});
+    await openWalkie(driver);
   },
-  alone: async stage => {
-    await stage.addPhone();
-    await openWalkie(stage);
+  alone: async driver => {
+    await driver.addPhone();
+    await openWalkie(driver);
   },
-  free: async stage => {
-    await addConversation(stage, {premium: false});
-    await openWalkie(stage);
+  free: async driver => {
+    await addConversation(driver, {premium: false});
+    await openWalkie(driver);
   },
-  replay: async stage => {
-    await addConversation(stage, {premium: true});
-    await openWalkie(stage);
+  replay: async driver => {
+    await addConversation(driver, {premium: true});
+    await openWalkie(driver);
   },
-  talking: createWalkieScene((stage, {rin, aiko}) =>
-    startTalk(stage, rin, aiko, 14200),
+  talking: createWalkieScene((driver, {rin, aiko}) =>
+    startTalk(driver, rin, aiko, 14200),
   ),
-  countdown: async stage => {
-    const {rin} = await stage.addCast(['aiko']);
-    await startTalk(stage, rin, null, 52000);
-    await openWalkie(stage);
-    await stage.advanceTime(2000);
+  countdown: async driver => {
+    const {rin} = await driver.addSamplePhones(['aiko']);
+    await startTalk(driver, rin, null, 52000);
+    await openWalkie(driver);
+    await driver.advanceTime(2000);
   },
-  unheard: createWalkieScene(async (stage, {rin}) => {
-    rin.moveTo(FAR_AWAY_M, 0);
-    await startTalk(stage, rin);
+  unheard: createWalkieScene(async (driver, {rin}) => {
+    rin.moveTo(OUT_OF_RANGE_M, 0);
+    await startTalk(driver, rin);
   }),
-  receiving: createWalkieScene((stage, {noor}) => startTalk(stage, noor)),
-  waiting: createWalkieScene(async (stage, {rin, noor}) => {
-    await startTalk(stage, noor);
-    await startTalk(stage, rin);
+  receiving: createWalkieScene((driver, {noor}) => startTalk(driver, noor)),
+  waiting: createWalkieScene(async (driver, {rin, noor}) => {
+    await startTalk(driver, noor);
+    await startTalk(driver, rin);
   }),
-  busy: createWalkieScene(async (stage, {rin, mateo, noor}) => {
-    await startTalk(stage, noor, mateo, 1000);
-    await startTalk(stage, rin, mateo, 1000);
+  busy: createWalkieScene(async (driver, {rin, mateo, noor}) => {
+    await startTalk(driver, noor, mateo, 1000);
+    await startTalk(driver, rin, mateo, 1000);
   }),
-  silenced: createWalkieScene(async (stage, {rin, aiko}) => {
+  silenced: createWalkieScene(async (driver, {rin, aiko}) => {
     await rin.dispatch(updateSettings({isVoiceSilenced: true}));
-    await startTalk(stage, aiko, rin);
+    await startTalk(driver, aiko, rin);
   }),
-  'target-away': createWalkieScene(async (stage, {rin, aiko}) => {
+  'target-away': createWalkieScene(async (driver, {rin, aiko}) => {
     rin.dispatch(selectTalkTarget(aiko.id));
-    await stage.moveOutOfRange(aiko);
+    await driver.moveOutOfRange(aiko);
   }),
-  'no-microphone': createWalkieScene(async (stage, {rin}) => {
+  'no-microphone': createWalkieScene(async (driver, {rin}) => {
     rin.fakes.permissions.statuses.microphone = 'denied';
     await rin.dispatch(refreshChecks());
   }),
-  'microphone-busy': createWalkieScene(async (stage, {rin}) => {
+  'microphone-busy': createWalkieScene(async (driver, {rin}) => {
     rin.fakes.microphone.startErrorCode = 'MICROPHONE_BUSY';
-    await startTalk(stage, rin, null, 100);
+    await startTalk(driver, rin, null, 100);
   }),
-  'in-call': createWalkieScene((stage, {rin}) =>
+  'in-call': createWalkieScene((driver, {rin}) =>
     rin.fakes.player.setAudioState({isInCall: true}),
   ),
   vox: createWalkieScene(
-    async (stage, {rin}) => {
+    async (driver, {rin}) => {
       rin.fakes.microphone.amplitude = 0;
       await rin.dispatch(updateSettings({voxLevel: 'medium'}));
     },
     {premium: true},
   ),
   'sheet-vox': createWalkieScene(
-    stage => stage.press(stage.t('walkie.vox.title')),
+    driver => driver.press(driver.t('walkie.vox.title')),
     {premium: true},
   ),
-  'sheet-sound': createWalkieScene(stage =>
-    stage.press(stage.t('walkie.sound.title')),
+  'sheet-sound': createWalkieScene(driver =>
+    driver.press(driver.t('walkie.sound.title')),
   ),
-  'sheet-target': createWalkieScene(stage =>
-    stage.press(stage.t('common.findPerson')),
+  'sheet-target': createWalkieScene(driver =>
+    driver.press(driver.t('common.findPerson')),
   ),
-  'sheet-history-empty': createWalkieScene(stage =>
-    stage.press(stage.t('walkie.history.short')),
+  'sheet-history-empty': createWalkieScene(driver =>
+    driver.press(driver.t('walkie.history.short')),
   ),
-  'sheet-history': async stage => {
-    await addConversation(stage, {premium: true});
-    await openWalkie(stage);
-    await stage.press(stage.t('walkie.history.short'));
+  'sheet-history': async driver => {
+    await addConversation(driver, {premium: true});
+    await openWalkie(driver);
+    await driver.press(driver.t('walkie.history.short'));
   },
-  'recordings-empty': async stage => {
-    await stage.addPhone({premium: true});
-    await stage.openRoute('Recordings');
+  'recordings-empty': async driver => {
+    await driver.addPhone({premium: true});
+    await driver.openRoute('Recordings');
   },
-  recordings: async stage => {
-    await addConversation(stage, {premium: true});
-    await stage.openRoute('Recordings');
+  recordings: async driver => {
+    await addConversation(driver, {premium: true});
+    await driver.openRoute('Recordings');
   },
-  strip: async stage => {
-    const {noor} = await addCast(stage);
-    await stage.showApp();
-    await startTalk(stage, noor, null, 1000);
-    await stage.showApp();
-    await stage.advanceTime(1000);
+  strip: async driver => {
+    const {noor} = await addSamplePhones(driver);
+    await driver.showApp();
+    await startTalk(driver, noor, null, 1000);
+    await driver.showApp();
+    await driver.advanceTime(1000);
   },
-  'message-playing': async stage => {
-    await openVoiceChat(stage);
-    await stage.press(stage.t('voiceClip.play'));
-    await stage.advanceTime(2000);
+  'message-playing': async driver => {
+    await openVoiceChat(driver);
+    await driver.press(driver.t('voiceClip.play'));
+    await driver.advanceTime(2000);
   },
   'message-recording': startRecording,
-  'message-review': async stage => {
-    await startRecording(stage);
-    await stage.press(stage.t('voiceClip.stop'));
+  'message-review': async driver => {
+    await startRecording(driver);
+    await driver.press(driver.t('voiceClip.stop'));
   },
 };

@@ -1,72 +1,76 @@
 import {MINUTE_MS} from '../../../src/utils/time';
-import {SAMPLE_CAST} from '../sampleCast';
+import {SAMPLE_PHONES} from '../samplePhones';
 
 const FAMILY_KEYS = ['aiko', 'mateo', 'noor'];
 
-const finishOnboarding = async stage => {
-  const phone = await stage.addNewPhone({permissionStatus: 'denied'});
-  await stage.typeText(stage.t('profile.name'), 'Rin');
-  await stage.press(stage.t('common.continue'));
-  await stage.press(stage.t('permissions.allow'));
+const finishOnboarding = async driver => {
+  const phone = await driver.addNewPhone({permissionStatus: 'denied'});
+  await driver.typeText(driver.t('profile.name'), 'Rin');
+  await driver.press(driver.t('common.continue'));
+  await driver.press(driver.t('permissions.allow'));
   return phone;
 };
 
-const addPeople = async (stage, keys, {number, passphrase}) => {
+const addPeople = async (driver, keys, {number, passphrase}) => {
   const people = [];
   for (const key of keys) {
     people.push(
-      await stage.addPhone({...SAMPLE_CAST[key], channel: number, passphrase}),
+      await driver.addPhone({
+        ...SAMPLE_PHONES[key],
+        channel: number,
+        passphrase,
+      }),
     );
   }
-  await stage.waitUntil(
-    () => stage.phones[0].getState().peers.ids.length === keys.length,
+  await driver.waitUntil(
+    () => driver.phones[0].getState().peers.ids.length === keys.length,
   );
   return people;
 };
 
-const inviteFamily = async stage => {
-  const phone = await finishOnboarding(stage);
+const inviteFamily = async driver => {
+  const phone = await finishOnboarding(driver);
   const getChannel = () => phone.getState().connection.channel;
-  await stage.press(stage.t('channel.createGroup'));
-  await stage.waitUntil(() => getChannel().passphrase);
-  await addPeople(stage, FAMILY_KEYS, getChannel());
+  await driver.press(driver.t('channel.createGroup'));
+  await driver.waitUntil(() => getChannel().passphrase);
+  await addPeople(driver, FAMILY_KEYS, getChannel());
 };
 
-const loseFriend = async stage => {
-  const {aiko} = await stage.addCast(['aiko', 'mateo']);
-  await stage.press(stage.t('common.nearbyCount', {count: 2}));
-  await stage.longPress('Aiko');
-  await stage.press(stage.t('people.alertOn'));
-  await stage.moveOutOfRange(aiko);
-  await stage.advanceTime(3 * MINUTE_MS);
+const disconnectPeer = async driver => {
+  const {aiko} = await driver.addSamplePhones(['aiko', 'mateo']);
+  await driver.press(driver.t('common.nearbyCount', {count: 2}));
+  await driver.longPress('Aiko');
+  await driver.press(driver.t('people.alertOn'));
+  await driver.moveOutOfRange(aiko);
+  await driver.advanceTime(3 * MINUTE_MS);
 };
 
 export default {
   'trailhead-invite': inviteFamily,
-  'trailhead-group': async stage => {
-    await inviteFamily(stage);
-    await stage.press(stage.t('common.done'));
+  'trailhead-group': async driver => {
+    await inviteFamily(driver);
+    await driver.press(driver.t('common.done'));
   },
-  'festival-nearby': loseFriend,
-  'festival-outbox': async stage => {
-    await loseFriend(stage);
-    await stage.press('Aiko');
-    await stage.typeText(stage.t('composer.direct'), 'Meet at the big wheel');
-    await stage.press(stage.t('common.send'));
-    const [, aiko, mateo] = stage.phones;
-    await stage.sendText(mateo, aiko, 'Where did you go?');
-    await stage.advanceTime(MINUTE_MS);
-    await stage.openRoute('Outbox');
+  'festival-nearby': disconnectPeer,
+  'festival-outbox': async driver => {
+    await disconnectPeer(driver);
+    await driver.press('Aiko');
+    await driver.typeText(driver.t('composer.direct'), 'Meet at the big wheel');
+    await driver.press(driver.t('common.send'));
+    const [, aiko, mateo] = driver.phones;
+    await driver.sendText(mateo, aiko, 'Where did you go?');
+    await driver.advanceTime(MINUTE_MS);
+    await driver.openRoute('Outbox');
   },
-  'storm-group': async stage => {
-    const phone = await finishOnboarding(stage);
-    await stage.press(stage.t('common.goOnline'));
+  'storm-group': async driver => {
+    const phone = await finishOnboarding(driver);
+    await driver.press(driver.t('common.goOnline'));
     const {channel} = phone.getState().connection;
-    const [aiko, mateo] = await addPeople(stage, ['aiko', 'mateo'], channel);
-    await stage.sendText(aiko, null, 'Power is out on Elm Street. All OK?');
-    await stage.sendText(mateo, null, 'We have a generator at number 12');
-    await stage.typeText(stage.t('composer.group'), 'Fine here. Coming over');
-    await stage.press(stage.t('common.send'));
-    await stage.advanceTime(5000);
+    const [aiko, mateo] = await addPeople(driver, ['aiko', 'mateo'], channel);
+    await driver.sendText(aiko, null, 'Power is out on Elm Street. All OK?');
+    await driver.sendText(mateo, null, 'We have a generator at number 12');
+    await driver.typeText(driver.t('composer.group'), 'Fine here. Coming over');
+    await driver.press(driver.t('common.send'));
+    await driver.advanceTime(5000);
   },
 };

@@ -41,7 +41,7 @@ export default {
     const bytes = createFileBytes(random, sizeBytes);
     const getCompletionTimeMs = watchCompletionTimes(simulation);
 
-    const sendMessage = async conversationId => {
+    const submitMessage = async conversationId => {
       const path = `${files.cacheDirectory}/sample.bin`;
       await files.writeBytes(path, bytes, 0);
       const mimeType = 'application/octet-stream';
@@ -54,6 +54,6 @@ export default {
         ? getCompletionTimeMs(receiver, copy)
         : null;
     };
-    return trackDelivery(action, sendMessage, getArrivalMs);
+    return trackDelivery(action, submitMessage, getArrivalMs);
   },
 };

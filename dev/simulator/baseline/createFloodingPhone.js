@@ -19,9 +19,9 @@ export const createFloodingPhone = ({options, radio, scheduler, packets}) => {
   const channelKey = JSON.stringify([options.channel, options.passphrase]);
   let cancelAnnouncement = null;
 
-  /** Calls `onReceive(receiver, hops)` once at each phone that it reaches. */
-  const floodPacket = (byteCount, onReceive) => {
-    const index = packets.push({source: phone, channelKey, onReceive}) - 1;
+  /** Calls `onArrival(receiver, hops)` once at each phone that it reaches. */
+  const floodPacket = (byteCount, onArrival) => {
+    const index = packets.push({source: phone, channelKey, onArrival}) - 1;
     const bytes = new Uint8Array(byteCount);
     createDataView(bytes).setUint32(0, index);
     seenIndexes.add(index);
@@ -63,7 +63,7 @@ export const createFloodingPhone = ({options, radio, scheduler, packets}) => {
       links.sendToLinks(bytes, endpointId);
     }
     if (packet.channelKey === channelKey) {
-      packet.onReceive(phone, hops);
+      packet.onArrival(phone, hops);
     }
   });
 

@@ -1,12 +1,12 @@
 import {HOUR_MS, MINUTE_MS} from '../../utils/time';
 import {StorageClass} from '../packetTypes';
 
-const KILOBYTE = 1000;
+const BYTES_PER_KB = 1000;
 
 const createPolicy = (lifetimeMs, maxCount, maxKilobytes) => ({
   lifetimeMs,
   maxCount,
-  maxBytes: maxKilobytes * KILOBYTE,
+  maxBytes: maxKilobytes * BYTES_PER_KB,
 });
 
 /** How long each class of packet is kept, and how much of it. */
@@ -24,7 +24,7 @@ export const isExpired = ({storageClass, createdAtMs}, nowMs) =>
 const sumBytes = entries =>
   entries.reduce((total, entry) => total + entry.byteCount, 0);
 
-const findHeaviestSource = (entries, getWeight) => {
+const findLargestSource = (entries, getWeight) => {
   const weights = new Map();
   entries.forEach(entry =>
     weights.set(
@@ -48,10 +48,10 @@ const findOldest = entries =>
  */
 export const chooseEviction = (entries, {maxCount, maxBytes}) => {
   if (entries.length > maxCount) {
-    return findOldest(findHeaviestSource(entries, () => 1));
+    return findOldest(findLargestSource(entries, () => 1));
   }
   if (sumBytes(entries) > maxBytes) {
-    return findOldest(findHeaviestSource(entries, entry => entry.byteCount));
+    return findOldest(findLargestSource(entries, entry => entry.byteCount));
   }
   return null;
 };

@@ -39,7 +39,7 @@ export const createPresence = ({
     refreshTask.cancelRun();
     topology = computeTopology(table.records, ownId, transport.getPeerIds());
     if (table.trimRecords(topology.paths)) {
-      gossip.forgetDroppedRecords();
+      gossip.pruneDroppedRecords();
       refreshTopology();
       return;
     }

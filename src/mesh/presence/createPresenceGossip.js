@@ -125,7 +125,7 @@ export const createPresenceGossip = ({
     sendSummary(peerId);
   };
 
-  const forgetDroppedRecords = () =>
+  const pruneDroppedRecords = () =>
     neighbors.forEach(({knownSequences}) =>
       [...knownSequences.keys()]
         .filter(id => !table.records.has(id))
@@ -140,6 +140,6 @@ export const createPresenceGossip = ({
       neighbors.forEach(neighbor => sendMissingRecords(neighbor)),
     receiveSummary,
     receiveRecords,
-    forgetDroppedRecords,
+    pruneDroppedRecords,
   };
 };

@@ -14,7 +14,7 @@ const RESEND_INTERVAL_MS = STALL_TIMEOUT_MS / 2;
 /**
  * Sends one stream onward from this phone, which is its source or a relay.
  * A group stream uses the tree. A direct stream follows the route; if it is
- * live, it changes to the tree for good once a next hop fails to confirm.
+ * live, it changes to the tree permanently once a next hop fails to confirm.
  */
 export const createStreamForwarder = (
   {mesh, identity, services: {clock}},

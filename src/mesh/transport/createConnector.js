@@ -25,7 +25,7 @@ export const createConnector = options => {
   const {services, ownToken, links, getTopology, isHeld} = options;
   const {clock, random} = services;
   const endpoints = createEndpointTable({clock, random, ownToken});
-  const {getDistantPairs, getQuietAtMs} = createDistantPairCache(
+  const {getDistantPairs, getStableAtMs} = createDistantPairCache(
     clock,
     getTopology,
   );
@@ -58,15 +58,15 @@ export const createConnector = options => {
     }
   };
 
-  // A phone that made room uses it at once, without waiting for quiet.
+  // A released slot is used at once, without waiting for a stable topology.
   const getActionablePairs = nowMs => {
     const linkLimit = getOptionalLinkLimit();
-    const hasMadeRoom =
+    const hasReleasedSlot =
       linkLimit < MAX_LINK_COUNT && links.listLinks().length <= linkLimit;
-    if (nowMs >= getQuietAtMs() || hasMadeRoom) {
+    if (nowMs >= getStableAtMs() || hasReleasedSlot) {
       return getDistantPairs();
     }
-    schedulePlan(getQuietAtMs());
+    schedulePlan(getStableAtMs());
     return [];
   };
 
@@ -177,8 +177,8 @@ export const createConnector = options => {
     schedulePlan();
   };
 
-  const recordSighting = sighting => {
-    endpoints.recordSighting(sighting);
+  const recordDiscovery = discovery => {
+    endpoints.recordDiscovery(discovery);
     schedulePlan();
   };
 
@@ -190,7 +190,7 @@ export const createConnector = options => {
 
   return {
     answerConnection,
-    recordSighting,
+    recordDiscovery,
     recordLoss: endpoints.recordLoss,
     recordClosedLink,
     schedulePlan,

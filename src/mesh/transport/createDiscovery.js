@@ -20,7 +20,7 @@ export const createDiscovery = ({
   let isRunning = false;
   let isScanning = false;
   let isScanRequested = false;
-  let disturbedAtMs = 0;
+  let stableSinceMs = 0;
   let scanStartedAtMs = 0;
   let scanCompletedAtMs = 0;
   let pauseScale = 1;
@@ -55,7 +55,7 @@ export const createDiscovery = ({
     const nowMs = clock.getMonotonicMs();
     const {scanMs, pauseMs} = selectScanSchedule({
       hasLinks: hasLinks(),
-      quietMs: nowMs - disturbedAtMs,
+      stableMs: nowMs - stableSinceMs,
       isPowerSaving,
     });
     if (isScanning && nowMs >= scanStartedAtMs + scanMs) {
@@ -81,7 +81,7 @@ export const createDiscovery = ({
 
   /** Scans without a pause for a while. */
   const scanEagerly = () => {
-    disturbedAtMs = clock.getMonotonicMs();
+    stableSinceMs = clock.getMonotonicMs();
     updateScan();
   };
 

@@ -1,9 +1,9 @@
 import {findDistantPairs} from './distantPairs';
 
-const QUIET_MS = 1000;
+const STABLE_AFTER_MS = 1000;
 
 /**
- * Finds the distant pairs once per topology. Until `getQuietAtMs()` the
+ * Finds the distant pairs once per topology. Until `getStableAtMs()` the
  * topology counts as changing: another phone may be repairing them already.
  */
 export const createDistantPairCache = (clock, getTopology) => {
@@ -14,7 +14,7 @@ export const createDistantPairCache = (clock, getTopology) => {
     if (topology !== cached.topology) {
       cached = {
         topology,
-        quietAtMs: clock.getMonotonicMs() + QUIET_MS,
+        stableAtMs: clock.getMonotonicMs() + STABLE_AFTER_MS,
         pairs: null,
       };
     }
@@ -27,5 +27,5 @@ export const createDistantPairCache = (clock, getTopology) => {
     return entry.pairs;
   };
 
-  return {getDistantPairs, getQuietAtMs: () => getEntry().quietAtMs};
+  return {getDistantPairs, getStableAtMs: () => getEntry().stableAtMs};
 };

@@ -61,10 +61,10 @@ export const createEndpointTable = ({clock, random, ownToken}) => {
         endpoint.endpointId === endpointId && endpoint.token !== token,
     );
 
-  const recordSighting = sighting => {
-    removeOldTokens(sighting);
+  const recordDiscovery = discovery => {
+    removeOldTokens(discovery);
     const nowMs = clock.getMonotonicMs();
-    const endpoint = keepEndpoint(sighting);
+    const endpoint = keepEndpoint(discovery);
     if (nowMs - endpoint.seenAtMs > ABSENCE_MS) {
       clearFailures(endpoint);
     }
@@ -108,7 +108,7 @@ export const createEndpointTable = ({clock, random, ownToken}) => {
   };
 
   return {
-    recordSighting,
+    recordDiscovery,
     removeOldTokens,
     recordFailedRequest,
     clearFailures,

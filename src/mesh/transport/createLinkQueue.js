@@ -11,15 +11,15 @@ export const createLinkQueue = () => {
   /** Returns false if the frame's priority has no room. */
   const addFrame = frame => {
     const fifo = fifos[frame.priority];
-    const hasRoom =
+    const hasCapacity =
       fifo.frames.length < MAX_QUEUED_FRAME_COUNT &&
       fifo.byteCount + frame.bytes.length <= MAX_QUEUED_BYTES;
-    if (hasRoom) {
+    if (hasCapacity) {
       fifo.frames.push(frame);
       fifo.byteCount += frame.bytes.length;
       frameCount += 1;
     }
-    return hasRoom;
+    return hasCapacity;
   };
 
   const takeFrame = priority => {

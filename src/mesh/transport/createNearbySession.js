@@ -86,7 +86,7 @@ export const createNearbySession = options => {
     endpointFound: event => {
       const token = readToken(event);
       if (token) {
-        connector.recordSighting({token, endpointId: event.endpointId});
+        connector.recordDiscovery({token, endpointId: event.endpointId});
       }
     },
     endpointLost: ({endpointId}) => connector.recordLoss(endpointId),

@@ -11,9 +11,9 @@ const ScanSchedule = {
 const EAGER_CONNECTED_MS = 20000;
 const EAGER_ALONE_MS = 2 * MINUTE_MS;
 
-/** `quietMs` is the time since going online, or since the last link closed. */
-export const selectScanSchedule = ({hasLinks, quietMs, isPowerSaving}) => {
-  if (quietMs < (hasLinks ? EAGER_CONNECTED_MS : EAGER_ALONE_MS)) {
+/** `stableMs` is the time since going online, or since the last link closed. */
+export const selectScanSchedule = ({hasLinks, stableMs, isPowerSaving}) => {
+  if (stableMs < (hasLinks ? EAGER_CONNECTED_MS : EAGER_ALONE_MS)) {
     return ScanSchedule.EAGER;
   }
   if (!hasLinks) {

@@ -25,7 +25,7 @@ const isOutOfReach = ({linkCount}) => linkCount > MAX_PATH_LINK_COUNT;
 
 /**
  * Returns the pairs of phones that are more than 7 links apart. If a small mesh
- * has none, it returns those at exactly 7, which any detour would separate.
+ * has none, it returns those at exactly 7, which any longer path would separate.
  */
 export const findDistantPairs = topology => {
   const {graph, paths, farthestLinkCount} = topology;

@@ -117,7 +117,7 @@ const findLowest = (items, getCost, maxCost) =>
 
 /**
  * Returns the link that a full phone gives up for `candidate`: one that has
- * gone silent, or else the one with the shortest detour, never a bridge. For a
+ * gone silent, or else the one with the shortest alternate path, never a bridge. For a
  * candidate that has a path, the swap must leave fewer distant pairs. Returns
  * null if no link qualifies.
  */
@@ -128,7 +128,7 @@ export const selectLinkToClose = ({
   candidate,
 }) => {
   const {graph, ownId} = topology;
-  const getDetour = ({peerId}) =>
+  const getAlternatePathLength = ({peerId}) =>
     getLinkCount(findPaths(graph, ownId, peerId), peerId);
   const silentLink = links.find(
     link => link.missedHeartbeatCount >= SILENT_HEARTBEAT_COUNT,
@@ -137,10 +137,10 @@ export const selectLinkToClose = ({
     return silentLink;
   }
   const redundantLinks = links.filter(
-    link => graph.has(link.peerId) && getDetour(link) < Infinity,
+    link => graph.has(link.peerId) && getAlternatePathLength(link) < Infinity,
   );
   return candidate.peerId === null
-    ? findLowest(redundantLinks, getDetour, Infinity)
+    ? findLowest(redundantLinks, getAlternatePathLength, Infinity)
     : findLowest(
         redundantLinks,
         link =>

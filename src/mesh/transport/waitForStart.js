@@ -4,7 +4,7 @@ const START_TIMEOUT_MS = 20000;
 
 /**
  * Waits for a Nearby call that starts advertising or discovery. Its task can
- * stay pending for good, which would block every later start and stop.
+ * stay pending indefinitely, which would block every later start and stop.
  */
 export const waitForStart = (clock, startPromise) =>
   new Promise((resolve, reject) => {

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import styled from 'styled-components/native';
 
-import {forgetChannel} from '../../redux/connectionThunks';
+import {removeRecentChannel} from '../../redux/connectionThunks';
 import {useRunThunk} from '../hooks/useRunThunk';
 import IconButton from '../kit/IconButton';
 import ListRow from '../kit/ListRow';
@@ -32,7 +32,7 @@ const RecentChannels = ({onSelect}) => {
           <IconButton
             icon="close"
             label={t('channel.forget', {number: channel.number})}
-            onPress={() => runThunk(forgetChannel(channel.id))}
+            onPress={() => runThunk(removeRecentChannel(channel.id))}
           />
         </Row>
       ))}

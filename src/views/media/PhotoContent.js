@@ -13,7 +13,7 @@ import PhotoOverlay from './PhotoOverlay';
 import {useTransfer} from './useTransfer';
 import {getTransferAction, useTransferText} from './useTransferText';
 
-const PLACEHOLDER_BLUR_RADIUS = 6;
+const PLACEHOLDER_BLUR_RADIUS_DP = 6;
 
 // The photo reaches into the bubble's padding, which leaves a thin border.
 const BLEED_DP = 8;
@@ -82,7 +82,7 @@ const PhotoContent = ({message, onLongPress}) => {
           {thumbnailUri && (
             <Picture
               source={{uri: thumbnailUri}}
-              blurRadius={PLACEHOLDER_BLUR_RADIUS}
+              blurRadius={PLACEHOLDER_BLUR_RADIUS_DP}
             />
           )}
           {photoUri && (

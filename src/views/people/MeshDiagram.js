@@ -9,14 +9,14 @@ import DirectionView from '../kit/DirectionView';
 import Icon from '../kit/Icon';
 import {layOutMesh} from './layOutMesh';
 
-const HEIGHT = 200;
-const MAX_WIDTH = 420;
-const OWN_RADIUS = 20;
-const MIN_AVATAR_RADIUS = 12;
-const MAX_DOT_RADIUS = 5;
+const HEIGHT_DP = 200;
+const MAX_WIDTH_DP = 420;
+const OWN_RADIUS_DP = 20;
+const MIN_AVATAR_RADIUS_DP = 12;
+const MAX_DOT_RADIUS_DP = 5;
 const RING_FILL_OPACITY = 0.13;
 
-const hasAvatar = node => node.radius >= MIN_AVATAR_RADIUS;
+const hasAvatar = node => node.radius >= MIN_AVATAR_RADIUS_DP;
 
 /** Who relays for whom. It is decorative: the list states the same in words. */
 const MeshDiagram = ({peers}) => {
@@ -25,7 +25,10 @@ const MeshDiagram = ({peers}) => {
   const [width, setWidth] = useState(0);
   const {ringRadii, nodes} = useMemo(
     () =>
-      layOutMesh(peers, {width: Math.min(width, MAX_WIDTH), height: HEIGHT}),
+      layOutMesh(peers, {
+        width: Math.min(width, MAX_WIDTH_DP),
+        height: HEIGHT_DP,
+      }),
     [peers, width],
   );
 
@@ -59,7 +62,7 @@ const MeshDiagram = ({peers}) => {
       key={peer.id}
       cx={x}
       cy={y}
-      r={Math.min(radius, MAX_DOT_RADIUS)}
+      r={Math.min(radius, MAX_DOT_RADIUS_DP)}
       fill={nameColors[peer.color]}
     />
   );
@@ -76,8 +79,8 @@ const MeshDiagram = ({peers}) => {
       >
         {width > 0 && (
           <>
-            <Svg width={width} height={HEIGHT}>
-              <G transform={`translate(${width / 2} ${HEIGHT / 2})`}>
+            <Svg width={width} height={HEIGHT_DP}>
+              <G transform={`translate(${width / 2} ${HEIGHT_DP / 2})`}>
                 {ringRadii.map(renderRing)}
                 {nodes.map(renderLink)}
                 {nodes.filter(node => !hasAvatar(node)).map(renderDot)}
@@ -106,22 +109,22 @@ const MeshDiagram = ({peers}) => {
 };
 
 const Canvas = styled(DirectionView)`
-  height: ${HEIGHT}px;
+  height: ${HEIGHT_DP}px;
   align-items: center;
   justify-content: center;
 `;
 
 const Disc = styled.View`
   position: absolute;
-  border-radius: ${OWN_RADIUS + 2}px;
+  border-radius: ${OWN_RADIUS_DP + 2}px;
   border-width: 2px;
   border-color: ${({theme}) => theme.colors.surface};
   background-color: ${({theme}) => theme.colors.surface};
 `;
 
 const OwnDisc = styled(Disc)`
-  width: ${OWN_RADIUS * 2 + 4}px;
-  height: ${OWN_RADIUS * 2 + 4}px;
+  width: ${OWN_RADIUS_DP * 2 + 4}px;
+  height: ${OWN_RADIUS_DP * 2 + 4}px;
   align-items: center;
   justify-content: center;
   background-color: ${({theme}) => theme.colors.primary};

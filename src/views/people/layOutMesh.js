@@ -1,10 +1,10 @@
 const MIN_RING_COUNT = 3;
-const INNER_RING_RADIUS = 52;
-const EDGE_MARGIN = 22;
-const MIN_NODE_RADIUS = 2.5;
-const MAX_NODE_RADIUS = 16;
+const INNER_RING_RADIUS_DP = 52;
+const EDGE_MARGIN_DP = 22;
+const MIN_NODE_RADIUS_DP = 2.5;
+const MAX_NODE_RADIUS_DP = 16;
 const MAX_ARC_HEIGHT_RATIO = 0.85;
-const SINGLE_NODE_OFFSET = 0.3;
+const SINGLE_NODE_OFFSET_RATIO = 0.3;
 
 /** Each direct peer with everyone behind it, in depth-first order. */
 const listBranches = peers => {
@@ -37,29 +37,29 @@ const getRingRadii = (peers, width) => {
     ...peers.map(peer => peer.hops + 1),
   );
   const ringGap =
-    (width / 2 - EDGE_MARGIN - INNER_RING_RADIUS) / (ringCount - 1);
+    (width / 2 - EDGE_MARGIN_DP - INNER_RING_RADIUS_DP) / (ringCount - 1);
   return Array.from(
     {length: ringCount},
-    (_, hops) => INNER_RING_RADIUS + hops * ringGap,
+    (_, hops) => INNER_RING_RADIUS_DP + hops * ringGap,
   );
 };
 
 // From -1 (top) to 1 (bottom). Single nodes alternate, so a chain zigzags.
 const getArcOffset = (index, nodeCount, hops) =>
   nodeCount === 1
-    ? SINGLE_NODE_OFFSET * (hops % 2 === 0 ? -1 : 1)
+    ? SINGLE_NODE_OFFSET_RATIO * (hops % 2 === 0 ? -1 : 1)
     : (2 * index + 1) / nodeCount - 1;
 
 const layOutArc = ({arcPeers, ringRadii, hops, sideSign, height}) => {
   const ringRadius = ringRadii[hops];
   const halfHeight = Math.min(
     ringRadius * MAX_ARC_HEIGHT_RATIO,
-    height / 2 - EDGE_MARGIN,
+    height / 2 - EDGE_MARGIN_DP,
   );
   const ringGap = ringRadii[1] - ringRadii[0];
   const radius = Math.max(
-    MIN_NODE_RADIUS,
-    Math.min(MAX_NODE_RADIUS, ringGap / 2, halfHeight / arcPeers.length),
+    MIN_NODE_RADIUS_DP,
+    Math.min(MAX_NODE_RADIUS_DP, ringGap / 2, halfHeight / arcPeers.length),
   );
   return arcPeers.map((peer, index) => {
     const y = halfHeight * getArcOffset(index, arcPeers.length, hops);

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {eraseEverything} from '../../redux/appThunks';
+import {eraseAllData} from '../../redux/appThunks';
 import {useRunThunk} from '../hooks/useRunThunk';
 import ConfirmDialog from '../kit/ConfirmDialog';
 import Notice from '../kit/Notice';
@@ -20,7 +20,7 @@ const EraseDialog = ({isVisible, onClose}) => {
       onClose={onClose}
       onConfirm={() => {
         onClose();
-        runThunk(eraseEverything());
+        runThunk(eraseAllData());
       }}
     >
       {isSosActive && (

@@ -43,7 +43,7 @@ const OwnSosStatus = ({own}) => {
   return (
     <EmergencyFrame
       header={
-        <CloseButton
+        <DismissButton
           icon="arrow-back"
           variant="header"
           label={t('common.back')}
@@ -116,7 +116,7 @@ const OwnSosStatus = ({own}) => {
   );
 };
 
-const CloseButton = styled(IconButton)`
+const DismissButton = styled(IconButton)`
   margin: 4px 4px -16px;
   z-index: 1;
 `;

@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 
 import {useIsCovered} from '../hooks/useIsCovered';
 
-const subscribeToNothing = () => () => {};
+const skipSubscription = () => () => {};
 
 /** Returns a feed's snapshot. Its sensor runs only while the view can be seen. */
 export const useSensorFeed = (feed, isNeeded) => {
@@ -11,7 +11,7 @@ export const useSensorFeed = (feed, isNeeded) => {
   const isCovered = useIsCovered();
   const isRunning = isNeeded && isForeground && !isCovered;
   return useSyncExternalStore(
-    isRunning ? feed.subscribe : subscribeToNothing,
+    isRunning ? feed.subscribe : skipSubscription,
     feed.getSnapshot,
   );
 };

@@ -21,7 +21,7 @@ const RunningMicrophoneTest = ({onEnd}) => {
   const {isStopped, errorCode} = useRecorder({
     draftId: DRAFT_ID,
     maxDurationMs: TEST_DURATION_MS,
-    onGone: onEnd,
+    onDraftClosed: onEnd,
   });
   const isFinished = wasPlayed && !isClipPlaying;
 

@@ -11,14 +11,14 @@ export const FOOTER_HEIGHT_DP = 52;
 /** Under the talk button: advice while waiting, otherwise who talked last. */
 const TalkFooter = ({view, maxScale, onOpenHistory}) => {
   const {t} = useTranslation();
-  const {status, isPressed, incoming, isVoxListening, wasOverruled} = view;
+  const {status, isPressed, incoming, isVoxListening, wasPreempted} = view;
   return (
     <Row>
       {status === 'waiting' && (
         <AppText
           variant="secondary"
-          tone={wasOverruled ? 'danger' : 'secondaryText'}
-          isBold={wasOverruled}
+          tone={wasPreempted ? 'danger' : 'secondaryText'}
+          isBold={wasPreempted}
           maxScale={maxScale}
           isCentered
         >

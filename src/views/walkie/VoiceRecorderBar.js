@@ -45,7 +45,7 @@ const VoiceRecorderBar = ({conversationId, replyToId, onSent, onClose}) => {
   );
   const {isRecording, isStopped, errorCode, levels} = useRecorder({
     draftId: conversationId,
-    onGone: onClose,
+    onDraftClosed: onClose,
   });
   const recordedMs = levels.length * FRAME_MS;
   const limitMs = useSelector(selectMaxMessageMs);
@@ -61,7 +61,7 @@ const VoiceRecorderBar = ({conversationId, replyToId, onSent, onClose}) => {
     }
   }, [isHidden, isRecording, isPlaying, conversationId, runThunk]);
 
-  const sendMessage = async () => {
+  const submitMessage = async () => {
     setIsSending(true);
     if (await runThunk(sendVoiceMessage(conversationId, replyToId))) {
       onSent();
@@ -134,7 +134,7 @@ const VoiceRecorderBar = ({conversationId, replyToId, onSent, onClose}) => {
           variant="filled"
           label={t('voiceClip.send')}
           disabled={isSending || recordedMs === 0}
-          onPress={sendMessage}
+          onPress={submitMessage}
         />
       </Row>
     </Column>

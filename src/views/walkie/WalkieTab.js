@@ -7,7 +7,7 @@ import {selectTalkTarget, setWalkieOpen} from '../../redux/voiceThunks';
 import {useIsCovered} from '../hooks/useIsCovered';
 import SoundSheet from './SoundSheet';
 import TalkHistorySheet from './TalkHistorySheet';
-import TalkStage from './TalkStage';
+import TalkArea from './TalkArea';
 import TargetChips from './TargetChips';
 import TargetSheet from './TargetSheet';
 import VoxSheet from './VoxSheet';
@@ -49,7 +49,7 @@ const WalkieTab = () => {
 
   return (
     <Tab>
-      <TalkStage
+      <TalkArea
         header={<TargetChips onSearch={() => setSheetName('target')} />}
         footer={<WalkieControls onOpenSheet={setSheetName} />}
         onOpenHistory={() => setSheetName('history')}

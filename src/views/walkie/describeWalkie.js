@@ -135,9 +135,9 @@ export const describeButton = (t, view) => {
 };
 
 /** Returns the advice under the button while a press waits. */
-export const describeWaitHint = (t, {wasOverruled, isLatched, blockerName}) => {
+export const describeWaitHint = (t, {wasPreempted, isLatched, blockerName}) => {
   const pressKey = isLatched ? 'queued' : 'keepHolding';
-  return t(`walkie.${wasOverruled ? 'overruled' : pressKey}`, {
+  return t(`walkie.${wasPreempted ? 'overruled' : pressKey}`, {
     name: blockerName,
   });
 };
@@ -147,7 +147,7 @@ export const describeAnnouncement = (t, view) => {
   if (view.status !== 'waiting') {
     return describeStatus(t, view).title;
   }
-  return view.wasOverruled
+  return view.wasPreempted
     ? describeWaitHint(t, view)
     : describeButton(t, view).label;
 };

@@ -13,9 +13,9 @@ const TICK_MS = 250;
  * Records `draftId` while the calling component is mounted, unless that draft
  * exists already. Returns `{isRecording, isStopped, errorCode, levels}`,
  * with one level for each recorded frame.
- * @param onGone The recorder did not start, or the draft was sent or discarded.
+ * @param onDraftClosed The recorder did not start, or the draft was sent or discarded.
  */
-export const useRecorder = ({draftId, maxDurationMs, onGone}) => {
+export const useRecorder = ({draftId, maxDurationMs, onDraftClosed}) => {
   const runThunk = useRunThunk();
   const {voice} = useRuntimeContext();
   const [isStarting, setIsStarting] = useState(true);
@@ -23,7 +23,7 @@ export const useRecorder = ({draftId, maxDurationMs, onGone}) => {
   const isRecording = useSelector(
     state => state.voice.recordingDraftId === draftId,
   );
-  const isGone = !isStarting && draft === null;
+  const isDraftClosed = !isStarting && draft === null;
   useNow(isRecording ? TICK_MS : null);
 
   const startRecording = useEffectEvent(async signal => {
@@ -32,7 +32,7 @@ export const useRecorder = ({draftId, maxDurationMs, onGone}) => {
     }
     setIsStarting(false);
   });
-  const reportGone = useEffectEvent(() => onGone());
+  const reportDraftClosed = useEffectEvent(() => onDraftClosed());
 
   useEffect(() => {
     const controller = new AbortController();
@@ -44,10 +44,10 @@ export const useRecorder = ({draftId, maxDurationMs, onGone}) => {
   }, [runThunk, draftId]);
 
   useEffect(() => {
-    if (isGone) {
-      reportGone();
+    if (isDraftClosed) {
+      reportDraftClosed();
     }
-  }, [isGone]);
+  }, [isDraftClosed]);
 
   return {
     isRecording,

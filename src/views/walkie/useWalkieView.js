@@ -21,7 +21,7 @@ const selectWalkieView = state => {
     speakerName: selectLabel(state, voice.incoming?.speakerId),
     incoming: voice.incoming,
     talkStartedAt: voice.talkStartedAt,
-    wasOverruled: voice.wasOverruled,
+    wasPreempted: voice.wasPreempted,
     isVoxListening: voice.isVoxListening,
     isUnheard: voice.isUnheard,
     isLatched: voice.isLatched,

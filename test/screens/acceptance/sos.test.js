@@ -1,5 +1,9 @@
 import {updatePeer} from '../../../src/redux/peerThunks';
-import {COUNTDOWN_MS, HUT, MEADOW} from '../../sos/sosHelpers';
+import {
+  COUNTDOWN_MS,
+  FIRST_POSITION,
+  SECOND_POSITION,
+} from '../../sos/sosHelpers';
 import {createChain} from '../../support/createTestNetwork';
 import {renderPhones} from '../../support/renderPhones';
 import {getArrowDeg} from '../sos/getArrowDeg';
@@ -9,8 +13,8 @@ test('acceptance 8: SOS from a muted peer opens the alarm with sound, distance a
     screens: [a, b],
     advanceTime,
   } = await renderPhones(await createChain(['A', 'B']));
-  a.phone.fakes.location.position = MEADOW;
-  b.phone.fakes.location.position = HUT;
+  a.phone.fakes.location.position = SECOND_POSITION;
+  b.phone.fakes.location.position = FIRST_POSITION;
   await a.dispatch(updatePeer(b.phone.id, {muted: true}));
 
   await b.pressControl('SOS');

@@ -45,7 +45,7 @@ const performGesture = async (screen, steps) => {
   }
 };
 
-test("a stranger's photo on a public channel is not decoded until tapped", async () => {
+test("an unknown sender's photo on a public channel is not decoded until tapped", async () => {
   const screen = await receiveInGroup(sendPhoto, createPhotoFile(), {
     passphrase: null,
   });

@@ -1,11 +1,16 @@
 import {AccessibilityInfo} from 'react-native';
 
-import {setLocked} from '../../../src/redux/appSlice';
+import {setLockState} from '../../../src/redux/appSlice';
 import {refreshChecks} from '../../../src/redux/checksThunks';
 import {selectBlockedPeers} from '../../../src/redux/peersSlice';
 import {endSos} from '../../../src/redux/sosThunks';
 import {sendTextTo} from '../../messaging/messagingHelpers';
-import {deliverSos, getOwnSos, HUT, MEADOW} from '../../sos/sosHelpers';
+import {
+  deliverSos,
+  getOwnSos,
+  FIRST_POSITION,
+  SECOND_POSITION,
+} from '../../sos/sosHelpers';
 import {createChain} from '../../support/createTestNetwork';
 import {renderPhones} from '../../support/renderPhones';
 import {getArrowDeg} from './getArrowDeg';
@@ -14,8 +19,8 @@ import {getArrowDeg} from './getArrowDeg';
 const renderAlert = async ({preparePhones, names = ['Rin', 'Jonas']} = {}) => {
   const {network, phones} = await createChain(names);
   const [receiver, sender] = phones;
-  receiver.fakes.location.position = MEADOW;
-  sender.fakes.location.position = HUT;
+  receiver.fakes.location.position = SECOND_POSITION;
+  sender.fakes.location.position = FIRST_POSITION;
   await preparePhones?.(receiver, sender);
   for (const phone of phones.slice(1)) {
     await deliverSos(network, phone);
@@ -180,7 +185,7 @@ test('Block asks first, then blocks', async () => {
 describe('while the app is locked', () => {
   const lockApp = receiver => {
     receiver.fakes.biometrics.isAccepted = false;
-    receiver.dispatch(setLocked(true));
+    receiver.dispatch(setLockState(true));
   };
 
   test('Message leads to the lock, not to the chat', async () => {

@@ -5,7 +5,7 @@ import {
   getConversationId,
   readAllMessages,
 } from '../../messaging/messagingHelpers';
-import {HUT, MEADOW} from '../../sos/sosHelpers';
+import {FIRST_POSITION, SECOND_POSITION} from '../../sos/sosHelpers';
 import {createChain} from '../../support/createTestNetwork';
 import {renderPhones} from '../../support/renderPhones';
 import {getArrowDeg} from './getArrowDeg';
@@ -17,7 +17,7 @@ const renderPair = async options => {
     ['Rin', 'Aiko'].map(name => ({name, ...options})),
   );
   const [rin, aiko] = phones;
-  rin.fakes.location.position = MEADOW;
+  rin.fakes.location.position = SECOND_POSITION;
   await rin.dispatch(restorePremium());
   const view = await renderPhones({network, phones: [rin]});
 
@@ -57,7 +57,7 @@ describe('sharing', () => {
     await view.advanceTime(500);
 
     expect(await readAllMessages(view.aiko)).toMatchObject([
-      {kind: 'location', ...MEADOW},
+      {kind: 'location', ...SECOND_POSITION},
     ]);
   });
 
@@ -69,12 +69,14 @@ describe('sharing', () => {
     await view.screen.pressControl('Share');
     await view.advanceTime(500);
 
-    expect(await readAllMessages(view.aiko, view.rin)).toMatchObject([MEADOW]);
+    expect(await readAllMessages(view.aiko, view.rin)).toMatchObject([
+      SECOND_POSITION,
+    ]);
   });
 
   test('quotes the message that is replied to', async () => {
     const view = await renderPair({passphrase: 'owl'});
-    await view.receiveLocation(HUT);
+    await view.receiveLocation(FIRST_POSITION);
     await view.screen.longPressControl(/860 m/);
     await view.screen.pressControl('Reply');
     await openShareDialog(view);
@@ -120,7 +122,7 @@ describe('a received location', () => {
   test('shows distance, arrow, age and accuracy', async () => {
     const {screen, receiveLocation} = await renderPair();
 
-    await receiveLocation(HUT, 3 * MINUTE_MS);
+    await receiveLocation(FIRST_POSITION, 3 * MINUTE_MS);
 
     expect(screen.getByText('860 m')).toBeOnTheScreen();
     expect(screen.getByText('north-west · 3 min ago · ±9 m')).toBeOnTheScreen();
@@ -134,8 +136,8 @@ describe('a received location', () => {
     const {screen, receiveLocation} = await renderPair();
 
     await receiveLocation({
-      ...MEADOW,
-      lat: MEADOW.lat + distanceM / METERS_PER_DEGREE,
+      ...SECOND_POSITION,
+      lat: SECOND_POSITION.lat + distanceM / METERS_PER_DEGREE,
     });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
@@ -145,7 +147,7 @@ describe('a received location', () => {
     const {screen, rin, receiveLocation} = await renderPair();
     rin.fakes.location.position = null;
 
-    await receiveLocation(HUT);
+    await receiveLocation(FIRST_POSITION);
 
     expect(screen.getByText('Finding your location…')).toBeOnTheScreen();
   });
@@ -155,18 +157,18 @@ describe('a received location', () => {
     const measuredAtMs = rin.fakes.clock.getWallClockMs() - 20 * MINUTE_MS;
     Object.assign(rin.fakes.location, {
       position: null,
-      lastFix: {...MEADOW, measuredAtMs},
+      lastFix: {...SECOND_POSITION, measuredAtMs},
     });
 
-    await receiveLocation(HUT);
+    await receiveLocation(FIRST_POSITION);
 
     expect(screen.getByText(/where you were 20 min ago/)).toBeOnTheScreen();
   });
 
   test('shares one GPS watch with other bubbles, until the tab is left', async () => {
     const {screen, rin, receiveLocation} = await renderPair();
-    await receiveLocation(HUT);
-    await receiveLocation(HUT);
+    await receiveLocation(FIRST_POSITION);
+    await receiveLocation(FIRST_POSITION);
     expect(rin.fakes.location.watchers.size).toBe(1);
 
     await screen.pressControl('Settings');
@@ -176,7 +178,7 @@ describe('a received location', () => {
 
   test('opens the Premium screen for a free user', async () => {
     const {screen, receiveLocation} = await renderPair();
-    await receiveLocation(HUT);
+    await receiveLocation(FIRST_POSITION);
 
     await screen.pressText('860 m');
 
@@ -186,8 +188,11 @@ describe('a received location', () => {
 
   test('opens the compass, which points to the latest location', async () => {
     const {screen, receiveLocation} = await renderPair({premium: true});
-    await receiveLocation(HUT);
-    await receiveLocation({...MEADOW, lon: MEADOW.lon + 0.01});
+    await receiveLocation(FIRST_POSITION);
+    await receiveLocation({
+      ...SECOND_POSITION,
+      lon: SECOND_POSITION.lon + 0.01,
+    });
 
     await screen.pressText('860 m');
 

@@ -1,11 +1,11 @@
-import {setLocked} from '../../../src/redux/appSlice';
-import {COUNTDOWN_MS, getOwnSos, HUT} from '../../sos/sosHelpers';
+import {setLockState} from '../../../src/redux/appSlice';
+import {COUNTDOWN_MS, getOwnSos, FIRST_POSITION} from '../../sos/sosHelpers';
 import {createChain} from '../../support/createTestNetwork';
 import {renderPhones} from '../../support/renderPhones';
 
 const renderSender = async (names = ['Jonas']) => {
   const {network, phones} = await createChain(names);
-  phones[0].fakes.location.position = HUT;
+  phones[0].fakes.location.position = FIRST_POSITION;
   const view = await renderPhones({network, phones: [phones[0]]});
   const [screen] = view.screens;
   const sendSos = async () => {
@@ -85,7 +85,7 @@ test('it is on Home after a restart, until "I\'m safe" is confirmed', async () =
 
 test('it can be sent while the app is locked', async () => {
   const {screen, sendSos} = await renderSender();
-  await screen.dispatch(setLocked(true));
+  await screen.dispatch(setLockState(true));
 
   await sendSos();
 

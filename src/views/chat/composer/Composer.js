@@ -18,7 +18,7 @@ import ComposerField from './ComposerField';
 import PhrasePickerSheet from './PhrasePickerSheet';
 import {useDraft} from './useDraft';
 
-const BUTTON_SIZE = 50;
+const BUTTON_SIZE_DP = 50;
 
 // Whatever was typed while the message was being saved stays in the field.
 const removePrefix = (text, prefix) =>
@@ -102,7 +102,11 @@ const Composer = ({conversationId, label, replyTo, onClearReply}) => {
           onTakePhoto={() => attachmentActions.takePhoto()}
           onCancelReply={onClearReply}
         />
-        <IconButton variant="filled" size={BUTTON_SIZE} {...mainButtonProps} />
+        <IconButton
+          variant="filled"
+          size={BUTTON_SIZE_DP}
+          {...mainButtonProps}
+        />
       </Row>
       <AttachmentSheet
         isVisible={openTool === 'attachments'}

@@ -10,7 +10,7 @@ import {usePeerLabel} from '../../people/usePeer';
 import CaptionLine from './CaptionLine';
 import MessageBubble from './MessageBubble';
 
-const AVATAR_SIZE = 28;
+const AVATAR_SIZE_DP = 28;
 
 /** One row of `buildMessageRows`: its markers, avatar and bubble. */
 const MessageRow = ({
@@ -50,7 +50,7 @@ const MessageRow = ({
                 hitSlop={10}
                 onPress={() => handlers.openChat(senderId)}
               >
-                <PeerAvatar peerId={senderId} size={AVATAR_SIZE} />
+                <PeerAvatar peerId={senderId} size={AVATAR_SIZE_DP} />
               </AvatarButton>
             )}
           </AvatarColumn>
@@ -98,11 +98,11 @@ const Row = styled.View`
 `;
 
 const AvatarColumn = styled.View`
-  width: ${AVATAR_SIZE}px;
+  width: ${AVATAR_SIZE_DP}px;
 `;
 
 const AvatarButton = styled(Touchable)`
-  border-radius: ${AVATAR_SIZE / 2}px;
+  border-radius: ${AVATAR_SIZE_DP / 2}px;
 `;
 
 const RetryRow = styled.View`

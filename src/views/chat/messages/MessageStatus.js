@@ -7,7 +7,7 @@ import LabelledIcon from '../../kit/LabelledIcon';
 import Touchable from '../../kit/Touchable';
 import {STATUS_ICONS} from './messageIcons';
 
-const ICON_SIZE = 15;
+const ICON_SIZE_DP = 15;
 const HIT_SLOP = {top: 16, bottom: 16, left: 8, right: 12};
 
 /** The ticks of an own message. A group's count opens the list of receivers. */
@@ -20,7 +20,7 @@ const MessageStatus = ({message, hasLabel, onShowReceivers}) => {
     : t(`chat.status.${status}`);
   const iconProps = {
     name: STATUS_ICONS[status],
-    size: ICON_SIZE,
+    size: ICON_SIZE_DP,
     tone: 'onPrimary',
   };
   if (!hasCount && !hasLabel) {

@@ -14,7 +14,7 @@ const ReplyQuote = ({message, isOnPrimary, style}) => {
   const tone = isOnPrimary ? 'onPrimary' : 'accent';
   return (
     <Quote $tone={tone} $isOnPrimary={isOnPrimary} style={style}>
-      {isOnPrimary && <Shade />}
+      {isOnPrimary && <Scrim />}
       <AppText variant="caption" size={13} tone={tone} isBold numberOfLines={1}>
         {isOwn ? t('common.you') : senderName}
       </AppText>
@@ -42,7 +42,7 @@ const Quote = styled.View`
 `;
 
 // Darker than the bubble in every theme, which keeps white text readable.
-const Shade = styled.View`
+const Scrim = styled.View`
   position: absolute;
   top: 0;
   bottom: 0;

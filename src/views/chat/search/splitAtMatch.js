@@ -7,11 +7,11 @@ const PARTIAL_WORD = /^\S* /;
 const LEADING_MARKS = /^\p{M}*/u;
 
 /** Returns the lowest value up to `maxValue` that passes a monotonic test. */
-const findLowest = (maxValue, isEnough) => {
+const findLowerBound = (maxValue, isAtOrAboveBound) => {
   let [low, high] = [0, maxValue];
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    [low, high] = isEnough(middle) ? [low, middle] : [middle + 1, high];
+    [low, high] = isAtOrAboveBound(middle) ? [low, middle] : [middle + 1, high];
   }
   return low;
 };
@@ -41,10 +41,10 @@ export const splitAtMatch = (text, query) => {
   if (!containsQuery(0, line.length)) {
     return {before: '', match: '', after: getExcerpt(line)};
   }
-  const baseEnd = findLowest(line.length, end => containsQuery(0, end));
+  const baseEnd = findLowerBound(line.length, end => containsQuery(0, end));
   const start =
     baseEnd -
-    findLowest(baseEnd, length => containsQuery(baseEnd - length, baseEnd));
+    findLowerBound(baseEnd, length => containsQuery(baseEnd - length, baseEnd));
   const end = baseEnd + line.slice(baseEnd).match(LEADING_MARKS)[0].length;
   return {
     before: shortenStart(line.slice(0, start)),

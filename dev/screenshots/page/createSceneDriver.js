@@ -8,13 +8,13 @@ import {createSceneNetwork} from './createSceneNetwork';
 
 const LONG_PRESS_MS = 650;
 const SETTLE_VIRTUAL_MS = 200;
-const QUIET_PERIOD_MS = 120;
+const IDLE_PERIOD_MS = 120;
 const MAX_SETTLE_MS = 1000;
 
 const waitForFrame = () => new Promise(requestAnimationFrame);
 
 /** Resolves when the DOM stops changing, or gives up on an endless animation. */
-const waitForQuietDom = async () => {
+const waitForIdleDom = async () => {
   const startMs = performance.now();
   let lastChangeMs = startMs;
   const observer = new MutationObserver(() => {
@@ -29,7 +29,7 @@ const waitForQuietDom = async () => {
     await waitForFrame();
     await waitForFrame();
   } while (
-    performance.now() - lastChangeMs < QUIET_PERIOD_MS &&
+    performance.now() - lastChangeMs < IDLE_PERIOD_MS &&
     performance.now() - startMs < MAX_SETTLE_MS
   );
   observer.disconnect();
@@ -39,7 +39,7 @@ const waitForQuietDom = async () => {
  * What a scene receives: the network's helpers, and input on the first phone.
  * The app mounts at the first input, so messages sent before it stay unread.
  */
-export const createStage = variant => {
+export const createSceneDriver = variant => {
   const network = createSceneNetwork(variant);
   const root = createRoot(document.getElementById('root'));
   const getRuntime = () => network.phones[0].runtime;
@@ -66,19 +66,19 @@ export const createStage = variant => {
         </View>,
       ),
     );
-    await waitForQuietDom();
+    await waitForIdleDom();
   };
 
   const showApp = async () => {
     await mountApp();
-    await waitForQuietDom();
+    await waitForIdleDom();
   };
 
   const performStep = async step => {
     await mountApp();
     await step();
     await network.advanceTime(SETTLE_VIRTUAL_MS);
-    await waitForQuietDom();
+    await waitForIdleDom();
   };
 
   const performInput = (...args) =>

@@ -1,11 +1,11 @@
 export const SAMPLE_PASSPHRASE = 'maple otter ridge';
 
 /**
- * The people in the screenshots, as `addPhone` options. Rin holds the phone
+ * The phones in the screenshots, as `addPhone` options. Rin holds the phone
  * that is shown. Radios reach 50 m, so they link as
  * Noor - Mateo - Rin - Aiko - Jonas - Sam, with Ilse next to Rin only.
  */
-export const SAMPLE_CAST = {
+export const SAMPLE_PHONES = {
   rin: {name: 'Rin', color: 4, x: 0},
   aiko: {name: 'Aiko', color: 9, x: 40},
   mateo: {name: 'Mateo', color: 6, x: -40},

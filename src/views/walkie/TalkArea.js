@@ -32,7 +32,7 @@ const getHaloSize = ({width, height}, isBesideText) => {
  * The talk button, with the floor's state above it, between `header` and
  * `footer`. In a short window the button moves to the side.
  */
-const TalkStage = ({header, footer, onOpenHistory}) => {
+const TalkArea = ({header, footer, onOpenHistory}) => {
   const {t} = useTranslation();
   const view = useWalkieView();
   const {status, incoming, isPressed} = view;
@@ -120,4 +120,4 @@ const TextColumn = styled.ScrollView`
   align-self: stretch;
 `;
 
-export default TalkStage;
+export default TalkArea;
