@@ -1,25 +1,25 @@
 import {MINUTE_MS} from '../../src/utils/time';
 import {
-  createTrio,
+  createThreePhoneChain,
   deliverText,
   readBodies,
 } from '../messaging/messagingHelpers';
 
-const createBackgroundTrio = async () => {
-  const trio = await createTrio();
-  trio.eve.fakes.system.setForeground(false);
-  await trio.network.advanceTime(15 * MINUTE_MS);
-  return trio;
+const createBackgroundRelay = async () => {
+  const chain = await createThreePhoneChain();
+  chain.eve.fakes.system.setForeground(false);
+  await chain.network.advanceTime(15 * MINUTE_MS);
+  return chain;
 };
 
 test('a phone in the background keeps its foreground service', async () => {
-  const {eve} = await createBackgroundTrio();
+  const {eve} = await createBackgroundRelay();
 
   expect(eve.fakes.notifier.ongoing).toMatchObject({body: '2 nearby'});
 });
 
 test('a phone in the background receives messages', async () => {
-  const {network, ana, eve} = await createBackgroundTrio();
+  const {network, ana, eve} = await createBackgroundRelay();
 
   await deliverText(network, ana, eve, 'Still there?');
 
@@ -27,7 +27,7 @@ test('a phone in the background receives messages', async () => {
 });
 
 test('a phone in the background relays for others', async () => {
-  const {network, ana, cy} = await createBackgroundTrio();
+  const {network, ana, cy} = await createBackgroundRelay();
 
   await deliverText(network, ana, cy, 'Still there?');
 

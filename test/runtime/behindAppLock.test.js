@@ -1,6 +1,6 @@
 import {updateSettings} from '../../src/redux/settingsThunks';
 import {
-  createTrio,
+  createThreePhoneChain,
   deliverText,
   getStatus,
   readBodies,
@@ -10,12 +10,12 @@ import {canReach} from '../support/createTestNetwork';
 
 /** Returns a chain whose relay, Eve, was relaunched and is still locked. */
 const createLockedRelay = async () => {
-  const trio = await createTrio();
-  const {network, ana, eve, cy} = trio;
+  const chain = await createThreePhoneChain();
+  const {network, ana, eve, cy} = chain;
   await eve.dispatch(updateSettings({lock: true}));
   await eve.restart();
   await network.waitUntil(() => canReach(eve, ana) && canReach(eve, cy));
-  return trio;
+  return chain;
 };
 
 test('a locked phone relays for others', async () => {
