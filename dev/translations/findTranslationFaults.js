@@ -5,7 +5,7 @@ const MIN_SENTENCE_WORD_COUNT = 3;
 const PROPER_NAME_KEYS = ['checks.playServices'];
 
 /** Returns `{'a.b': text}` for the nested `{a: {b: text}}`. */
-export const flattenTranslation = (translation, prefix = '') =>
+const flattenTranslation = (translation, prefix = '') =>
   Object.fromEntries(
     Object.entries(translation).flatMap(([key, value]) =>
       typeof value === 'string'

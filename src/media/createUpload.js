@@ -1,3 +1,4 @@
+import {clampValue} from '../utils/numbers';
 import {ACK_INTERVAL_CHUNKS, MAX_WINDOW_CHUNKS} from './createWindowEstimator';
 import {CHUNK_BYTES} from './transferFormat';
 
@@ -57,9 +58,7 @@ export const createUpload = (
     isSending = true;
     try {
       while (!isClosed && (isProbed || getSendableCount() > 0)) {
-        await sendBatch(
-          Math.max(0, Math.min(ACK_INTERVAL_CHUNKS, getSendableCount())),
-        );
+        await sendBatch(clampValue(getSendableCount(), 0, ACK_INTERVAL_CHUNKS));
       }
     } catch (error) {
       onError(error);

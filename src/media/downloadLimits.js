@@ -1,3 +1,4 @@
+import {sumValues} from '../utils/numbers';
 import {DAY_MS} from '../utils/time';
 import {BYTES_PER_MIB} from './mediaLimits';
 
@@ -14,8 +15,6 @@ const MIN_CHARGED_BYTES = 64 * 1024;
 const MAX_ACTIVE_COUNT = 16;
 const MAX_ACTIVE_PER_QUEUE = 2;
 const LARGE_FILE_BYTES = BYTES_PER_MIB;
-
-const sumValues = values => values.reduce((sum, value) => sum + value, 0);
 
 const getCurrentUsage = (usage, nowMs) =>
   usage && Math.abs(nowMs - usage.startMs) < DAY_MS

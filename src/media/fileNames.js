@@ -24,7 +24,7 @@ const truncateToBytes = (text, maxBytes) => {
 const trimDotsAndSpaces = text => text.replace(/^[.\s]+|[.\s]+$/g, '');
 
 /** Returns the extension with its dot, or '' if `name` has none. */
-export const getExtension = name => EXTENSION.exec(name)?.[0] ?? '';
+const getExtension = name => EXTENSION.exec(name)?.[0] ?? '';
 
 /** Returns a non-empty, visible name that is one path segment on any system. */
 export const sanitizeFileName = name => {

@@ -1,7 +1,7 @@
 import {AppError} from '../utils/AppError';
 import {createDataView} from '../utils/bytes';
 
-export const BOX_HEADER_BYTES = 8;
+const BOX_HEADER_BYTES = 8;
 export const LARGE_BOX_HEADER_BYTES = 16;
 
 export const createVideoError = reason =>

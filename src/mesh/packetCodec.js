@@ -15,10 +15,10 @@ import {
   PacketType,
   PROTOCOL_VERSION,
   StorageClass,
+  STREAM_ID_BYTES,
 } from './packetTypes';
 
 const UUID_BYTES = 16;
-const STREAM_ID_BYTES = 12;
 const COUNTER_BYTES = 4;
 const Flag = {DIRECT: 1, STREAM: 2, STORAGE: 4, PUBLIC_KEY: 8};
 const PACKET_TYPES = new Set(Object.values(PacketType));

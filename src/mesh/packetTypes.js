@@ -5,6 +5,7 @@ export const MAX_TTL = 6;
 export const MAX_PATH_LINK_COUNT = MAX_TTL + 1;
 export const MAX_LINK_COUNT = 4;
 export const MAX_PAYLOAD_BYTES = 20 * 1024;
+export const STREAM_ID_BYTES = 12;
 
 export const PacketType = {
   MSG: 1,

@@ -3,7 +3,7 @@ import {createOrderKey} from './messageOrder';
 import {getExcerpt} from './textRules';
 
 export const MEDIA_KINDS = ['photo', 'voice', 'file'];
-export const MAX_RECEIVER_COUNT = 500;
+const MAX_RECEIVER_COUNT = 500;
 
 export const isMediaMessage = ({kind}) => MEDIA_KINDS.includes(kind);
 

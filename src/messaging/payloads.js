@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import {MEDIA_SCHEMA} from '../media/mediaSchema';
 import {encodeJson} from '../utils/json';
+import {createRangeSchema} from '../utils/numbers';
 import {PROFILE_SCHEMA} from '../utils/profile';
 import {DAY_MS} from '../utils/time';
 import {MEDIA_KINDS} from './message';
@@ -12,9 +13,6 @@ export const Subtype = {CONTENT: 0, CONFIRMATION: 1, WITHDRAWAL: 2, COUNTER: 3};
 
 export const MAX_RECEIPT_BATCH_SIZE = 100;
 const MAX_AGE_MS = 365 * DAY_MS;
-
-const createRangeSchema = (min, max) =>
-  v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 
 const WIRE_ID_SCHEMA = v.pipe(v.string(), v.uuid());
 const WIRE_IDS_SCHEMA = v.optional(

@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import {encodeJson} from '../utils/json';
 
 export const MAX_TEXT_LENGTH = 4000;
-export const MAX_PHRASE_LENGTH = 200;
+const MAX_PHRASE_LENGTH = 200;
 export const MAX_PHRASE_COUNT = 100;
 // A grapheme can hold any number of code points, and a text must fit a packet.
 const MAX_TEXT_BYTES = 18000;

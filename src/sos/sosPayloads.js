@@ -1,14 +1,12 @@
 import * as v from 'valibot';
 
+import {createRangeSchema} from '../utils/numbers';
 import {COLOR_SCHEMA, NAME_SCHEMA} from '../utils/profile';
 
 export const SOS_SUBTYPE = 32;
 export const SOS_REPLY_SUBTYPE = 32;
 // Every SOS of a phone uses this slot, so a store holds one SOS per sender.
 export const SOS_SLOT_ID = '00000000-0000-4000-8000-000000000505';
-
-const createRangeSchema = (min, max) =>
-  v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 
 const MAX_AGE_MS = 2 ** 41;
 const MAX_ACCURACY_M = 2e7;

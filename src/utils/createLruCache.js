@@ -1,13 +1,11 @@
+import {setMostRecent} from './setMostRecent';
+
 /** A map that drops its least recently used entry beyond `maxEntryCount`. */
 export const createLruCache = maxEntryCount => {
   const entries = new Map();
 
   const set = (key, value) => {
-    entries.delete(key);
-    entries.set(key, value);
-    if (entries.size > maxEntryCount) {
-      entries.delete(entries.keys().next().value);
-    }
+    setMostRecent(entries, key, value, maxEntryCount);
     return value;
   };
 

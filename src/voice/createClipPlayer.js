@@ -1,4 +1,5 @@
 import {createDeadlineTimer} from '../utils/createDeadlineTimer';
+import {clampValue} from '../utils/numbers';
 import {FRAME_MS} from './audioFormat';
 
 const BATCH_MS = 500;
@@ -68,7 +69,7 @@ export const createClipPlayer = (
     stopPlayback({shouldDrain: false});
     clip = clip?.id === id ? clip : {id, frames, positionMs: 0};
     if (progress !== undefined) {
-      clip.positionMs = Math.min(Math.max(progress, 0), 1) * getDurationMs();
+      clip.positionMs = clampValue(progress, 0, 1) * getDurationMs();
     }
     if (shouldPlay) {
       startPlayback();

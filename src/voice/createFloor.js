@@ -1,5 +1,5 @@
+import {createExpiringMap} from '../utils/createExpiringMap';
 import {MINUTE_MS} from '../utils/time';
-import {createExpiringMap} from './createExpiringMap';
 import {createFloorSignals} from './createFloorSignals';
 import {
   advanceCounter,
@@ -14,6 +14,7 @@ export const TURN_TIMEOUT_MS = 1500;
 const SIGNAL_LIFETIME_MS = 2 * REQUEST_INTERVAL_MS + 1000;
 const MAX_TURNS_AHEAD = 2;
 const DEMOTION_MS = 10 * MINUTE_MS;
+const MAX_PEER_COUNT = 128;
 
 /**
  * What this phone knows about other phones' turns: who waits, who is busy with
@@ -23,9 +24,13 @@ const DEMOTION_MS = 10 * MINUTE_MS;
  */
 export const createFloor = (parts, {isEngaged, onChange}) => {
   const {clock} = parts.services;
-  const requests = createExpiringMap(clock, SIGNAL_LIFETIME_MS);
-  const busyPeers = createExpiringMap(clock, SIGNAL_LIFETIME_MS);
-  const demotedPeers = createExpiringMap(clock, DEMOTION_MS);
+  const requests = createExpiringMap(clock, SIGNAL_LIFETIME_MS, MAX_PEER_COUNT);
+  const busyPeers = createExpiringMap(
+    clock,
+    SIGNAL_LIFETIME_MS,
+    MAX_PEER_COUNT,
+  );
+  const demotedPeers = createExpiringMap(clock, DEMOTION_MS, MAX_PEER_COUNT);
   let counter = 0;
 
   const refuseCaller = claim => {

@@ -2,7 +2,7 @@ import {CHUNK_BYTES} from '../../src/media/transferFormat';
 import {goOffline, goOnline} from '../../src/redux/connectionThunks';
 import {retryTransfer} from '../../src/redux/mediaThunks';
 import {updatePeer} from '../../src/redux/peerThunks';
-import {canReach, OUT_OF_RANGE_M} from '../support/createTestNetwork';
+import {canReach, OUT_OF_RANGE_M} from '../support/reachability';
 import {FILE, startTransfer} from './support/startTransfer';
 import {
   createDataFile,

@@ -2,7 +2,7 @@ import {changeChannel, goOffline} from '../../src/redux/connectionThunks';
 import {deleteMessage} from '../../src/redux/conversationThunks';
 import {cancelTransfer, retryTransfer} from '../../src/redux/mediaThunks';
 import {updatePeer} from '../../src/redux/peerThunks';
-import {OUT_OF_RANGE_M} from '../support/createTestNetwork';
+import {OUT_OF_RANGE_M} from '../support/reachability';
 import {
   createDataFile,
   createPremiumChain,

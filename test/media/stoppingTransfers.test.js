@@ -3,7 +3,7 @@ import {deleteMessage} from '../../src/redux/conversationThunks';
 import {cancelTransfer, retryTransfer} from '../../src/redux/mediaThunks';
 import {confirmKeyChange, updatePeer} from '../../src/redux/peerThunks';
 import {DAY_MS} from '../../src/utils/time';
-import {canReach} from '../support/createTestNetwork';
+import {canReach} from '../support/reachability';
 import {readAllMessages} from '../support/readConversations';
 import {FILE, startTransfer} from './support/startTransfer';
 import {

@@ -1,10 +1,8 @@
-import {createKeyring} from '../../src/crypto/createKeyring';
 import {FrameType} from '../../src/mesh/packetTypes';
 import {
   decodeAdvertisement,
   encodeAdvertisement,
 } from '../../src/mesh/transport/advertisement';
-import {createHandshake} from '../../src/mesh/transport/createHandshake';
 import {HANDSHAKE_TIMEOUT_MS} from '../../src/mesh/transport/createLinks';
 import {
   firstIdentity,
@@ -17,20 +15,14 @@ import {
   createMeshChain,
   createSettledMesh,
 } from './support/createMeshNetwork';
+import {createTestHandshake} from './support/createTestHandshake';
 import {OPEN_CHANNEL_KEYS} from './support/createTestPacketCrypto';
 
 const {linkKey, discoveryKey} = OPEN_CHANNEL_KEYS;
 const TOKEN = '0123456789abcdef';
 
 const createSide = (identity, isIncoming, overrides) =>
-  createHandshake({
-    crypto: nodeCrypto,
-    identity,
-    keyring: createKeyring({
-      crypto: nodeCrypto,
-      identity,
-      findPublicKey: () => null,
-    }),
+  createTestHandshake(identity, {
     linkKey,
     authenticationToken: Uint8Array.of(1, 2, 3),
     isIncoming,

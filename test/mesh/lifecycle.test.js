@@ -1,10 +1,9 @@
+import {RADIOS_OFF} from '../fakes/radio/createFakeNearby';
 import {
   areAllReachable,
   createMeshChain,
   createMeshNetwork,
 } from './support/createMeshNetwork';
-
-const RADIOS_OFF = {isBluetoothOn: false, isWifiOn: false};
 
 const createOfflineNode = () => createMeshNetwork().addNode({isOnline: false});
 

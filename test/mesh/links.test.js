@@ -1,9 +1,9 @@
+import {OUT_OF_RANGE_M} from '../support/reachability';
 import {
   areAllReachable,
   createMeshChain,
   createMeshNetwork,
   createSettledMesh,
-  OUT_OF_RANGE_M,
 } from './support/createMeshNetwork';
 
 const getLinkCounts = nodes =>

@@ -12,11 +12,8 @@ import {
 import {DAY_MS} from '../../src/utils/time';
 import {firstIdentity, thirdIdentity} from '../crypto/testIdentities';
 import {nodeCrypto} from '../fakes/nodeCrypto';
-import {
-  createMeshChain,
-  createSettledMesh,
-  OUT_OF_RANGE_M,
-} from './support/createMeshNetwork';
+import {OUT_OF_RANGE_M} from '../support/reachability';
+import {createMeshChain, createSettledMesh} from './support/createMeshNetwork';
 import {createTestPacketCrypto} from './support/createTestPacketCrypto';
 import {PRESENCE} from './support/samplePresence';
 

@@ -1,9 +1,9 @@
 import {PacketType, StorageClass} from '../../src/mesh/packetTypes';
+import {OUT_OF_RANGE_M} from '../support/reachability';
 import {
   createMeshChain,
   createMeshDiamond,
   createSettledMesh,
-  OUT_OF_RANGE_M,
 } from './support/createMeshNetwork';
 
 const STORAGE = {

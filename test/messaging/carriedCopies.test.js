@@ -1,6 +1,8 @@
 import {goOffline, goOnline} from '../../src/redux/connectionThunks';
 import {deleteMessage} from '../../src/redux/conversationThunks';
-import {canReach, createChain} from '../support/createTestNetwork';
+import {getCarriedCount} from '../packetStore/packetStoreHelpers';
+import {createChain} from '../support/createTestNetwork';
+import {canReach} from '../support/reachability';
 import {
   moveOutOfRange,
   readBodies,
@@ -9,8 +11,6 @@ import {
 } from './messagingHelpers';
 
 const SYNC_MS = 10000;
-
-const getCarriedCount = phone => phone.getState().connection.carriedCount;
 
 /** Ben carries a message from Ana for Cy, who is out of range. */
 const createCarriedMessage = async () => {

@@ -10,11 +10,11 @@ import {
 import {selectPeerById} from '../../src/redux/peersSlice';
 import {updateSettings} from '../../src/redux/settingsThunks';
 import {DAY_MS, HOUR_MS} from '../../src/utils/time';
+import {createSinglePhone} from '../support/createTestNetwork';
 import {
   addLocalTexts,
   createNumberedBodies,
   createPair,
-  createSinglePhone,
   deliverText,
   getConversationId,
   getMessaging,

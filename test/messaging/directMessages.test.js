@@ -7,7 +7,8 @@ import {
 import {deleteMessage, reportTyping} from '../../src/redux/conversationThunks';
 import {updatePeer} from '../../src/redux/peerThunks';
 import {DAY_MS, MINUTE_MS} from '../../src/utils/time';
-import {canReach, createChain} from '../support/createTestNetwork';
+import {createChain} from '../support/createTestNetwork';
+import {canReach} from '../support/reachability';
 import {
   createNumberedBodies,
   createPair,

@@ -2,7 +2,8 @@ import {changeChannel} from '../../src/redux/connectionThunks';
 import {retryMessage} from '../../src/redux/conversationThunks';
 import {selectPeerById, selectPeerLabel} from '../../src/redux/peersSlice';
 import {HOUR_MS, MINUTE_MS} from '../../src/utils/time';
-import {canReach, createChain} from '../support/createTestNetwork';
+import {createChain} from '../support/createTestNetwork';
+import {canReach} from '../support/reachability';
 import {
   deliverText,
   getConversationId,

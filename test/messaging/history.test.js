@@ -16,11 +16,11 @@ import {
   openConversation,
   saveDraft,
 } from '../../src/redux/conversationThunks';
+import {createSinglePhone} from '../support/createTestNetwork';
 import {
   addLocalTexts,
   createNumberedBodies,
   createPair,
-  createSinglePhone,
   deliverText,
   getConversationId,
   readAllMessages,

@@ -6,11 +6,8 @@ import {
 } from '../../src/redux/conversationThunks';
 import {createUuid} from '../../src/utils/createUuid';
 import {encodeJson} from '../../src/utils/json';
-import {
-  canReach,
-  createChain,
-  OUT_OF_RANGE_M,
-} from '../support/createTestNetwork';
+import {createChain} from '../support/createTestNetwork';
+import {canReach, OUT_OF_RANGE_M} from '../support/reachability';
 import {getConversationId, readAllMessages} from '../support/readConversations';
 
 export {getConversationId, readAllMessages};
@@ -118,11 +115,6 @@ export const createSeparatedPair = async () => {
 
 export const showConversation = (phone, other) =>
   phone.dispatch(setConversationVisible(getConversationId(phone, other), true));
-
-export const createSinglePhone = async () => {
-  const {network, phones} = await createChain(['Ana']);
-  return {network, phone: phones[0]};
-};
 
 /** Returns a chain in which Eve relays between Ana and Cy. */
 export const createThreePhoneChain = async () => {

@@ -5,10 +5,10 @@ import {
 import {updatePeer} from '../../src/redux/peerThunks';
 import {setAppLock} from '../../src/redux/settingsThunks';
 import {MINUTE_MS} from '../../src/utils/time';
+import {createSinglePhone} from '../support/createTestNetwork';
 import {
   createNumberedBodies,
   createPair,
-  createSinglePhone,
   deliverText,
   getConversationId,
   moveOutOfRange,

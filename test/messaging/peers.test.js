@@ -19,7 +19,8 @@ import {
 import {saveProfile} from '../../src/redux/profileThunks';
 import {setAppLock} from '../../src/redux/settingsThunks';
 import {MINUTE_MS} from '../../src/utils/time';
-import {canReach, createChain} from '../support/createTestNetwork';
+import {createChain} from '../support/createTestNetwork';
+import {canReach} from '../support/reachability';
 import {
   createPair,
   deliverText,

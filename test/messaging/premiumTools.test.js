@@ -7,17 +7,17 @@ import {selectPhrases} from '../../src/redux/phrasesSlice';
 import {deletePhrase, savePhrase} from '../../src/redux/phraseThunks';
 import {purchasePremium} from '../../src/redux/premiumThunks';
 import {decodeUtf8} from '../../src/utils/bytes';
+import {createSinglePhone} from '../support/createTestNetwork';
 import {
   addLocalTexts,
   createNumberedBodies,
   createPair,
-  createSinglePhone,
   deliverText,
   getConversationId,
 } from './messagingHelpers';
 
 const createPremiumPhone = async (bodies = []) => {
-  const {phone} = await createSinglePhone();
+  const {phone} = await createSinglePhone({name: 'Ana'});
   await phone.dispatch(purchasePremium());
   await addLocalTexts(phone, null, bodies);
   return phone;
@@ -40,7 +40,7 @@ test.each([
   ['export', exportConversation('any')],
   ['a phrase', savePhrase({text: 'a'})],
 ])('%s needs Premium', async (_, thunk) => {
-  const {phone} = await createSinglePhone();
+  const {phone} = await createSinglePhone({name: 'Ana'});
 
   await expect(phone.dispatch(thunk)).rejects.toMatchObject({
     code: 'PREMIUM_REQUIRED',

@@ -6,12 +6,12 @@ import {deleteConversation} from '../../src/redux/conversationThunks';
 import {selectPeerById} from '../../src/redux/peersSlice';
 import {updatePeer} from '../../src/redux/peerThunks';
 import {MINUTE_MS} from '../../src/utils/time';
+import {createSinglePhone} from '../support/createTestNetwork';
 import {
   addLocalTexts,
   createNumberedBodies,
   createPair,
   createSeparatedPair,
-  createSinglePhone,
   deliverText,
   getConversationId,
   getStatus,

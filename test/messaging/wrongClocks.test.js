@@ -1,6 +1,6 @@
 import {openConversation} from '../../src/redux/conversationThunks';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../src/utils/time';
-import {canReach} from '../support/createTestNetwork';
+import {canReach} from '../support/reachability';
 import {
   addLocalTexts,
   createNumberedBodies,

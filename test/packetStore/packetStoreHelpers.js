@@ -6,7 +6,7 @@ import {
 import {goOnline} from '../../src/redux/connectionThunks';
 import {encodeUtf8} from '../../src/utils/bytes';
 import {createUuid} from '../../src/utils/createUuid';
-import {canReach, createTestNetwork} from '../support/createTestNetwork';
+import {canReach} from '../support/reachability';
 
 const TEST_SUBTYPE = 200;
 export const SYNC_MS = 5000;
@@ -63,7 +63,5 @@ export const addJoiningPhone = async (network, neighbor, options) => {
   return deliveries;
 };
 
-export const createSinglePhone = async () => {
-  const network = createTestNetwork();
-  return {network, phone: await network.addPhone({name: 'A'})};
-};
+export const getCarriedCount = phone =>
+  phone.getState().connection.carriedCount;

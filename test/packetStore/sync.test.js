@@ -4,15 +4,12 @@ import {encodeStoredPacket} from '../../src/mesh/packetStore/syncCodec';
 import {changeChannel} from '../../src/redux/connectionThunks';
 import {updatePeer} from '../../src/redux/peerThunks';
 import {HOUR_MS, MINUTE_MS, waitForDelay} from '../../src/utils/time';
-import {
-  canReach,
-  createChain,
-  OUT_OF_RANGE_M,
-} from '../support/createTestNetwork';
+import {createChain, createSinglePhone} from '../support/createTestNetwork';
+import {canReach, OUT_OF_RANGE_M} from '../support/reachability';
 import {
   addJoiningPhone,
-  createSinglePhone,
   createStorablePacket,
+  getCarriedCount,
   recordDeliveries,
   storePacket,
   SYNC_MS,
@@ -29,8 +26,6 @@ const createCarryingChain = async () => {
   await network.advanceTime(SYNC_MS);
   return {network, sender, carrier, recipient, packet};
 };
-
-const getCarriedCount = phone => phone.getState().connection.carriedCount;
 
 test('hands a stored packet to a joining phone once', async () => {
   const {network, phones} = await createChain(['A', 'B']);

@@ -3,12 +3,7 @@ import {
   selectShouldOfferPowerSaving,
 } from '../../src/redux/checksSlice';
 import {ensurePermission, fixCheck} from '../../src/redux/checksThunks';
-import {createTestNetwork} from '../support/createTestNetwork';
-
-const createSinglePhone = async options => {
-  const network = createTestNetwork();
-  return {network, phone: await network.addPhone({name: 'A', ...options})};
-};
+import {createSinglePhone} from '../support/createTestNetwork';
 
 test('notices on resume that permissions were granted in Settings', async () => {
   const {network, phone} = await createSinglePhone({

@@ -1,23 +1,18 @@
 import {goOffline, goOnline} from '../../src/redux/connectionThunks';
 import {updateSettings} from '../../src/redux/settingsThunks';
-import {
-  canReach,
-  createChain,
-  createTestNetwork,
-} from '../support/createTestNetwork';
+import {RADIOS_OFF} from '../fakes/radio/createFakeNearby';
+import {createChain, createSinglePhone} from '../support/createTestNetwork';
 import {delayWrites} from '../support/delayWrites';
+import {canReach} from '../support/reachability';
 
-const RADIOS_OFF = {isBluetoothOn: false, isWifiOn: false};
-
-const createSinglePhone = async options => {
-  const network = createTestNetwork();
-  const phone = await network.addPhone({name: 'A', ...options});
+const createSettledPhone = async options => {
+  const {network, phone} = await createSinglePhone(options);
   await network.advanceTime(1000);
   return {network, phone};
 };
 
 const createInterruptedPhone = async () => {
-  const {network, phone} = await createSinglePhone();
+  const {network, phone} = await createSettledPhone();
   phone.fakes.nearby.setRadioState(RADIOS_OFF);
   await network.advanceTime(1000);
   return {network, phone};
@@ -36,7 +31,7 @@ test('shows the channel and peer count in the ongoing notification', async () =>
 });
 
 test('stops the foreground service on going offline', async () => {
-  const {network, phone} = await createSinglePhone();
+  const {network, phone} = await createSettledPhone();
 
   await phone.dispatch(goOffline());
   await network.advanceTime(0);
@@ -45,7 +40,7 @@ test('stops the foreground service on going offline', async () => {
 });
 
 test('stays offline with the hint when both radios are off', async () => {
-  const {phone} = await createSinglePhone({isOnline: false});
+  const {phone} = await createSettledPhone({isOnline: false});
   phone.fakes.nearby.setRadioState(RADIOS_OFF);
 
   expect(await phone.dispatch(goOnline())).toBe(false);
@@ -56,7 +51,7 @@ test('stays offline with the hint when both radios are off', async () => {
 });
 
 test('stays offline when the nearby permission is refused', async () => {
-  const {phone} = await createSinglePhone({
+  const {phone} = await createSettledPhone({
     isOnline: false,
     permissionStatus: 'blocked',
   });
@@ -70,7 +65,7 @@ test('stays offline when the nearby permission is refused', async () => {
 });
 
 test('goes online although the disk is full', async () => {
-  const {phone} = await createSinglePhone({isOnline: false});
+  const {phone} = await createSettledPhone({isOnline: false});
   phone.fakes.keyValueStore.isFull = true;
 
   expect(await phone.dispatch(goOnline())).toBe(true);
@@ -104,7 +99,7 @@ test('stays offline when a radio returns after the user went offline', async () 
 });
 
 test('retries when Nearby fails to start after a relaunch', async () => {
-  const {network, phone} = await createSinglePhone();
+  const {network, phone} = await createSettledPhone();
   phone.fakes.nearby.startErrorCode = 'STATUS_ERROR';
   await phone.restart();
   await network.advanceTime(1000);
@@ -125,7 +120,7 @@ test('reconnects with low power when power saving is switched on', async () => {
 });
 
 test('goes online from the tile', async () => {
-  const {network, phone} = await createSinglePhone({isOnline: false});
+  const {network, phone} = await createSettledPhone({isOnline: false});
 
   phone.fakes.system.emit('launchAction', 'goOnline');
   await network.advanceTime(1000);
@@ -134,7 +129,7 @@ test('goes online from the tile', async () => {
 });
 
 test('counts as interrupted if the radios went off while the choice was being saved', async () => {
-  const {network, phone} = await createSinglePhone({isOnline: false});
+  const {network, phone} = await createSettledPhone({isOnline: false});
   delayWrites(phone, 100);
   phone.dispatch(goOnline());
   await network.waitUntil(() => getConnection(phone).status === 'online');

@@ -1,11 +1,10 @@
 import {purchasePremium, restorePremium} from '../../src/redux/premiumThunks';
 import {selectIsPremium, selectSettings} from '../../src/redux/settingsSlice';
 import {updateSettings} from '../../src/redux/settingsThunks';
-import {createTestNetwork} from '../support/createTestNetwork';
+import {createSinglePhone} from '../support/createTestNetwork';
 
-const createSinglePhone = async options => {
-  const network = createTestNetwork();
-  const phone = await network.addPhone({name: 'A', ...options});
+const createResumablePhone = async options => {
+  const {network, phone} = await createSinglePhone(options);
   const resumeApp = async () => {
     phone.fakes.system.setForeground(false);
     phone.fakes.system.setForeground(true);
@@ -21,7 +20,7 @@ test.each([
   ['pending', false],
   ['cancelled', false],
 ])('after a purchase that ends %s, Premium is %s', async (result, expected) => {
-  const {phone} = await createSinglePhone();
+  const {phone} = await createResumablePhone();
   phone.fakes.billing.purchaseResult = result;
 
   await phone.dispatch(purchasePremium());
@@ -30,7 +29,7 @@ test.each([
 });
 
 test('restores a purchase made on another phone', async () => {
-  const {phone} = await createSinglePhone();
+  const {phone} = await createResumablePhone();
   phone.fakes.billing.ownership = 'owned';
 
   await phone.dispatch(restorePremium());
@@ -39,7 +38,7 @@ test('restores a purchase made on another phone', async () => {
 });
 
 test('grants a pending purchase on resume once it is paid', async () => {
-  const {phone, resumeApp} = await createSinglePhone();
+  const {phone, resumeApp} = await createResumablePhone();
   phone.fakes.billing.ownership = 'owned';
 
   await resumeApp();
@@ -48,7 +47,7 @@ test('grants a pending purchase on resume once it is paid', async () => {
 });
 
 test('keeps Premium across a launch without internet', async () => {
-  const {phone, resumeApp} = await createSinglePhone({premium: true});
+  const {phone, resumeApp} = await createResumablePhone({premium: true});
   phone.fakes.system.updateDeviceState({hasInternet: false});
 
   await phone.restart();
@@ -58,7 +57,7 @@ test('keeps Premium across a launch without internet', async () => {
 });
 
 test('returns to the free theme after a refund', async () => {
-  const {phone, resumeApp} = await createSinglePhone({premium: true});
+  const {phone, resumeApp} = await createResumablePhone({premium: true});
   await phone.dispatch(updateSettings({theme: 3}));
   phone.fakes.billing.ownership = 'notOwned';
 

@@ -6,12 +6,7 @@ import {
 } from '../../src/redux/appThunks';
 import {setAppLock, updateSettings} from '../../src/redux/settingsThunks';
 import {decodeUtf8} from '../../src/utils/bytes';
-import {createTestNetwork} from '../support/createTestNetwork';
-
-const createSinglePhone = async options => {
-  const network = createTestNetwork();
-  return {network, phone: await network.addPhone({name: 'Rin', ...options})};
-};
+import {createSinglePhone} from '../support/createTestNetwork';
 
 const createPhoneWithLock = async () => {
   const {network, phone} = await createSinglePhone();

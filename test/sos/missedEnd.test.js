@@ -1,4 +1,3 @@
-import {changeChannel} from '../../src/redux/connectionThunks';
 import {endSos} from '../../src/redux/sosThunks';
 import {DAY_MS, MINUTE_MS} from '../../src/utils/time';
 import {createChain} from '../support/createTestNetwork';
@@ -7,12 +6,10 @@ import {
   floodPacket,
   getAlert,
   recordSosPackets,
+  switchChannel,
 } from './sosHelpers';
 
 let network, sender, receiver, sosPackets;
-
-const switchChannel = (phone, number) =>
-  phone.dispatch(changeChannel({number, passphrase: null}));
 
 // The SOS goes out on channel 1, and its end expires on channel 9.
 beforeEach(async () => {

@@ -6,6 +6,7 @@ import {
   startSosCountdown,
 } from '../../src/redux/sosThunks';
 import {HOUR_MS, MINUTE_MS} from '../../src/utils/time';
+import {RADIOS_OFF} from '../fakes/radio/createFakeNearby';
 import {createChain} from '../support/createTestNetwork';
 import {
   COUNTDOWN_MS,
@@ -20,7 +21,6 @@ import {
   waitForAlert,
 } from './sosHelpers';
 
-const RADIOS_OFF = {isBluetoothOn: false, isWifiOn: false};
 let network, sender, receiver;
 
 beforeEach(async () => {

@@ -1,4 +1,5 @@
 import {PacketType, Priority} from '../../src/mesh/packetTypes';
+import {changeChannel} from '../../src/redux/connectionThunks';
 import {selectAlertBySender} from '../../src/redux/sosSlice';
 import {startSosCountdown} from '../../src/redux/sosThunks';
 import {createSosPacket} from '../../src/sos/createSosPacket';
@@ -70,3 +71,6 @@ export const getAlarmState = ({fakes}) => ({
   isSounding: fakes.sounds.isAlarmOn,
   isVibrating: fakes.vibrator.isAlarmOn,
 });
+
+export const switchChannel = (phone, number) =>
+  phone.dispatch(changeChannel({number, passphrase: null}));

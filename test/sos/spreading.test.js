@@ -1,21 +1,19 @@
-import {changeChannel} from '../../src/redux/connectionThunks';
 import {answerSos, endSos, silenceAlarm} from '../../src/redux/sosThunks';
 import {HOUR_MS, MINUTE_MS} from '../../src/utils/time';
 import {moveOutOfRange} from '../messaging/messagingHelpers';
-import {createChain, OUT_OF_RANGE_M} from '../support/createTestNetwork';
+import {createChain} from '../support/createTestNetwork';
+import {OUT_OF_RANGE_M} from '../support/reachability';
 import {
   deliverSos,
+  FIRST_POSITION,
   getAlarmCount,
   getAlert,
   getOwnSos,
-  FIRST_POSITION,
   pressSos,
   recordSosPackets,
+  switchChannel,
   waitForAlert,
 } from './sosHelpers';
-
-const switchChannel = (phone, number) =>
-  phone.dispatch(changeChannel({number, passphrase: null}));
 
 test('crosses 6 relays, and every phone acknowledges it', async () => {
   const {network, phones} = await createChain([...'ABCDEFGH']);

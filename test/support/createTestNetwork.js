@@ -1,9 +1,9 @@
 import {nodeCrypto} from '../fakes/nodeCrypto';
 import {createFakeNetwork} from './createFakeNetwork';
 import {createScheduler} from './createScheduler';
+import {canReach} from './reachability';
 
 const CHAIN_SPACING_M = 40;
-export const OUT_OF_RANGE_M = 10000;
 
 /** A network in virtual time. `options` holds `seed` and `radio`. */
 export const createTestNetwork = options =>
@@ -13,8 +13,11 @@ export const createTestNetwork = options =>
     ...options,
   });
 
-export const canReach = (phone, other) =>
-  phone.runtime.context.mesh.getRoute(other.id) !== null;
+/** Returns `{network, phone}`. `options` are those of `addPhone`. */
+export const createSinglePhone = async options => {
+  const network = createTestNetwork();
+  return {network, phone: await network.addPhone({name: 'Rin', ...options})};
+};
 
 /**
  * Returns `{network, phones}` with the phones in a line, each in radio range

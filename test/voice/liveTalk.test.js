@@ -4,11 +4,8 @@ import {updateSettings} from '../../src/redux/settingsThunks';
 import {selectTalkTarget, toggleTalking} from '../../src/redux/voiceThunks';
 import {FRAME_MS} from '../../src/voice/audioFormat';
 import {MAX_FRAME_COUNT} from '../../src/voice/voicePackets';
-import {
-  createChain,
-  createTestNetwork,
-  OUT_OF_RANGE_M,
-} from '../support/createTestNetwork';
+import {createChain, createTestNetwork} from '../support/createTestNetwork';
+import {OUT_OF_RANGE_M} from '../support/reachability';
 import {
   collectSentFrames,
   createNamedChain,

@@ -1,4 +1,4 @@
-import {OUT_OF_RANGE_M} from '../support/createTestNetwork';
+import {OUT_OF_RANGE_M} from '../support/reachability';
 import {
   createNamedChain,
   createRing,

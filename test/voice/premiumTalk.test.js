@@ -1,7 +1,7 @@
 import {updateSettings} from '../../src/redux/settingsThunks';
 import {selectTalkTarget, setWalkieOpen} from '../../src/redux/voiceThunks';
 import {SPEECH_AMPLITUDE} from '../fakes/audio/createFakeMicrophone';
-import {canReach} from '../support/createTestNetwork';
+import {canReach} from '../support/reachability';
 import {
   collectSentFrames,
   createPremiumPair,

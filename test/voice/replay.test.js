@@ -1,6 +1,6 @@
 import {Priority} from '../../src/mesh/packetTypes';
 import {DAY_MS, MINUTE_MS} from '../../src/utils/time';
-import {canReach} from '../support/createTestNetwork';
+import {canReach} from '../support/reachability';
 import {
   collectArrivals,
   createNamedChain,

@@ -1,7 +1,7 @@
 import {summarizePlayout} from '../../dev/simulator/actions/transmitVoice';
 import {PacketType} from '../../src/mesh/packetTypes';
 import {updatePeer} from '../../src/redux/peerThunks';
-import {OUT_OF_RANGE_M} from '../support/createTestNetwork';
+import {OUT_OF_RANGE_M} from '../support/reachability';
 import {
   collectArrivals,
   collectSentFrames,

@@ -6,10 +6,10 @@ import {TEXT_SCALES} from '../../../src/redux/settingsSlice';
 import {START_WALL_CLOCK_MS} from '../../../test/fakes/createFakeClock';
 import {createFakeNetwork} from '../../../test/support/createFakeNetwork';
 import {createScheduler} from '../../../test/support/createScheduler';
+import {canReach, OUT_OF_RANGE_M} from '../../../test/support/reachability';
 import {nobleCrypto} from '../../preview/services/nobleCrypto';
 import {SAMPLE_PHONES} from '../samplePhones';
 
-const OUT_OF_RANGE_M = 10000;
 const DELIVERY_MS = 2000;
 const FAST_RADIO = {
   discoveryMs: [100, 200],
@@ -20,9 +20,6 @@ const FAST_RADIO = {
 
 // Unlike setTimeout, a posted task is not delayed to 4 ms.
 const flushMicrotasks = () => window.scheduler.postTask(() => {});
-
-const canReach = (phone, other) =>
-  phone.runtime.context.mesh.getRoute(other.id) !== null;
 
 const findLocalId = async (phone, conversationId, {wireId}) => {
   const {messages} = await phone.runtime.context.messaging.readPage(

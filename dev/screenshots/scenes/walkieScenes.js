@@ -10,9 +10,8 @@ import {
   startTalking,
   stopTalking,
 } from '../../../src/redux/voiceThunks';
+import {OUT_OF_RANGE_M} from '../../../test/support/reachability';
 import {SAMPLE_PASSPHRASE} from '../samplePhones';
-
-const OUT_OF_RANGE_M = 10000;
 
 const openWalkie = (driver, params) =>
   driver.openRoute('Home', {screen: 'Walkie', params});

@@ -1,4 +1,4 @@
-import {setMostRecent} from './setMostRecent';
+import {setMostRecent} from '../../utils/setMostRecent';
 
 const MAX_SOURCE_COUNT = 128;
 export const MAX_STREAMS_PER_SOURCE = 64;

@@ -3,9 +3,9 @@ import {
   writeStreamNumbers,
 } from '../../storage/streamNumberStorage';
 import {encodeHex} from '../../utils/bytes';
+import {setMostRecent} from '../../utils/setMostRecent';
 import {createCoalescedTask} from '../createCoalescedTask';
-import {setMostRecent} from './setMostRecent';
-import {STREAM_ID_BYTES} from './streamControl';
+import {STREAM_ID_BYTES} from '../packetTypes';
 
 const NUMBER_BYTES = 6;
 const NUMBER_HEX_LENGTH = 2 * NUMBER_BYTES;

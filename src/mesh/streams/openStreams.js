@@ -1,11 +1,17 @@
 import {encodeHex} from '../../utils/bytes';
 import {createRateLimiter} from '../createRateLimiter';
-import {BROADCAST_ID, FrameType, MAX_TTL, PacketType} from '../packetTypes';
+import {
+  BROADCAST_ID,
+  FrameType,
+  MAX_TTL,
+  PacketType,
+  STREAM_ID_BYTES,
+} from '../packetTypes';
 import {UNSEEN_TTL} from './createSequenceWindow';
 import {createStreamForwarder} from './createStreamForwarder';
 import {createStreamTable} from './createStreamTable';
 import {openReplayGuard} from './openReplayGuard';
-import {decodeStreamControl, STREAM_ID_BYTES} from './streamControl';
+import {decodeStreamControl} from './streamControl';
 
 // Relays cannot read a payload, so the header marks the end of a stream.
 const LAST_PACKET_FLAG = 0x80;

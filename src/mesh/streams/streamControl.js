@@ -1,12 +1,12 @@
+import {PEER_ID_BYTES} from '../../crypto/signatures';
 import {
   concatBytes,
   createDataView,
   decodeHex,
   encodeHex,
 } from '../../utils/bytes';
+import {STREAM_ID_BYTES} from '../packetTypes';
 
-export const STREAM_ID_BYTES = 12;
-const PEER_ID_BYTES = 16;
 const HEADER_BYTES = 5;
 const STREAM_ID_OFFSET = HEADER_BYTES + PEER_ID_BYTES;
 const CONTROL_BYTES = STREAM_ID_OFFSET + STREAM_ID_BYTES;

@@ -1,3 +1,5 @@
+import {setMostRecent} from '../../utils/setMostRecent';
+
 export const MAX_ENDPOINT_COUNT = 128;
 // Nearby often fails to report a loss, so an endpoint expires after two scans.
 const ENDPOINT_LIFETIME_MS = 60000;
@@ -32,11 +34,7 @@ export const createEndpointTable = ({clock, random, ownToken}) => {
       endpointId,
       expiresAtMs: nowMs + ENDPOINT_LIFETIME_MS,
     });
-    endpoints.delete(token);
-    endpoints.set(token, endpoint);
-    if (endpoints.size > MAX_ENDPOINT_COUNT) {
-      endpoints.delete(endpoints.keys().next().value);
-    }
+    setMostRecent(endpoints, token, endpoint, MAX_ENDPOINT_COUNT);
     return endpoint;
   };
 

@@ -1,7 +1,7 @@
 import {Priority} from '../packetTypes';
 
 export const MAX_QUEUED_BYTES = 256 * 1024;
-export const MAX_QUEUED_FRAME_COUNT = 1024;
+const MAX_QUEUED_FRAME_COUNT = 1024;
 
 /** The frames waiting for one link: a bounded FIFO per priority. */
 export const createLinkQueue = () => {

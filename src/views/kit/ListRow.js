@@ -24,11 +24,10 @@ const ListRow = ({
   tone = 'accent',
   isPremium,
   onPress,
-  onLongPress,
   ...rowProps
 }) => {
   const {fitsValue, fitsIcon} = useRowDensity();
-  const isPressable = Boolean(onPress || onLongPress);
+  const isPressable = Boolean(onPress);
   const extras = (value || action) && (
     <Extras $isInline={fitsValue}>
       {value ? (
@@ -43,7 +42,7 @@ const ListRow = ({
   return (
     <Row
       as={isPressable ? Touchable : View}
-      {...(isPressable && {onPress, onLongPress})}
+      {...(isPressable && {onPress})}
       {...rowProps}
     >
       {leading ?? (icon && fitsIcon && <IconTile icon={icon} tone={tone} />)}

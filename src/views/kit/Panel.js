@@ -7,11 +7,11 @@ import Divider from './Divider';
 import SectionLabel from './SectionLabel';
 
 /** A raised card of divided rows or, with `isPadded`, of free content. */
-const Panel = ({title, isPadded, dividerInset = 64, style, children}) => {
+const Panel = ({title, isPadded, dividerInset = 64, children}) => {
   const {shadows} = useTheme();
   const {fitsIcon} = useRowDensity();
   return (
-    <View style={style}>
+    <View>
       {title ? <Title>{title}</Title> : null}
       <Surface $isPadded={isPadded} style={{boxShadow: shadows.card}}>
         {Children.toArray(children).map((child, index) => (

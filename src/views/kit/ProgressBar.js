@@ -1,8 +1,10 @@
 import styled from 'styled-components/native';
 
+import {clampValue} from '../../utils/numbers';
+
 /** `progress` is 0-1. */
-const ProgressBar = ({progress, tone = 'accent', label, style}) => {
-  const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
+const ProgressBar = ({progress, tone = 'accent', label}) => {
+  const percent = Math.round(clampValue(progress, 0, 1) * 100);
   return (
     <Bar
       accessible
@@ -11,7 +13,6 @@ const ProgressBar = ({progress, tone = 'accent', label, style}) => {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={style}
     >
       <Track $tone={tone} />
       <Fill $tone={tone} style={{width: `${percent}%`}} />

@@ -9,10 +9,10 @@ const VARIANTS = {
   danger: {tone: 'danger', fill: 'dangerContainer'},
 };
 
-const Tag = ({label, icon, variant = 'neutral', style}) => {
+const Tag = ({label, icon, variant = 'neutral'}) => {
   const {tone, fill} = VARIANTS[variant];
   return (
-    <Pill $fill={fill} style={style}>
+    <Pill $fill={fill}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
       <AppText variant="caption" tone={tone} maxScale={1.3} isBold>
         {label}

@@ -1,3 +1,5 @@
+import {clampValue} from '../../utils/numbers';
+
 const PREVIEW_WIDTH_DP = 240;
 const MIN_PREVIEW_WIDTH_DP = 180;
 const MIN_PREVIEW_HEIGHT_DP = 120;
@@ -6,8 +8,6 @@ const MAX_SCALE = 6;
 
 /** `x` and `y` move the photo's center from the frame's, in dp. */
 export const FITTED_VIEW = {scale: 1, x: 0, y: 0};
-
-const clampValue = (value, min, max) => Math.min(max, Math.max(min, value));
 
 /** Returns a bubble's size. It crops panoramas and very tall photos. */
 export const getPreviewSize = ({width = 4, height = 3}) => {

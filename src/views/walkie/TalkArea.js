@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import styled from 'styled-components/native';
 
+import {clampValue} from '../../utils/numbers';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useIsShortWindow} from '../hooks/useIsShortWindow';
 import {describeAnnouncement} from './describeWalkie';
@@ -25,7 +26,7 @@ const getHaloSize = ({width, height}, isBesideText) => {
   const fittingSize = isBesideText
     ? Math.min(width / 2, height - 8)
     : Math.min(width * 0.76, height - STATUS_HEIGHT_DP - FOOTER_HEIGHT_DP);
-  return Math.floor(Math.min(MAX_HALO_DP, Math.max(MIN_HALO_DP, fittingSize)));
+  return Math.floor(clampValue(fittingSize, MIN_HALO_DP, MAX_HALO_DP));
 };
 
 /**

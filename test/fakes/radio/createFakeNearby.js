@@ -6,6 +6,8 @@ import {createNativeError} from '../createNativeError';
 const MAX_ENDPOINT_INFO_BYTES = 17;
 const MAX_PAYLOAD_BYTES = 32768;
 
+export const RADIOS_OFF = {isBluetoothOn: false, isWifiOn: false};
+
 const checkLength = (name, bytes, maxBytes) => {
   if (bytes.length > maxBytes) {
     throw new RangeError(

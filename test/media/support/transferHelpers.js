@@ -57,7 +57,7 @@ export const readStatus = async (phone, message) => {
   );
 };
 
-export const readReceivedBytes = async (phone, message) =>
+const readReceivedBytes = async (phone, message) =>
   phone.fakes.files.contents.get((await readCopy(phone, message))?.mediaPath);
 
 export const hasReceivedFile = async (phone, message, {bytes}) => {

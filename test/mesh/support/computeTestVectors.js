@@ -2,7 +2,6 @@ import {
   deriveChannelKeys,
   derivePassHash,
 } from '../../../src/crypto/channelKeys';
-import {createKeyring} from '../../../src/crypto/createKeyring';
 import {encodePacket} from '../../../src/mesh/packetCodec';
 import {
   BROADCAST_ID,
@@ -11,10 +10,10 @@ import {
 } from '../../../src/mesh/packetTypes';
 import {encodePresence} from '../../../src/mesh/presence/presenceCodec';
 import {encodeAdvertisement} from '../../../src/mesh/transport/advertisement';
-import {createHandshake} from '../../../src/mesh/transport/createHandshake';
 import {decodeHex, encodeUtf8} from '../../../src/utils/bytes';
 import {firstIdentity, secondIdentity} from '../../crypto/testIdentities';
 import {nodeCrypto} from '../../fakes/nodeCrypto';
+import {createTestHandshake} from './createTestHandshake';
 import {createTestPacketCrypto} from './createTestPacketCrypto';
 
 const TOKEN = '0001020304050607';
@@ -23,14 +22,7 @@ const COUNTING_RANDOM = {
 };
 
 const createSide = (identity, isIncoming, linkKey) =>
-  createHandshake({
-    crypto: nodeCrypto,
-    identity,
-    keyring: createKeyring({
-      crypto: nodeCrypto,
-      identity,
-      findPublicKey: () => null,
-    }),
+  createTestHandshake(identity, {
     linkKey,
     authenticationToken: COUNTING_RANDOM.getBytes(4),
     isIncoming,

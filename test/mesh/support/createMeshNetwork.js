@@ -15,7 +15,6 @@ import {createScheduler} from '../../support/createScheduler';
 import {startFakeProcess} from '../../support/startFakeProcess';
 
 export const CHANNEL_NUMBER = 5;
-export const OUT_OF_RANGE_M = 10000;
 const POLL_INTERVAL_MS = 100;
 
 /** A phone that runs only the mesh. It records the MSG packets it is given. */

@@ -8,7 +8,7 @@ import {
   readBodies,
   sendTextTo,
 } from '../../messaging/messagingHelpers';
-import {canReach} from '../../support/createTestNetwork';
+import {canReach} from '../../support/reachability';
 import {
   chooseChatAction,
   openMessageMenu,

@@ -2,9 +2,9 @@ import {act} from '@testing-library/react-native';
 import {DeviceEventEmitter} from 'react-native';
 
 import {showNotice} from '../../../src/redux/appSlice';
+import {RADIOS_OFF} from '../../fakes/radio/createFakeNearby';
 import {renderPhone} from './renderPhone';
 
-const RADIOS_OFF = {isBluetoothOn: false, isWifiOn: false};
 const RADIOS_HINT = /Turn on Bluetooth and Wi-Fi/;
 
 const getOnlineSwitch = app => app.getByRole('switch', {name: 'Online'});

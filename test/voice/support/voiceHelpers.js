@@ -8,11 +8,8 @@ import {
 } from '../../../src/redux/voiceThunks';
 import {startInterval} from '../../../src/utils/time';
 import {encodeAudio, VoiceSubtype} from '../../../src/voice/voicePackets';
-import {
-  canReach,
-  createChain,
-  createTestNetwork,
-} from '../../support/createTestNetwork';
+import {createChain, createTestNetwork} from '../../support/createTestNetwork';
+import {canReach} from '../../support/reachability';
 
 export const SETTLE_MS = 1500;
 const RING_RADIUS_M = 40;

@@ -8,7 +8,7 @@ export const setMostRecent = (map, key, value, maxSize) => {
   if (map.size <= maxSize) {
     return null;
   }
-  const [[oldestKey, oldestValue]] = map;
+  const [oldestKey, oldestValue] = map.entries().next().value;
   map.delete(oldestKey);
   return oldestValue;
 };

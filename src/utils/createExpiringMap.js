@@ -1,13 +1,12 @@
-const MAX_ENTRY_COUNT = 128;
-
-/** A bounded map whose entries vanish `lifetimeMs` after they were last set. */
-export const createExpiringMap = (clock, lifetimeMs) => {
+/** A bounded map whose entries expire `lifetimeMs` after they were last set. */
+export const createExpiringMap = (clock, lifetimeMs, maxEntryCount) => {
   const entries = new Map();
 
-  const removeExpired = () => {
+  // The map is in order of expiry.
+  const pruneEntries = () => {
     const nowMs = clock.getMonotonicMs();
     for (const [key, {expiresAtMs}] of entries) {
-      if (expiresAtMs > nowMs && entries.size <= MAX_ENTRY_COUNT) {
+      if (expiresAtMs > nowMs && entries.size <= maxEntryCount) {
         return;
       }
       entries.delete(key);
@@ -21,15 +20,17 @@ export const createExpiringMap = (clock, lifetimeMs) => {
         value,
         expiresAtMs: clock.getMonotonicMs() + lifetimeMs,
       });
-      removeExpired();
+      pruneEntries();
     },
     get: key => {
-      removeExpired();
-      return entries.get(key)?.value;
+      const entry = entries.get(key);
+      return entry && clock.getMonotonicMs() < entry.expiresAtMs
+        ? entry.value
+        : undefined;
     },
     delete: key => entries.delete(key),
     listValues: () => {
-      removeExpired();
+      pruneEntries();
       return [...entries.values()].map(({value}) => value);
     },
   };
