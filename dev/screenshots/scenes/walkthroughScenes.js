@@ -11,10 +11,10 @@ const finishOnboarding = async driver => {
   return phone;
 };
 
-const addPeople = async (driver, keys, {number, passphrase}) => {
-  const people = [];
+const addPhones = async (driver, keys, {number, passphrase}) => {
+  const phones = [];
   for (const key of keys) {
-    people.push(
+    phones.push(
       await driver.addPhone({
         ...SAMPLE_PHONES[key],
         channel: number,
@@ -25,7 +25,7 @@ const addPeople = async (driver, keys, {number, passphrase}) => {
   await driver.waitUntil(
     () => driver.phones[0].getState().peers.ids.length === keys.length,
   );
-  return people;
+  return phones;
 };
 
 const inviteFamily = async driver => {
@@ -33,7 +33,7 @@ const inviteFamily = async driver => {
   const getChannel = () => phone.getState().connection.channel;
   await driver.press(driver.t('channel.createGroup'));
   await driver.waitUntil(() => getChannel().passphrase);
-  await addPeople(driver, FAMILY_KEYS, getChannel());
+  await addPhones(driver, FAMILY_KEYS, getChannel());
 };
 
 const disconnectPeer = async driver => {
@@ -66,7 +66,7 @@ export default {
     const phone = await finishOnboarding(driver);
     await driver.press(driver.t('common.goOnline'));
     const {channel} = phone.getState().connection;
-    const [aiko, mateo] = await addPeople(driver, ['aiko', 'mateo'], channel);
+    const [aiko, mateo] = await addPhones(driver, ['aiko', 'mateo'], channel);
     await driver.sendText(aiko, null, 'Power is out on Elm Street. All OK?');
     await driver.sendText(mateo, null, 'We have a generator at number 12');
     await driver.typeText(driver.t('composer.group'), 'Fine here. Coming over');
