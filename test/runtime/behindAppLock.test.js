@@ -6,7 +6,7 @@ import {
   readBodies,
   showConversation,
 } from '../messaging/messagingHelpers';
-import {canReach} from '../support/createTestNetwork';
+import {canReach} from '../support/reachability';
 
 /** Returns a chain whose relay, Eve, was relaunched and is still locked. */
 const createLockedRelay = async () => {
