@@ -131,6 +131,7 @@ export const createComposer = dependencies => {
         status: 'queued',
         isWaiting: true,
         queuedAt: clock.getWallClockMs(),
+        isEnvelopeReceived: false,
         retryCount: message.retryCount + 1,
         mediaError: null,
       };

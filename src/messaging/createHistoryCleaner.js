@@ -11,6 +11,7 @@ const readdressMessage = (message, conversationId) => ({
   conversationId,
   peerId: getConversationPeerId(conversationId),
   retryCount: message.retryCount + 1,
+  isEnvelopeReceived: false,
   ...(message.status === 'sent' && {status: 'queued', isWaiting: true}),
 });
 

@@ -88,7 +88,9 @@ export const createOutbox = dependencies => {
       );
     }
     messagesById.set(id, message);
-    if (remainingMs > 0) {
+    if (message.isEnvelopeReceived) {
+      queue.removeItem(conversationId, id);
+    } else if (remainingMs > 0) {
       queue.addItem(conversationId, id);
     }
   };
@@ -125,13 +127,18 @@ export const createOutbox = dependencies => {
     }
   };
 
+  const hasOutdatedStatus = ({status, conversationId, isEnvelopeReceived}) =>
+    canSend(conversationId)
+      ? isEnvelopeReceived && status === 'queued'
+      : status === 'sent';
+
   const refreshOutbox = options => {
     queue.refreshDestinations(options);
     listMessages()
-      .filter(
-        ({status, conversationId: id}) => status === 'sent' && !canSend(id),
-      )
-      .forEach(message => refreshStatus(message, false).catch(logError));
+      .filter(hasOutdatedStatus)
+      .forEach(message =>
+        refreshStatus(message, message.isEnvelopeReceived).catch(logError),
+      );
     carriedCopies.scheduleUpdate();
   };
 

@@ -20,6 +20,7 @@ export const createMessage = ({ownId, ...fields}) => {
     body: '',
     status: 'delivered',
     isWaiting: false,
+    isEnvelopeReceived: false,
     retryCount: 0,
     receivedCount: 0,
     receiverIds: [],
@@ -76,7 +77,10 @@ export const getReceiptChanges = (message, peerId, status) => {
   }
   if (status === 'envelope') {
     const isExpected = message.isWaiting && isMediaMessage(message);
-    return isExpected ? {isWaiting: false, status: 'sent'} : null;
+    // A direct file stays in the outbox until its recipient has all of it.
+    return isExpected
+      ? {isWaiting: isDirect, isEnvelopeReceived: true, status: 'sent'}
+      : null;
   }
   const isRead = isDirect && (status === 'read' || message.status === 'read');
   const nextStatus = isRead ? 'read' : 'delivered';

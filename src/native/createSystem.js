@@ -31,7 +31,8 @@ const getDeviceState = async () => {
     ...state,
     deviceName,
     isLocationOn,
-    batteryLevel: powerState.batteryLevel,
+    // A Java float reports 20% as 0.20000000298.
+    batteryLevel: Math.round(powerState.batteryLevel * 100) / 100,
     isCharging: CHARGING_STATES.includes(powerState.batteryState),
   };
 };
@@ -84,7 +85,8 @@ export const createSystem = () => {
     setShownOverLockScreen: isShown =>
       EarshotWindow.setShownOverLockScreen(isShown),
     requestUnlock: () => EarshotWindow.requestUnlock(),
-    setOnlineState: isOnline => EarshotLaunch.setOnlineState(isOnline),
+    setOnlineState: (isOnline, isInterrupted) =>
+      EarshotLaunch.setOnlineState(isOnline, isInterrupted),
     setLanguage: (languageTag, isRightToLeft = false) => {
       EarshotLaunch.setLanguage(languageTag, isRightToLeft);
       return I18nManager.isRTL !== isRightToLeft;

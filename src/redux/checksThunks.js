@@ -39,6 +39,9 @@ export const requestPermission =
     return status;
   };
 
+export const openRationale = permission =>
+  requestRoute({name: 'PermissionRationale', params: {permission}});
+
 /** Resolves to true if granted; otherwise opens the rationale screen. */
 export const ensurePermission =
   name =>
@@ -47,21 +50,33 @@ export const ensurePermission =
       (await services.permissions.getStatus(name)) === 'granted' ||
       (await dispatch(requestPermission(name))) === 'granted';
     if (!isGranted) {
-      dispatch(
-        requestRoute({name: 'PermissionRationale', params: {permission: name}}),
-      );
+      dispatch(openRationale(name));
     }
     return isGranted;
   };
 
-/** Asks for the permission of row `id`, or opens its system setting. */
+/**
+ * Asks for the permission of row `id`, or opens its system setting. Resolves to
+ * false if the user refused the dialog.
+ */
 export const fixCheck =
   id =>
   async (dispatch, getState, {services: {system}}) => {
     const permissionStatus = getState().checks.permissions[id];
     if (permissionStatus === undefined || permissionStatus === 'granted') {
-      await system.openSettings(id);
-    } else if ((await dispatch(requestPermission(id))) === 'blocked') {
+      await system.openSettings(id === 'nearby' ? 'app' : id);
+      return true;
+    }
+    const answer = await dispatch(requestPermission(id));
+    if (answer === 'blocked') {
       await system.openSettings(id === 'notifications' ? id : 'app');
     }
+    return answer !== 'denied';
   };
+
+/** Like `fixCheck`, and shows the rationale after a refusal. */
+export const fixOrExplainCheck = id => async dispatch => {
+  if (!(await dispatch(fixCheck(id)))) {
+    dispatch(openRationale(id));
+  }
+};

@@ -1,5 +1,7 @@
 import {createSelector, createSlice} from '@reduxjs/toolkit';
 
+import {requestRoute} from './appSlice';
+
 const findUnseenAlert = ({alerts}) => alerts.find(({isUnseen}) => isUnseen);
 
 const sosSlice = createSlice({
@@ -48,6 +50,15 @@ const sosSlice = createSlice({
       state.isStorageFailing = !hasSucceeded;
     },
   },
+  // A chat or tab that the user asks for must not open beneath an SOS screen.
+  // The route of an SOS notification has no params.
+  extraReducers: builder =>
+    builder.addCase(requestRoute, (state, {payload: route}) => {
+      if (route.params) {
+        state.isStatusOpen = false;
+        state.openSenderId = findUnseenAlert(state)?.senderId ?? null;
+      }
+    }),
 });
 
 export const {

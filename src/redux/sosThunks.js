@@ -40,9 +40,15 @@ const CHECK_IDS_BY_ERROR_CODE = {
   LOCATION_OFF: 'location',
 };
 
+// Nearby also reports a missing permission when only location is refused.
+const findFailingCheckId = ({connection: {errorCode}, checks}) =>
+  errorCode === 'NEARBY_DENIED' && checks.permissions.nearby === 'granted'
+    ? 'location'
+    : CHECK_IDS_BY_ERROR_CODE[errorCode];
+
 /** Opens the setting that keeps the phone offline, if any, and tries again. */
 export const fixSosConnection = () => async (dispatch, getState) => {
-  const checkId = CHECK_IDS_BY_ERROR_CODE[getState().connection.errorCode];
+  const checkId = findFailingCheckId(getState());
   if (checkId) {
     await dispatch(fixCheck(checkId));
   }

@@ -59,6 +59,11 @@ export const startConnectionNotifications = ({
     update.catch(logFailure);
   };
 
+  const updateTile = () => {
+    const {settings, connection} = store.getState();
+    system.setOnlineState(settings.online, connection.isInterrupted);
+  };
+
   for (const selectInput of [
     state => state.connection,
     state => state.settings.online,
@@ -69,7 +74,8 @@ export const startConnectionNotifications = ({
   }
   i18n.on('languageChanged', updateOngoing);
   watchState(store, state => state.connection.isInterrupted, updateAlert);
-  watchState(store, state => state.settings.online, system.setOnlineState);
+  watchState(store, state => state.connection.isInterrupted, updateTile);
+  watchState(store, state => state.settings.online, updateTile);
 
   return {
     setUsesLocation: value => {

@@ -38,8 +38,9 @@ export const startDropOutAlerts = (context, peers, session) => {
           describeLastSeen(peer),
         ];
     const route = {name: 'DirectChat', params: {peerId: peer.id}};
+    // Only a message notification stays off the phone's lock screen.
     notifier
-      .show('alert', title, body, {id: getNotificationId(peer.id), route})
+      .show('message', title, body, {id: getNotificationId(peer.id), route})
       .catch(logError);
     peers.updatePeer(peer.id, {alertedLastSeen: peer.lastSeen}).catch(logError);
   };

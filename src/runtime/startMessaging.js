@@ -65,8 +65,9 @@ const startAutoDelete = ({services: {clock}, store, logger}, messaging) => {
   // The first run waits for the parts that listen for `autoDelete`.
   watchState(
     store,
-    state => state.app.launchStatus === 'ready',
-    isReady => isReady && deleteOldMessages(),
+    ({app, settings}) =>
+      app.launchStatus === 'ready' && settings.autoDeleteDays,
+    dayCount => dayCount && deleteOldMessages(),
   );
   startInterval(clock, HOUR_MS, deleteOldMessages);
 };

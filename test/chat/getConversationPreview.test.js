@@ -47,3 +47,12 @@ test('labels the ticks of an own message', () => {
 
   expect(preview).toMatchObject({text: 'Photo', iconLabel: 'Read'});
 });
+
+test('marks waiting messages beside unread text', () => {
+  const conversation = {...CONVERSATION, unreadCount: 1, waitingCount: 1};
+
+  expect(getConversationPreview(t, conversation, {})).toMatchObject({
+    text: 'Keep left',
+    iconLabel: '1 message waiting',
+  });
+});

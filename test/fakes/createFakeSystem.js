@@ -53,8 +53,8 @@ export const createFakeSystem = ({onRestartRequest}) => {
       system.updateDeviceState({isDeviceLocked: false});
       return true;
     },
-    setOnlineState: isOnline => {
-      system.isOnline = isOnline;
+    setOnlineState: (isOnline, isInterrupted) => {
+      system.isOnline = isOnline && !isInterrupted;
     },
     setLanguage: (languageTag, isRightToLeft) => {
       const needsRestart = system.isRightToLeft !== isRightToLeft;

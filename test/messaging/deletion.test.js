@@ -9,6 +9,7 @@ import {
 } from '../../src/redux/conversationThunks';
 import {selectPeerById} from '../../src/redux/peersSlice';
 import {updateSettings} from '../../src/redux/settingsThunks';
+import {writeSettings} from '../../src/storage/settingsStorage';
 import {DAY_MS, HOUR_MS} from '../../src/utils/time';
 import {createSinglePhone} from '../support/createTestNetwork';
 import {
@@ -26,8 +27,12 @@ import {
 const getStoredText = phone =>
   [...phone.fakes.keyValueStore.entries.values()].join();
 
+// The setting goes to storage only, so that nothing is deleted before the launch.
 const launchWithAutoDelete = async (network, phone) => {
-  await phone.dispatch(updateSettings({autoDeleteDays: 1}));
+  await writeSettings(phone.runtime.context.database, {
+    ...phone.getState().settings,
+    autoDeleteDays: 1,
+  });
   await phone.restart();
   await network.advanceTime(0);
 };
@@ -96,6 +101,17 @@ describe('deleting', () => {
 
     expect(await readBodies(phone)).toEqual(['recent']);
     expect(await phone.fakes.files.getSize(mediaPath)).toBeNull();
+  });
+
+  test('auto-delete runs as soon as it is switched on', async () => {
+    const {network, phone} = await createSinglePhone();
+    await addLocalTexts(phone, null, ['old']);
+    phone.fakes.clock.shiftWallClock(2 * DAY_MS);
+
+    await phone.dispatch(updateSettings({autoDeleteDays: 1}));
+    await network.advanceTime(1000);
+
+    expect(await readBodies(phone)).toEqual([]);
   });
 
   test('auto-delete runs hourly and clears the preview', async () => {

@@ -228,6 +228,14 @@ describe('the drop-out alert', () => {
     return {network, ana, cy};
   };
 
+  test("uses the kind of notification that the phone's lock screen hides", async () => {
+    const {network, ana} = await loseWatchedPeer();
+
+    await network.advanceTime(DROP_OUT_DELAY_MS);
+
+    expect(getAlerts(ana)).toMatchObject([{kind: 'message'}]);
+  });
+
   test('says after two minutes when and where the person was last seen', async () => {
     const {network, ana} = await loseWatchedPeer();
     await network.advanceTime(DROP_OUT_DELAY_MS - 1000);

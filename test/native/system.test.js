@@ -40,7 +40,7 @@ describe('system', () => {
 
     expect(await system.getDeviceState()).toEqual({
       deviceName: 'Pixel 8',
-      batteryLevel: 0.5,
+      batteryLevel: 0.2,
       isCharging: true,
       isLocationOn: true,
       isBatteryOptimized: false,

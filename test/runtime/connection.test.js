@@ -138,3 +138,9 @@ test('counts as interrupted if the radios went off while the choice was being sa
 
   expect(getConnection(phone).isInterrupted).toBe(true);
 });
+
+test('shows the tile as offline during an interruption', async () => {
+  const {phone} = await createInterruptedPhone();
+
+  expect(phone.fakes.system.isOnline).toBe(false);
+});

@@ -14,6 +14,7 @@ export const getConversationPreview = (
   {isTyping, isReachable},
 ) => {
   const {lastMessage, draft, unreadCount, waitingCount} = conversation;
+  const isQueued = waitingCount > 0 && !isReachable;
   if (isTyping) {
     return {text: t('chats.typing'), tone: 'accent'};
   }
@@ -21,10 +22,13 @@ export const getConversationPreview = (
     return {
       text: describeMessage(t, lastMessage),
       tone: 'text',
-      icon: KIND_ICONS[lastMessage.kind],
+      icon: isQueued ? STATUS_ICONS.queued : KIND_ICONS[lastMessage.kind],
+      iconLabel: isQueued
+        ? t('chats.waiting', {count: waitingCount})
+        : undefined,
     };
   }
-  if (waitingCount > 0 && !isReachable) {
+  if (isQueued) {
     return {
       text: t('chats.waiting', {count: waitingCount}),
       icon: STATUS_ICONS.queued,

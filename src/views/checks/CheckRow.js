@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {fixCheck} from '../../redux/checksThunks';
+import {fixOrExplainCheck} from '../../redux/checksThunks';
 import {useRunThunk} from '../hooks/useRunThunk';
 import Icon from '../kit/Icon';
 import ListRow from '../kit/ListRow';
@@ -63,7 +63,7 @@ const CheckRow = ({id, isPassing}) => {
             label={t('common.fix')}
             aria-label={t('checks.fixItem', {item: t(titleKey)})}
             isCompact
-            onPress={() => runThunk(fixCheck(id))}
+            onPress={() => runThunk(fixOrExplainCheck(id))}
           />
         )
       }

@@ -1,5 +1,5 @@
 import {requestRoute} from '../../redux/appSlice';
-import {fixCheck} from '../../redux/checksThunks';
+import {fixCheck, openRationale} from '../../redux/checksThunks';
 import {goOnline} from '../../redux/connectionThunks';
 
 const createProblem = (messageKey, fixAction, fixKey = 'common.fix') => ({
@@ -9,9 +9,6 @@ const createProblem = (messageKey, fixAction, fixKey = 'common.fix') => ({
 });
 
 const openCheck = () => requestRoute({name: 'ConnectionCheck'});
-
-const openRationale = permission =>
-  requestRoute({name: 'PermissionRationale', params: {permission}});
 
 // Nearby also reports a missing permission when only location is refused.
 const getPermissionProblem = ({nearby, location}) => {
@@ -41,7 +38,7 @@ export const getConnectionProblem = (
         ? null
         : createProblem('errors.RADIOS_OFF', openCheck());
     case 'LOCATION_OFF':
-      return deviceState.isLocationOn
+      return deviceState.isLocationOn && permissions.location === 'granted'
         ? null
         : createProblem('errors.LOCATION_OFF', fixCheck('location'));
     case 'NO_PLAY_SERVICES':

@@ -16,6 +16,7 @@ import IconButton from '../kit/IconButton';
 import Notice from '../kit/Notice';
 import Panel from '../kit/Panel';
 import PillButton from '../kit/PillButton';
+import SpeakerStrip from '../walkie/SpeakerStrip';
 import EmergencyFrame from './EmergencyFrame';
 import OwnPosition from './OwnPosition';
 import ReceiverList from './ReceiverList';
@@ -35,6 +36,7 @@ const OwnSosStatus = ({own}) => {
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
   const errorCode = useSelector(state => state.connection.errorCode);
   const isStorageFailing = useSelector(state => state.sos.isStorageFailing);
+  const incoming = useSelector(state => state.voice.incoming);
   const {isOffline, title, progress} = useOwnSosSummary(own);
   const isCompact = useIsCompactHeight();
   const hasReceivers = own.receivers.length > 0;
@@ -43,12 +45,17 @@ const OwnSosStatus = ({own}) => {
   return (
     <EmergencyFrame
       header={
-        <DismissButton
-          icon="arrow-back"
-          variant="header"
-          label={t('common.back')}
-          onPress={() => dispatch(setSosStatusOpen(false))}
-        />
+        <>
+          {incoming && (
+            <SpeakerStrip key={incoming.id} transmission={incoming} />
+          )}
+          <DismissButton
+            icon="arrow-back"
+            variant="header"
+            label={t('common.back')}
+            onPress={() => dispatch(setSosStatusOpen(false))}
+          />
+        </>
       }
       footer={
         <>

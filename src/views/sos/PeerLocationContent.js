@@ -32,6 +32,7 @@ const PeerLocationContent = ({fix, peerId, onLongPress}) => {
         )
       }
       symbolFill="accentContainer"
+      isPremium
       title={
         ownFix
           ? locationText.formatDistance(guidance.distanceM)

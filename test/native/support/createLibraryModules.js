@@ -93,7 +93,10 @@ export const createLibraryModules = apiLevel => ({
   RNDeviceInfo: {
     appVersion: '1.0.0',
     getDeviceName: async () => 'Pixel 8',
-    getPowerState: async () => ({batteryLevel: 0.5, batteryState: 'full'}),
+    getPowerState: async () => ({
+      batteryLevel: Math.fround(0.2),
+      batteryState: 'full',
+    }),
     isLocationEnabled: jest.fn(async () => true),
   },
   RNDocumentPicker: createSpies('pick', 'saveDocument', 'writeDocuments'),
