@@ -28,6 +28,7 @@ const REACT_NATIVE_PROJECT = {
 };
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60000,
   projects: [
     {
