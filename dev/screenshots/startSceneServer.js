@@ -3,13 +3,13 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {build, preview} from 'vite';
 
-/** Bundles the scene page and serves it on a free loopback port. */
-export const startSceneServer = async () => {
+/** Bundles the page in `pageDirectory` and serves it on a free loopback port. */
+export const startSceneServer = async pageDirectory => {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'earshot-scenes-'));
   const deleteOutput = () => rm(outputDirectory, {recursive: true});
   const config = {
     configFile: path.join(__dirname, '../preview/vite.config.mjs'),
-    root: path.join(__dirname, 'page'),
+    root: pageDirectory,
     logLevel: 'error',
     build: {
       outDir: outputDirectory,

@@ -57,7 +57,7 @@ const captureVariant = async ({browser, url, filters, variantName}) => {
 
 const takeScreenshots = async () => {
   const {filters, variantNames} = parseOptions(process.argv.slice(2));
-  const server = await startSceneServer();
+  const server = await startSceneServer(path.join(__dirname, 'page'));
   let browser;
   try {
     browser = await launchChromium();

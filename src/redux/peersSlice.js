@@ -8,6 +8,9 @@ import {getNameKey} from '../messaging/peerRules';
 
 const ID_SUFFIX_LENGTH = 4;
 
+// `localeCompare` may build a collator for each comparison.
+const NAME_COLLATOR = new Intl.Collator();
+
 const peersAdapter = createEntityAdapter();
 
 const peersSlice = createSlice({
@@ -29,7 +32,7 @@ const compareNearbyPeers = (first, second) =>
   (first.isReachable
     ? first.hops - second.hops
     : second.lastSeen - first.lastSeen) ||
-  first.name.localeCompare(second.name);
+  NAME_COLLATOR.compare(first.name, second.name);
 
 /** Unblocked peers with a route, by hops and then by name. */
 export const selectReachablePeers = createSelector([selectAllPeers], peers =>

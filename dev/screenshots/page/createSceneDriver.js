@@ -39,8 +39,8 @@ const waitForIdleDom = async () => {
  * What a scene receives: the network's helpers, and input on the first phone.
  * The app mounts at the first input, so messages sent before it stay unread.
  */
-export const createSceneDriver = variant => {
-  const network = createSceneNetwork(variant);
+export const createSceneDriver = (variant, crypto) => {
+  const network = createSceneNetwork(variant, crypto);
   const root = createRoot(document.getElementById('root'));
   const getRuntime = () => network.phones[0].runtime;
   let shownRuntime = null;

@@ -30,10 +30,10 @@ const findLocalId = async (phone, conversationId, {wireId}) => {
 };
 
 /** The phones of one scene, in virtual time. The first takes on `variant`. */
-export const createSceneNetwork = variant => {
+export const createSceneNetwork = (variant, crypto = nobleCrypto) => {
   const network = createFakeNetwork({
     scheduler: createScheduler(flushMicrotasks),
-    crypto: nobleCrypto,
+    crypto,
     radio: FAST_RADIO,
   });
   const {phones, waitUntil} = network;

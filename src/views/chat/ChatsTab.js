@@ -1,11 +1,12 @@
 import {FlashList} from '@shopify/flash-list';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import styled, {useTheme} from 'styled-components/native';
 
 import {selectDirectConversations} from '../../redux/conversationsSlice';
 import {MINUTE_MS} from '../../utils/time';
+import {useFormat} from '../hooks/useFormat';
 import {useNow} from '../hooks/useNow';
 import Divider from '../kit/Divider';
 import EmptyState from '../kit/EmptyState';
@@ -23,6 +24,7 @@ const RowDivider = () => <Divider inset={80} />;
 const ChatsTab = ({navigation}) => {
   const {t} = useTranslation();
   const {shadows} = useTheme();
+  const {formatListTime} = useFormat();
   const conversations = useSelector(selectDirectConversations);
   const [menuConversationId, setMenuConversationId] = useState(null);
   // A row's time becomes "Yesterday" at midnight.
@@ -33,11 +35,16 @@ const ChatsTab = ({navigation}) => {
     icon: 'radar',
     onPress: () => navigation.navigate('Nearby'),
   };
+  const openChat = useCallback(
+    peerId => navigation.navigate('DirectChat', {peerId}),
+    [navigation],
+  );
   const renderRow = ({item}) => (
     <ConversationRow
       conversation={item}
-      onPress={() => navigation.navigate('DirectChat', {peerId: item.peerId})}
-      onOpenMenu={() => setMenuConversationId(item.id)}
+      timeLabel={item.lastMessage && formatListTime(item.lastMessage.createdAt)}
+      onOpenChat={openChat}
+      onOpenMenu={setMenuConversationId}
     />
   );
 

@@ -1,9 +1,9 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import styled from 'styled-components/native';
 
 import {selectIsTyping} from '../../redux/conversationsSlice';
-import {useFormat} from '../hooks/useFormat';
 import {useMenuProps} from '../hooks/useMenuProps';
 import AppText from '../kit/AppText';
 import Badge from '../kit/Badge';
@@ -14,11 +14,10 @@ import PeerName from '../people/PeerName';
 import {usePeer} from '../people/usePeer';
 import {getConversationPreview} from './getConversationPreview';
 
-const ConversationRow = ({conversation, onPress, onOpenMenu}) => {
+const ConversationRow = ({conversation, timeLabel, onOpenChat, onOpenMenu}) => {
   const {t} = useTranslation();
-  const {formatListTime} = useFormat();
-  const menuProps = useMenuProps(onOpenMenu);
-  const {peerId, lastMessage, unreadCount} = conversation;
+  const menuProps = useMenuProps(() => onOpenMenu(conversation.id));
+  const {peerId, unreadCount} = conversation;
   const isReachable = usePeer(peerId)?.isReachable;
   const isTyping = useSelector(state => selectIsTyping(state, peerId));
   const preview = getConversationPreview(t, conversation, {
@@ -26,18 +25,18 @@ const ConversationRow = ({conversation, onPress, onOpenMenu}) => {
     isReachable,
   });
   return (
-    <Row onPress={onPress} {...menuProps}>
+    <Row onPress={() => onOpenChat(peerId)} {...menuProps}>
       <PeerAvatar peerId={peerId} size={52} hasPresence />
       <TextColumn>
         <Line>
           <PeerName peerId={peerId} />
-          {lastMessage && (
+          {timeLabel && (
             <Time
               variant="caption"
               tone={unreadCount > 0 ? 'accent' : 'secondaryText'}
               maxScale={1.3}
             >
-              {formatListTime(lastMessage.createdAt)}
+              {timeLabel}
             </Time>
           )}
         </Line>
@@ -99,4 +98,4 @@ const UnreadBadge = styled(Badge)`
   margin-start: auto;
 `;
 
-export default ConversationRow;
+export default memo(ConversationRow);

@@ -1,6 +1,6 @@
 import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import Svg, {Circle, G, Line} from 'react-native-svg';
+import Svg, {Circle, G, Path} from 'react-native-svg';
 import styled, {useTheme} from 'styled-components/native';
 
 import AppText from '../kit/AppText';
@@ -18,6 +18,17 @@ const RING_FILL_OPACITY = 0.13;
 
 const hasAvatar = node => node.radius >= MIN_AVATAR_RADIUS_DP;
 
+const getLinkPath = ({parent, x, y}) =>
+  `M${parent?.x ?? 0} ${parent?.y ?? 0}L${x} ${y}`;
+
+const getDotPath = node => {
+  const radius = Math.min(node.radius, MAX_DOT_RADIUS_DP);
+  const arc = `a${radius} ${radius} 0 1 0`;
+  return `M${node.x - radius} ${node.y}${arc} ${2 * radius} 0${arc} ${
+    -2 * radius
+  } 0`;
+};
+
 /** Who relays for whom. It is decorative: the list states the same in words. */
 const MeshDiagram = ({peers}) => {
   const {t} = useTranslation();
@@ -31,6 +42,9 @@ const MeshDiagram = ({peers}) => {
       }),
     [peers, width],
   );
+  const avatarNodes = nodes.filter(hasAvatar);
+  const dotNodes = nodes.filter(node => !hasAvatar(node));
+  const dotColorIndexes = [...new Set(dotNodes.map(({peer}) => peer.color))];
 
   const renderRing = radius => (
     <Circle
@@ -42,28 +56,24 @@ const MeshDiagram = ({peers}) => {
       strokeOpacity={0.16}
     />
   );
-  const renderLink = node => (
-    <Line
+  const renderAvatarLink = node => (
+    <Path
       key={node.peer.id}
-      x1={node.parent?.x ?? 0}
-      y1={node.parent?.y ?? 0}
-      x2={node.x}
-      y2={node.y}
+      d={getLinkPath(node)}
       stroke={colors.accent}
-      strokeWidth={hasAvatar(node) ? 2 : 0.75}
-      strokeOpacity={hasAvatar(node) ? 1 : 0.5}
-      strokeDasharray={
-        node.peer.hops > 0 && hasAvatar(node) ? '3 4' : undefined
-      }
+      strokeWidth={2}
+      strokeDasharray={node.peer.hops > 0 ? '3 4' : undefined}
     />
   );
-  const renderDot = ({peer, x, y, radius}) => (
-    <Circle
-      key={peer.id}
-      cx={x}
-      cy={y}
-      r={Math.min(radius, MAX_DOT_RADIUS_DP)}
-      fill={nameColors[peer.color]}
+  // Each SVG element is a native view, so a crowd shares one path per color.
+  const renderDots = colorIndex => (
+    <Path
+      key={colorIndex}
+      d={dotNodes
+        .filter(({peer}) => peer.color === colorIndex)
+        .map(getDotPath)
+        .join('')}
+      fill={nameColors[colorIndex]}
     />
   );
   const getDiscStyle = ({x, y}) => ({
@@ -82,11 +92,17 @@ const MeshDiagram = ({peers}) => {
             <Svg width={width} height={HEIGHT_DP}>
               <G transform={`translate(${width / 2} ${HEIGHT_DP / 2})`}>
                 {ringRadii.map(renderRing)}
-                {nodes.map(renderLink)}
-                {nodes.filter(node => !hasAvatar(node)).map(renderDot)}
+                {avatarNodes.map(renderAvatarLink)}
+                <Path
+                  d={dotNodes.map(getLinkPath).join('')}
+                  stroke={colors.accent}
+                  strokeWidth={0.75}
+                  strokeOpacity={0.5}
+                />
+                {dotColorIndexes.map(renderDots)}
               </G>
             </Svg>
-            {nodes.filter(hasAvatar).map(node => (
+            {avatarNodes.map(node => (
               <Disc key={node.peer.id} style={getDiscStyle(node)}>
                 <Avatar
                   name={node.peer.name}

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 
@@ -55,4 +56,4 @@ const Match = styled.Text`
   color: ${({theme}) => theme.colors.accent};
 `;
 
-export default SearchResultRow;
+export default memo(SearchResultRow);
