@@ -1,3 +1,4 @@
+import licenses from '../../../src/assets/licenses.json';
 import {updateSettings} from '../../../src/redux/settingsThunks';
 import {AppError} from '../../../src/utils/AppError';
 import {SAMPLE_SISTER_APPS} from '../../sampleSisterApps';
@@ -95,7 +96,10 @@ export default {
   licenses: showScreen('Licenses'),
   'license-text': async driver => {
     await showScreen('Licenses')(driver);
-    await driver.press('@babel/runtime');
+    await driver.openRoute(
+      'LicenseText',
+      licenses.packages.find(({name}) => name === '@babel/runtime'),
+    );
   },
   'crash-log-empty': showScreen('CrashLog'),
   'crash-log': showScreen('CrashLog', ({runtime: {context}}) => {
