@@ -1,14 +1,13 @@
 import {useTranslation} from 'react-i18next';
 
-import privacyPolicy from '../../assets/privacyPolicy.json';
 import AppText from '../kit/AppText';
 import Notice from '../kit/Notice';
 import Panel from '../kit/Panel';
 import ScreenLayout from '../kit/ScreenLayout';
 
-/** A summary in the user's language, above the full policy in English. */
 const PrivacyPolicyScreen = () => {
   const {t} = useTranslation();
+  const sections = t('privacyPolicy.sections', {returnObjects: true});
   return (
     <ScreenLayout isScrollable title={t('privacyPolicy.title')}>
       <Notice
@@ -16,13 +15,13 @@ const PrivacyPolicyScreen = () => {
         icon="verified-user"
         message={t('privacyPolicy.summary')}
       />
-      {privacyPolicy.map(({title, paragraphs}) => (
+      {Object.values(sections).map(({title, body}) => (
         <Panel key={title} isPadded>
-          <AppText role="heading" variant="label" isUserText>
+          <AppText role="heading" variant="label">
             {title}
           </AppText>
-          {paragraphs.map(paragraph => (
-            <AppText key={paragraph} variant="secondary" isUserText selectable>
+          {body.split('\n').map(paragraph => (
+            <AppText key={paragraph} variant="secondary" selectable>
               {paragraph}
             </AppText>
           ))}
