@@ -15,6 +15,7 @@ import {
   FIRST_POSITION,
   SECOND_POSITION,
 } from '../../../test/sos/sosHelpers';
+import {pressTalk} from '../../../test/voice/support/voiceHelpers';
 import {SAMPLE_PASSPHRASE} from '../samplePhones';
 
 const GPS_FIX_MS = 2500;
@@ -104,6 +105,12 @@ export default {
     const {rin, jonas} = await sendSos(driver, ['aiko', 'mateo', 'jonas']);
     await jonas.dispatch(answerSos(rin.id, true));
     await driver.advanceTime(1000);
+  },
+  'own-hearing-voice': async driver => {
+    const {rin, aiko} = await sendSos(driver, ['aiko']);
+    await aiko.dispatch(answerSos(rin.id, true));
+    await pressTalk(aiko, rin);
+    await driver.advanceTime(1500);
   },
   'own-radios-off': driver =>
     sendSos(driver, [], ({rin}) => {
